@@ -1,0 +1,22 @@
+import core from './core.js';
+
+/** Every error by its stable code: `[HTTP status, English, Korean]`. */
+export const ERRORS = {...core};
+
+export const describeError = (code, params = {}, language = 'en') =>
+    ERRORS[code][language === 'ko' ? 2 : 1].replace(/{(\w+)}/g, (_, name) =>
+        typeof params[name] === 'number' ? params[name].toLocaleString('en-US') : params[name],
+    );
+
+/** A refusal that the caller can act on. `details` holds the message's values and `fields`. */
+export class Refusal extends Error {
+    constructor(code, details) {
+        super(describeError(code, details));
+        this.code = code;
+        this.status = ERRORS[code][0];
+        this.details = details;
+    }
+}
+
+/** A refusal that a form shows beside one field. */
+export const refusalAt = (field, code, params) => new Refusal(code, {...params, fields: {[field]: {code, ...params}}});

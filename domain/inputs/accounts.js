@@ -1,0 +1,50 @@
+import * as z from 'zod';
+import {LIMITS} from '../limits.js';
+import {clearable, email, failWith, filled, id, month, text, typed, won} from './fields.js';
+import {phone} from './phone.js';
+
+export const CODE_LENGTH = 6;
+
+const password = (min) => z.string().normalize('NFC').min(min).max(LIMITS.passwordMax);
+const newPassword = () => password(LIMITS.passwordMin);
+const name = () => filled(LIMITS.name);
+const code = () =>
+    typed()
+        .overwrite((value) => value.replace(/[\s\-‐–—]/g, '').toUpperCase())
+        .refine((value) => value.length === CODE_LENGTH && /^[A-Z\d]+$/.test(value), failWith('bad_code'));
+
+const newAccount = {email: email(), password: newPassword(), displayName: name()};
+
+export const signupInput = z.object({...newAccount, academyName: name()});
+export const joinInput = z.object({...newAccount, code: code()});
+export const loginInput = z.object({email: email(), password: password(1), academyId: id().optional()});
+export const profileInput = z.object({displayName: name().optional(), polishConsent: z.boolean().optional()});
+export const passwordInput = z.object({currentPassword: password(1), newPassword: newPassword()});
+export const pushTokenInput = z.object({token: filled(500)});
+export const academyInput = z.object({name: name()});
+export const inviteInput = z.object({name: name(), phone: clearable(phone()), email: clearable(email())});
+export const handoverInput = z.object({assigneeId: id()});
+
+export const PAY_TYPES = ['hourly', 'monthly'];
+
+const hasAccountNumber = (value) => /^\d{8,20}$/.test(value.normalize('NFKC').replace(/\D/g, ''));
+
+export const memberInput = z.object({
+    payType: z.enum(PAY_TYPES).optional(),
+    payAmount: won().optional(),
+    payFrom: month().optional(),
+    bankAccount: clearable(text(LIMITS.name).refine(hasAccountNumber, failWith('bad_account'))),
+});
+
+const ADDRESS = /^(?:(https?):\/\/)?([\w.-]+|\[[\da-f:]+\])(:\d{1,5})?(?:\/.*)?$/i;
+const LOCAL_HOST = /^(localhost|.+\.local|(10|127)(\.\d+){3}|(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2})$/i;
+
+/** A server's address as typed or pasted. Without a scheme it is HTTPS, except on a local network. */
+export const serverAddress = () =>
+    typed()
+        .min(1)
+        .refine((value) => ADDRESS.test(value), failWith('bad_address'))
+        .transform((value) => {
+            const [, scheme, host, port = ''] = ADDRESS.exec(value);
+            return `${scheme ?? (LOCAL_HOST.test(host) ? 'http' : 'https')}://${host}${port}`.toLowerCase();
+        });

@@ -1,0 +1,114 @@
+/** Field rules that forms and routes share. Each accepts what people type and gives it back clean. */
+import * as z from 'zod';
+import {LIMITS} from '../limits.js';
+import {toIso} from '../time.js';
+
+const YEARS = {first: LIMITS.firstYear, last: LIMITS.lastYear};
+// NUL and unpaired surrogates, which PostgreSQL and UTF-8 cannot hold.
+const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
+const BLANK = /^[\s\u200B-\u200D\u2060\u3164]*$/;
+
+/** Options for `refine` that report an error of the catalogue, at `path` when given. */
+export const failWith = (code, params, path) => ({params: {code, ...params}, path, abort: true});
+
+const cleanText = (value) => (BLANK.test(value) ? '' : value.normalize('NFC').replace(/\r\n?/g, '\n').trim());
+const isInYears = (value) => parseInt(value, 10) >= YEARS.first && parseInt(value, 10) <= YEARS.last;
+
+/** A string with full-width letters and digits, as Korean keyboards can type them, made plain. */
+export const typed = () => z.string().overwrite((value) => value.normalize('NFKC').trim());
+
+/** Text that may be empty. */
+export const text = (max = LIMITS.text) =>
+    z
+        .string()
+        .overwrite(cleanText)
+        .refine((value) => !UNSTORABLE.test(value), failWith('bad_character'))
+        .refine((value) => value.length <= max || [...value].length <= max, failWith('too_long', {max}))
+        .meta({maxLength: max});
+
+/** Text that must be there. */
+export const filled = (max = LIMITS.title) => text(max).min(1);
+
+/** Lets a field be left out, or cleared with null or blank text, which both give null. */
+export const clearable = (schema) =>
+    z
+        .preprocess((value) => (typeof value === 'string' && BLANK.test(value) ? null : value), schema.nullable())
+        .optional();
+
+export const id = () =>
+    z
+        .string()
+        .min(1)
+        .regex(/^[\w-]{1,64}$/);
+
+export const isDistinct = (values) => new Set(values).size === values.length;
+export const ids = (max) => z.array(id()).max(max).refine(isDistinct, failWith('repeated'));
+
+export const email = () =>
+    typed()
+        .toLowerCase()
+        .min(1)
+        .refine(
+            (value) => value.length <= 254 && z.regexes.html5Email.test(value) && /@.+\../.test(value),
+            failWith('bad_email'),
+        );
+
+export const date = () =>
+    z
+        .string()
+        .trim()
+        .min(1)
+        .refine((value) => z.regexes.date.test(value) && isInYears(value), failWith('bad_date', YEARS))
+        .meta({format: 'date'});
+
+export const month = () =>
+    z
+        .string()
+        .trim()
+        .refine((value) => /^\d{4}-(0[1-9]|1[0-2])$/.test(value) && isInYears(value), failWith('bad_month'));
+
+export const timeOfDay = () =>
+    typed()
+        .overwrite((value) => value.replace(/^\d:/, '0$&'))
+        .refine((value) => /^([01]\d|2[0-3]):[0-5]\d$/.test(value), failWith('bad_time'));
+
+const ISO_INSTANT = /^(.{10})T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
+const isInstant = (value) => z.regexes.date.test(ISO_INSTANT.exec(value)?.[1] ?? '') && isInYears(value);
+
+/** An ISO 8601 instant with its zone, given back in UTC. */
+export const instant = () =>
+    z
+        .string()
+        .trim()
+        .min(1)
+        .refine(isInstant, failWith('bad_instant', YEARS))
+        .meta({format: 'date-time'})
+        .transform(toIso);
+
+const WON = /^₩?\s*(-?(?:\d+|\d{1,3}(?:,\d{3})+))\s*(?:원|won)?$/i;
+
+/** Whole won, as a number or as typed: `15,000` or `15,000원`. */
+export const won = () =>
+    z
+        .union([z.number(), typed()])
+        .refine((value) => value !== '', failWith('required'))
+        .refine((value) => WON.test(String(value)), failWith('bad_amount'))
+        .transform((value) => Number(WON.exec(String(value))[1].replaceAll(',', '')))
+        .pipe(z.number().min(0).max(LIMITS.won));
+
+/** A whole number, as a number or as typed. */
+export const wholeNumber = (min, max) =>
+    z.preprocess(
+        (value) => (typeof value === 'string' && !BLANK.test(value) ? Number(value.normalize('NFKC')) : value),
+        z.number().int().min(min).max(max),
+    );
+
+export const weekday = () => z.number().int().min(0).max(6);
+
+/** The query of a list, with its own filters. */
+export const listQuery = (filters = {}) =>
+    z.object({
+        limit: wholeNumber(1, LIMITS.pageSize).default(LIMITS.pageSize),
+        cursor: z.string().max(2000).optional(),
+        ...filters,
+    });
