@@ -1,0 +1,25 @@
+import express from 'express';
+import {Refusal} from '../domain/errors/index.js';
+import {ROUTES} from './features/index.js';
+import {answerErrors} from './http/errors.js';
+import {mountRoutes} from './http/router.js';
+import {webApp} from './http/webApp.js';
+
+/** The Express app over its services: database, transact, clock, log, settings and the gateways. */
+export const createApp = (services) => {
+    const app = express();
+    app.disable('x-powered-by').disable('etag');
+    if (services.settings.trustProxy) app.set('trust proxy', services.settings.trustProxy);
+
+    app.use((_req, res, next) => {
+        res.setHeader('Cache-Control', 'no-store');
+        res.setHeader('X-Content-Type-Options', 'nosniff');
+        next();
+    });
+    mountRoutes(app, ROUTES, services);
+    app.get('/', (_req, res) => res.redirect('/app/'));
+    app.use('/app', webApp());
+    app.use((_req, _res, next) => next(new Refusal('not_found')));
+    app.use(answerErrors(services.log));
+    return app;
+};

@@ -1,0 +1,33 @@
+import {sql} from 'kysely';
+
+const refs = (columns) => sql.join(columns.map((column) => sql.ref(column)));
+
+/**
+ * What migrations build with, the same on both databases. A column is `'text'`, `'int'` or the
+ * name of the table whose id it holds, with `?` where it may be null. Instants, dates and JSON are
+ * text, in byte order; booleans are 0 and 1.
+ */
+export const schemaTools = (db, kind) => {
+    const text = kind === 'postgres' ? sql`text collate "C"` : sql`text`;
+    const int = kind === 'postgres' ? sql`bigint` : sql`integer`;
+
+    const column = ([name, spec]) => {
+        const type = spec.replace('?', '');
+        const reference = type === 'text' || type === 'int' ? sql`` : sql`references ${sql.table(type)} (id)`;
+        return sql`${sql.ref(name)} ${type === 'int' ? int : text} ${sql.raw(spec.endsWith('?') ? '' : 'not null')} ${reference}`;
+    };
+
+    return {
+        table: (name, columns, {key = ['id'], checks = []} = {}) => {
+            const parts = [
+                ...Object.entries(columns).map(column),
+                sql`primary key (${refs(key)})`,
+                ...checks.map((check) => sql`check (${sql.raw(check)})`),
+            ];
+            return sql`create table ${sql.table(name)} (${sql.join(parts)})`.execute(db);
+        },
+        index: (table, columns, {unique = false, where} = {}) =>
+            sql`create ${sql.raw(unique ? 'unique' : '')} index ${sql.id([table, ...columns].join('_'))}
+                on ${sql.table(table)} (${refs(columns)}) ${sql.raw(where ? `where ${where}` : '')}`.execute(db),
+    };
+};

@@ -1,0 +1,109 @@
+import Database from 'better-sqlite3';
+import {Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler} from 'kysely';
+
+const CACHED_STATEMENTS = 500;
+const WRITES_PER_COMMIT = 200;
+
+const kyselyOver = (acquireConnection) =>
+    new Kysely({
+        dialect: {
+            createAdapter: () => new SqliteAdapter(),
+            createIntrospector: (db) => new SqliteIntrospector(db),
+            createQueryCompiler: () => new SqliteQueryCompiler(),
+            createDriver: () => ({
+                init: async () => {},
+                acquireConnection,
+                releaseConnection: async () => {},
+                destroy: async () => {},
+            }),
+        },
+    });
+
+/**
+ * The embedded database. The writes of one event-loop turn share a commit, each under its own
+ * savepoint, and none is answered before that commit is on disk. Reads wait for an open commit.
+ */
+export const openSqlite = (file) => {
+    const handle = new Database(file);
+    handle.pragma('journal_mode = WAL');
+    handle.pragma('synchronous = FULL');
+    handle.pragma('fullfsync = ON');
+    handle.pragma('foreign_keys = ON');
+
+    const statements = new Map();
+    const prepare = (sql) => {
+        if (!statements.has(sql)) {
+            if (statements.size >= CACHED_STATEMENTS) statements.delete(statements.keys().next().value);
+            statements.set(sql, handle.prepare(sql));
+        }
+        return statements.get(sql);
+    };
+    const run = (sql) => prepare(sql).run();
+
+    const connection = {
+        async executeQuery({sql, parameters}) {
+            const statement = prepare(sql);
+            if (statement.reader) return {rows: statement.all(parameters)};
+            return {rows: [], numAffectedRows: BigInt(statement.run(parameters).changes)};
+        },
+    };
+
+    const waiting = [];
+    let openCommit = null;
+    const trx = kyselyOver(async () => connection);
+    const read = kyselyOver(async () => {
+        while (openCommit) await openCommit;
+        return connection;
+    });
+
+    const runUnderSavepoint = async (job) => {
+        run('savepoint job');
+        try {
+            const value = await job.work(trx);
+            run('release job');
+            return () => job.resolve(value);
+        } catch (error) {
+            // SQLite ends the whole transaction on a full disk or an I/O error.
+            if (!handle.inTransaction) throw error;
+            run('rollback to job');
+            run('release job');
+            return () => job.reject(error);
+        }
+    };
+
+    const commit = async (jobs) => {
+        try {
+            run('begin immediate');
+            const answers = [];
+            for (const job of jobs) answers.push(await runUnderSavepoint(job));
+            run('commit');
+            answers.forEach((answer) => answer());
+        } catch (error) {
+            if (handle.inTransaction) run('rollback');
+            jobs.forEach((job) => job.reject(error));
+        }
+    };
+
+    const commitWaiting = async () => {
+        openCommit = commit(waiting.splice(0, WRITES_PER_COMMIT));
+        await openCommit;
+        openCommit = null;
+        if (waiting.length) setImmediate(commitWaiting);
+    };
+
+    const write = (_locks, work) =>
+        new Promise((resolve, reject) => {
+            if (waiting.push({work, resolve, reject}) === 1 && !openCommit) setImmediate(commitWaiting);
+        });
+
+    return {
+        kind: 'sqlite',
+        handle,
+        read,
+        write,
+        async close() {
+            while (openCommit || waiting.length) await new Promise(setImmediate);
+            handle.close();
+        },
+    };
+};

@@ -1,0 +1,114 @@
+import {refusalAt} from '../../../domain/errors/index.js';
+import {
+    academyInput,
+    joinInput,
+    loginInput,
+    passwordInput,
+    profileInput,
+    pushTokenInput,
+    signupInput,
+} from '../../../domain/inputs/accounts.js';
+import {updateRow} from '../../db/queries.js';
+import {changed, toStaff} from '../../gateways/events.js';
+import {newCode} from './codes.js';
+import {presentAcademy, presentAccount, presentUser} from './present.js';
+import {endSessions} from './sessions.js';
+import {guessPassword, join, logIn, signUp} from './signIn.js';
+
+const changeAcademy = async (ctx, changes) => {
+    await updateRow(ctx.db, 'academies', ctx.caller.academyId, changes);
+    ctx.emit(toStaff(ctx.caller.academyId, changed('me')));
+    return presentAcademy(ctx);
+};
+
+export default [
+    {
+        route: 'POST /auth/signup',
+        summary: 'Creates an academy and its director',
+        access: 'public',
+        body: signupInput,
+        status: 201,
+        handle: signUp,
+    },
+    {
+        route: 'POST /auth/join',
+        summary: 'Joins an academy with a code',
+        access: 'public',
+        body: joinInput,
+        status: 201,
+        handle: join,
+    },
+    {route: 'POST /auth/login', summary: 'Signs in', access: 'public', body: loginInput, handle: logIn},
+    {
+        route: 'POST /auth/logout',
+        summary: 'Revokes this token',
+        access: 'signedIn',
+        write: (ctx) => endSessions(ctx, ctx.caller.userId, (id) => id === ctx.caller.sessionId),
+    },
+    {
+        route: 'GET /me',
+        summary: 'The caller’s user, academy and membership',
+        access: 'signedIn',
+        handle: presentAccount,
+    },
+    {
+        route: 'PATCH /me',
+        summary: 'Changes the caller’s name or polishing consent',
+        access: 'staff',
+        body: profileInput,
+        async write({db, now, caller, body, emit}) {
+            if (body.displayName) {
+                await updateRow(db, 'users', caller.userId, {displayName: body.displayName});
+                emit(toStaff(caller.academyId, changed('members')));
+            }
+            if (body.polishConsent !== undefined)
+                await updateRow(db, 'users', caller.userId, {polishConsentAt: body.polishConsent ? now : null});
+            return presentUser(db, caller.userId);
+        },
+    },
+    {
+        route: 'POST /me/password',
+        summary: 'Changes the password and signs out every other device',
+        access: 'signedIn',
+        body: passwordInput,
+        async handle(ctx, write) {
+            const {db, caller, body, services} = ctx;
+            const user = await db
+                .selectFrom('users')
+                .selectAll()
+                .where('id', '=', caller.userId)
+                .executeTakeFirstOrThrow();
+            if (!(await guessPassword(ctx, user.email, body.currentPassword, user)))
+                throw refusalAt('currentPassword', 'wrong_current_password');
+            const passwordHash = await services.passwords.hash(body.newPassword);
+            return write(async (tx) => {
+                await updateRow(tx.db, 'users', user.id, {passwordHash});
+                await endSessions(tx, user.id, (id) => id !== caller.sessionId);
+            });
+        },
+    },
+    {
+        route: 'POST /me/push-tokens',
+        summary: 'Records this device’s push token',
+        access: 'staff',
+        body: pushTokenInput,
+        async write({db, caller: {userId, sessionId}, body: {token}}) {
+            await db.deleteFrom('push_tokens').where('token', '=', token).execute();
+            await db.insertInto('push_tokens').values({token, userId, sessionId}).execute();
+            return presentUser(db, userId);
+        },
+    },
+    {
+        route: 'PATCH /academy',
+        summary: 'Renames the academy',
+        access: 'director',
+        body: academyInput,
+        write: (ctx) => changeAcademy(ctx, ctx.body),
+    },
+    {
+        route: 'POST /academy/invite-code',
+        summary: 'Renews the academy’s own code',
+        access: 'director',
+        write: async (ctx) => changeAcademy(ctx, {inviteCode: await newCode(ctx.db)}),
+    },
+];

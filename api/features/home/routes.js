@@ -1,0 +1,12 @@
+import {isDirector} from '../../http/access.js';
+import {directorHome} from './director.js';
+import {instructorHome} from './instructor.js';
+
+export default [
+    {
+        route: 'GET /home',
+        summary: 'An instructor’s to-dos, or the director’s review queue and progress',
+        access: 'staff',
+        handle: (ctx) => (isDirector(ctx.caller) ? directorHome(ctx) : instructorHome(ctx)),
+    },
+];

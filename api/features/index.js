@@ -1,0 +1,44 @@
+import {sql} from 'kysely';
+import {HOUR} from '../../domain/time.js';
+import {forgetOldKeys} from '../http/idempotency.js';
+import accounts from './accounts/routes.js';
+import {removeUnusedUploads} from './attachments/cleanup.js';
+import attachments from './attachments/routes.js';
+import home from './home/routes.js';
+import members from './members/routes.js';
+import notifications from './notifications/routes.js';
+import reports from './reports/routes.js';
+import closures from './rules/closureRoutes.js';
+import {createGenerator} from './rules/generator.js';
+import rules from './rules/routes.js';
+import tasks from './tasks/routes.js';
+
+const health = {
+    route: 'GET /health',
+    summary: 'Answers once the server and its database are ready',
+    access: 'public',
+    async handle({db}) {
+        await sql`select 1`.execute(db);
+        return {status: 'ok'};
+    },
+};
+
+/** Express tries routes in order, so the busiest come first. */
+export const ROUTES = [
+    home,
+    tasks,
+    reports,
+    attachments,
+    notifications,
+    rules,
+    closures,
+    accounts,
+    members,
+    health,
+].flat();
+
+export const JOBS = [
+    {name: 'generator', everyMs: 500, create: createGenerator},
+    {name: 'unused uploads', everyMs: HOUR, create: (services) => () => removeUnusedUploads(services)},
+    {name: 'old keys', everyMs: HOUR, create: (services) => () => forgetOldKeys(services)},
+];

@@ -1,0 +1,95 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
+import {dateOf, MINUTE, toIso} from '../../../domain/time.js';
+import {groupBy} from '../../db/queries.js';
+import {changed, toDirectorsAnd} from '../../gateways/events.js';
+import {alertAbout, notify} from '../notifications/notify.js';
+import {toRule} from './queries.js';
+import {settleRules} from './settle.js';
+
+const BATCH = 250;
+const RETRY_FAILED_RULE_MS = MINUTE;
+
+const summaryOf = (tasks, now) => {
+    const [task] = tasks;
+    if (tasks.length === 1 && task.occurrenceDate === dateOf(now))
+        return alertAbout(task, 'task:assigned', task.userId);
+    return {academyId: task.academyId, userId: task.userId, type: 'task:summary', count: tasks.length};
+};
+
+/** Gives each instructor one alert for everything that an outage delayed. */
+const releaseHeldAlerts = async ({database, transact}) => {
+    for (const {academyId} of await database.read.selectFrom('held_alerts').select('academyId').distinct().execute()) {
+        await transact([academyId], async (tx) => {
+            const held = await tx.db
+                .selectFrom('held_alerts as h')
+                .innerJoin('tasks as t', 't.id', 'h.taskId')
+                .select(['t.id', 't.title', 't.occurrenceDate', 'h.academyId', 'h.userId'])
+                .where('h.academyId', '=', academyId)
+                .execute();
+            await tx.db.deleteFrom('held_alerts').where('academyId', '=', academyId).execute();
+            await notify(
+                tx,
+                [...groupBy(held, 'userId').values()].map((tasks) => summaryOf(tasks, tx.now)),
+            );
+        });
+    }
+};
+
+/**
+ * One tick of the generator: settles every due rule in short transactions, between which requests
+ * are served. It reads the wall clock each time, so a jump in either direction is noticed.
+ */
+export const createGenerator = (services) => {
+    const {database, transact, clock, log} = services;
+    const failedAt = new Map();
+
+    // Two index ranges; an OR would let either database scan every rule.
+    const findDue = async () => {
+        const rules = database.read
+            .selectFrom('rules')
+            .select(['id', 'academyId'])
+            .limit(BATCH + failedAt.size);
+        const now = toIso(clock());
+        const usable = (rows) => rows.filter((row) => !failedAt.has(row.id)).slice(0, BATCH);
+        const due = usable(await rules.where('nextRunAt', '<=', now).orderBy('nextRunAt').execute());
+        return due.length ? due : usable(await rules.where('settledAt', '>', now).orderBy('settledAt').execute());
+    };
+
+    const settle = (due) => {
+        const academyIds = [...new Set(due.map((rule) => rule.academyId))];
+        return transact(academyIds, async (tx) => {
+            const rows = await tx.db
+                .selectFrom('rules')
+                .selectAll()
+                .where(
+                    'id',
+                    'in',
+                    due.map((rule) => rule.id),
+                )
+                .execute();
+            const stillDue = rows.filter((row) => row.nextRunAt && (row.nextRunAt <= tx.now || row.settledAt > tx.now));
+            await settleRules(tx, stillDue.map(toRule), {mostSlots: BATCH});
+            academyIds.forEach((academyId) => tx.emit(toDirectorsAnd(academyId, [], changed('rules'))));
+        });
+    };
+
+    const settleOneByOne = async (due) => {
+        for (const rule of due) {
+            await settle([rule]).catch((err) => {
+                failedAt.set(rule.id, clock());
+                log.error({err, ruleId: rule.id}, 'A rule could not be settled');
+            });
+        }
+    };
+
+    return async (signal) => {
+        for (const [id, at] of failedAt) if (Math.abs(clock() - at) >= RETRY_FAILED_RULE_MS) failedAt.delete(id);
+
+        for (let due = await findDue(); due.length; due = await findDue()) {
+            await settle(due).catch(() => settleOneByOne(due));
+            if (signal.aborted) return;
+            await nextTurn();
+        }
+        await releaseHeldAlerts(services);
+    };
+};

@@ -1,0 +1,126 @@
+import {checkMarkInput, taskInput, taskListQuery, taskPatchInput} from '../../../domain/inputs/tasks.js';
+import {checkSubItem, complete, OPEN_STATUSES, requireDeletable} from '../../../domain/tasks.js';
+import {endOfDay, startOfDay} from '../../../domain/time.js';
+import {each, paginate} from '../../db/queries.js';
+import {allow, isDirector} from '../../http/access.js';
+import {requireAssignable} from '../members/queries.js';
+import {alertAbout, notify} from '../notifications/notify.js';
+import {loadReports} from '../reports/queries.js';
+import {
+    changeTask,
+    createTask,
+    editTask,
+    loadHistory,
+    loadOwnTask,
+    loadTask,
+    maySee,
+    presentTask,
+    selectTasks,
+    toTask,
+} from './store.js';
+
+const listTasks = ({db, now, caller, query}) => {
+    const {status, assigneeId, date, ruleId, overdue} = query;
+    const tasks = selectTasks(db, caller.academyId)
+        .selectAll()
+        .$if(!isDirector(caller), (own) => own.where('assigneeId', '=', caller.userId))
+        .where((eb) => eb.and({status, assigneeId, recurringRuleId: ruleId}))
+        .$if(Boolean(date), (due) => due.where('dueAt', '>=', startOfDay(date)).where('dueAt', '<=', endOfDay(date)))
+        .$if(Boolean(overdue), (late) => late.where('status', 'in', OPEN_STATUSES).where('dueAt', '<', now));
+    return paginate(
+        tasks,
+        query,
+        {by: ['dueAt', 'id'], direction: 'desc'},
+        each((row) => presentTask(toTask(row), now)),
+    );
+};
+
+const completeTask = async (ctx) => {
+    const task = await loadOwnTask(ctx, ctx.params.id);
+    allow(ctx.body.status === 'done' && Object.keys(ctx.body).length === 1);
+    return changeTask(ctx, task, complete(task));
+};
+
+const editAsDirector = async (ctx) => {
+    const task = await loadTask(ctx, ctx.params.id);
+    allow(isDirector(ctx.caller));
+    const fields = {...ctx.body, ...(ctx.body.description === null && {description: ''})};
+    const isReassigned = fields.assigneeId && fields.assigneeId !== task.assigneeId;
+    if (isReassigned) await requireAssignable(ctx, fields.assigneeId);
+    const edited = await editTask(ctx, task, fields);
+    if (isReassigned) await notify(ctx, [alertAbout(edited, 'task:assigned')]);
+    return edited;
+};
+
+export default [
+    {
+        route: 'PATCH /tasks/:id/sub-items/:subItemId',
+        summary: 'Checks or unchecks a sub-item',
+        access: 'staff',
+        body: checkMarkInput,
+        async write(ctx) {
+            const task = await loadOwnTask(ctx, ctx.params.id);
+            return presentTask(
+                await changeTask(ctx, task, checkSubItem(task, ctx.params.subItemId, ctx.body.checked)),
+                ctx.now,
+            );
+        },
+    },
+    {
+        route: 'GET /tasks',
+        summary: 'Tasks, latest deadline first; an instructor gets only their own',
+        access: 'staff',
+        query: taskListQuery,
+        handle: listTasks,
+    },
+    {
+        route: 'GET /tasks/:id',
+        summary: 'A task with its reports and history',
+        access: 'staff',
+        async handle(ctx) {
+            const task = await loadTask(ctx, ctx.params.id);
+            allow(maySee(ctx.caller, task), 'not_assignee');
+            return {
+                ...presentTask(task, ctx.now),
+                reports: await loadReports(ctx.db, task.id),
+                history: await loadHistory(ctx.db, task),
+            };
+        },
+    },
+    {
+        route: 'POST /tasks',
+        summary: 'Assigns a one-off task',
+        access: 'director',
+        body: taskInput,
+        status: 201,
+        async write(ctx) {
+            const {body, caller} = ctx;
+            await requireAssignable(ctx, body.assigneeId);
+            const task = await createTask(ctx, {
+                ...body,
+                academyId: caller.academyId,
+                creatorId: caller.userId,
+                subItems: body.subItems?.map((item) => item.text),
+            });
+            await notify(ctx, [alertAbout(task, 'task:assigned')]);
+            return presentTask(task, ctx.now);
+        },
+    },
+    {
+        route: 'PATCH /tasks/:id',
+        summary: 'The director edits a task; its assignee completes it with {status: "done"}',
+        access: 'staff',
+        body: taskPatchInput,
+        write: async (ctx) => presentTask(await (ctx.body.status ? completeTask : editAsDirector)(ctx), ctx.now),
+    },
+    {
+        route: 'DELETE /tasks/:id',
+        summary: 'Hides a task',
+        access: 'director',
+        async write(ctx) {
+            const task = await loadTask(ctx, ctx.params.id);
+            requireDeletable(task);
+            await changeTask(ctx, task, {deletedAt: ctx.now});
+        },
+    },
+];

@@ -1,0 +1,49 @@
+import {mkdir, open, readdir, rename, rm, stat} from 'node:fs/promises';
+import path from 'node:path';
+import {v4 as randomName} from 'uuid';
+
+const sync = async (file, flags) => {
+    const handle = await open(file, flags);
+    try {
+        await handle.sync();
+    } finally {
+        await handle.close();
+    }
+};
+
+// Windows cannot open a folder, and commits a rename without being asked.
+const syncFolder = (folder) => (process.platform === 'win32' ? undefined : sync(folder, 'r'));
+
+/** Stored files, by key. A file is whole and on disk before `keep` returns, so write its row afterwards. */
+export const openFiles = async (dataDir) => {
+    const root = path.join(dataDir, 'files');
+    const scratchDir = path.join(root, 'incoming');
+    await mkdir(scratchDir, {recursive: true, mode: 0o700});
+
+    // A key starts with a time-ordered uuid, whose first digits change about every 50 days.
+    const pathOf = (key) => path.join(root, key.slice(0, 4), key);
+
+    return {
+        root,
+        scratchDir,
+        pathOf,
+        scratchPath: () => path.join(scratchDir, randomName()),
+        /** Moves a scratch file into the store. */
+        async keep(scratchFile, key) {
+            const folder = path.dirname(pathOf(key));
+            if (await mkdir(folder, {recursive: true})) await syncFolder(root);
+            await sync(scratchFile, 'r+');
+            await rename(scratchFile, pathOf(key));
+            await syncFolder(folder);
+        },
+        remove: (key) => rm(pathOf(key), {force: true}),
+        /** Removes what interrupted uploads left behind. */
+        async clearScratch(olderThanMs) {
+            for (const name of await readdir(scratchDir)) {
+                const file = path.join(scratchDir, name);
+                const info = await stat(file).catch(() => null);
+                if (info && Date.now() - info.mtimeMs > olderThanMs) await rm(file, {force: true});
+            }
+        },
+    };
+};

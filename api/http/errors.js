@@ -1,0 +1,26 @@
+import {Refusal} from '../../domain/errors/index.js';
+import {LIMITS} from '../../domain/limits.js';
+
+const DISK_FULL = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100'];
+const DATABASE_AWAY = /^(ECONNREFUSED|ECONNRESET|EPIPE|SQLITE_BUSY|08...|57P0.|53300)$/;
+// pg gives these no code.
+const CONNECTION_LOST = /^Connection terminated|^timeout exceeded when trying to connect|not queryable$/;
+
+const refusalFor = (error) => {
+    if (error instanceof Refusal) return error;
+    if (error.type === 'entity.too.large') return new Refusal('body_too_large', {max: LIMITS.jsonBytes / 1024});
+    if (error.status >= 400 && error.status < 500)
+        return new Refusal(error.status === 404 ? 'not_found' : 'malformed_request');
+    if (DISK_FULL.includes(error.code)) return new Refusal('disk_full');
+    if (DATABASE_AWAY.test(error.code) || CONNECTION_LOST.test(error.message))
+        return new Refusal('database_unavailable');
+    return new Refusal('internal');
+};
+
+export const answerErrors = (log) => (error, req, res, _next) => {
+    const {status, code, message, details} = refusalFor(error);
+    if (status >= 500) log.error({err: error, route: `${req.method} ${req.route?.path}`}, 'A request failed');
+    if (res.headersSent) return res.destroy();
+    if (status === 429) res.setHeader('Retry-After', details.minutes * 60);
+    res.status(status).type('json').json({error: {code, message, details}});
+};

@@ -1,0 +1,60 @@
+import express from 'express';
+import {Refusal} from '../../domain/errors/index.js';
+import {checkInput} from '../../domain/inputs/check.js';
+import {LIMITS} from '../../domain/limits.js';
+import {toIso} from '../../domain/time.js';
+import {findCaller} from '../features/accounts/sessions.js';
+import {ACCESS} from './access.js';
+import {oncePerKey} from './idempotency.js';
+
+const PATH_PART = /^[\w-]{1,64}$/;
+const parseJson = express.json({limit: LIMITS.jsonBytes});
+
+const readBody = (req, res) =>
+    new Promise((resolve, reject) => parseJson(req, res, (error) => (error ? reject(error) : resolve(req.body ?? {}))));
+
+const authorize = async (route, req, db) => {
+    if (route.access === 'public') return null;
+    const token = /^Bearer +(\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
+    const caller = token && (await findCaller(db, token));
+    if (!caller) throw new Refusal('signed_out');
+    ACCESS[route.access](caller);
+    return caller;
+};
+
+const handlerOf = (route, services) => async (req, res) => {
+    const db = services.database.read;
+    const now = toIso(services.clock());
+    res.setHeader('Server-Time', now);
+
+    const caller = await authorize(route, req, db);
+    if (!Object.values(req.params).every((part) => PATH_PART.test(part))) throw new Refusal('not_found');
+    const query = route.query && checkInput(route.query, req.query);
+    const body = route.body && checkInput(route.body, await readBody(req, res));
+
+    const ctx = {db, now, caller, params: req.params, query, body, req, res, services};
+    const write = (work) =>
+        services.transact([caller.academyId], (transaction) => {
+            const inside = {...ctx, ...transaction};
+            return oncePerKey(inside, () => work(inside));
+        });
+    const reply = await (route.write ? write(route.write) : route.handle(ctx, write));
+
+    if (res.headersSent) return;
+    if (reply === undefined) res.status(204).end();
+    else res.status(route.status ?? 200).json(reply);
+};
+
+/**
+ * Mounts routes. A route is `{route: 'POST /tasks', summary, access, query?, body?, status?}` with
+ * one of:
+ * - `write(ctx)`: one transaction under the academy's lock, once per Idempotency-Key;
+ * - `handle(ctx, write)`: a read, or slow work (a hash, an upload) followed by `write(work)`.
+ */
+export const mountRoutes = (app, routes, services) => {
+    for (const route of routes) {
+        if (route.access !== 'public' && !ACCESS[route.access]) throw new Error(`${route.route} names no access`);
+        const [method, path] = route.route.split(' ');
+        app[method.toLowerCase()](path, handlerOf(route, services));
+    }
+};

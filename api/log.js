@@ -1,0 +1,14 @@
+import pino from 'pino';
+
+/** A database error's message and detail can quote a user's text, so only its code and place are kept. */
+const describe = (error) => ({
+    type: error.name,
+    code: error.code,
+    stack: error.stack
+        ?.split('\n')
+        .filter((line) => line.startsWith('    at '))
+        .join('\n'),
+    ...(!error.severity && {message: error.message}),
+});
+
+export const createLog = (level, destination) => pino({level, base: null, serializers: {err: describe}}, destination);

@@ -1,0 +1,78 @@
+import {once} from 'node:events';
+import {mkdir} from 'node:fs/promises';
+import {createServer} from 'node:http';
+import {createApp} from './app.js';
+import {openDatabase} from './db/index.js';
+import {findCaller} from './features/accounts/sessions.js';
+import {JOBS} from './features/index.js';
+import {openBus} from './gateways/bus.js';
+import {openFiles} from './gateways/files.js';
+import {openLimiter} from './gateways/limiter.js';
+import {createPasswords} from './gateways/passwords.js';
+import {serveSockets} from './gateways/sockets.js';
+import {createJobs} from './jobs.js';
+import {createLog} from './log.js';
+import {createTransact} from './transact.js';
+
+// A slow upload may take as long as it needs, but not stand still.
+const STALL_MS = 2 * 60_000;
+const KEEP_ALIVE_MS = 65_000;
+
+/** Opens the database and the gateways. `given` replaces any of them, the clock included. */
+export const openServices = async (settings, given = {}) => {
+    await mkdir(settings.dataDir, {recursive: true, mode: 0o700});
+    const log = given.log ?? createLog(settings.logLevel);
+    const database = await openDatabase(settings, log);
+    const services = {
+        settings,
+        log,
+        database,
+        clock: () => Date.now(),
+        passwords: createPasswords(),
+        bus: await openBus(),
+        files: await openFiles(settings.dataDir),
+        limiter: await openLimiter(),
+        ...given,
+    };
+    const close = async () => {
+        await services.bus.close();
+        await database.close();
+    };
+    return {...services, transact: createTransact(services), close};
+};
+
+/** Starts the backend. With `settings.manualJobs`, background jobs run only through `jobs.runNow`. */
+export const startServer = async (settings, given) => {
+    const services = await openServices(settings, given);
+    const server = createServer(
+        {requestTimeout: 0, headersTimeout: 60_000, keepAliveTimeout: KEEP_ALIVE_MS},
+        createApp(services),
+    );
+    server.setTimeout(STALL_MS);
+    const sockets = serveSockets({
+        ...services,
+        server,
+        findCaller: (token) => findCaller(services.database.read, token),
+    });
+    const jobs = createJobs(JOBS, services);
+
+    const close = async () => {
+        sockets.close();
+        const idle = setInterval(() => server.closeIdleConnections(), 20);
+        await Promise.all([new Promise((resolve) => server.close(resolve)), jobs.stop()]);
+        clearInterval(idle);
+        await services.close();
+    };
+
+    try {
+        await once(server.listen(settings.port, settings.host), 'listening');
+    } catch (error) {
+        await close();
+        throw error.code === 'EADDRINUSE' ? new Error(`Port ${settings.port} is in use. Set PORT to another.`) : error;
+    }
+    if (!settings.manualJobs) jobs.start();
+
+    const {port} = server.address();
+    const host = {'0.0.0.0': '127.0.0.1', '::': '127.0.0.1'}[settings.host] ?? settings.host;
+    return {url: `http://${host.includes(':') ? `[${host}]` : host}:${port}`, port, services, jobs, sockets, close};
+};
