@@ -1,0 +1,24 @@
+import {useRef, useState} from 'react';
+import {showFailure, withRetryPrompt} from '@/stores/feedback';
+
+/** Runs a button's action once at a time, and shows why it failed. Returns `[run, isBusy]`. */
+export const useAction = (action) => {
+    const [isBusy, setIsBusy] = useState(false);
+    const isRunning = useRef(false);
+
+    const run = async (...args) => {
+        if (isRunning.current) return;
+        isRunning.current = true;
+        setIsBusy(true);
+        try {
+            await withRetryPrompt(() => action(...args));
+        } catch (error) {
+            showFailure(error);
+        } finally {
+            isRunning.current = false;
+            setIsBusy(false);
+        }
+    };
+
+    return [run, isBusy];
+};

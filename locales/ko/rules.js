@@ -1,0 +1,1 @@
+export default {rules: {detail: '반복 업무'}};

@@ -1,0 +1,8 @@
+/** Lets the page open without a connection. Browsers allow that on HTTPS and on localhost. */
+export const keepAppOffline = () => {
+    if (!__DEV__) navigator.serviceWorker?.register('/app/service-worker.js').catch((error) => console.warn(error));
+};
+
+export const declareLanguage = (language) => {
+    document.documentElement.lang = language;
+};

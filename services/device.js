@@ -1,0 +1,18 @@
+import NetInfo from '@react-native-community/netinfo';
+import {getLocales} from 'expo-localization';
+import {AppState, Linking} from 'react-native';
+
+// By default netinfo probes a Google address. The app asks its own server instead.
+NetInfo.configure({reachabilityShouldRun: () => false});
+
+/** Each returns the function that stops listening. */
+export const onNetworkChange = (handler) => NetInfo.addEventListener(({isConnected}) => handler(isConnected !== false));
+
+export const onForeground = (handler) => {
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && handler());
+    return () => subscription.remove();
+};
+
+export const deviceLanguage = () => (getLocales()[0]?.languageCode === 'ko' ? 'ko' : 'en');
+
+export const openDeviceSettings = () => Linking.openSettings();

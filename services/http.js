@@ -1,0 +1,122 @@
+import {create, isCancel} from 'axios';
+import {Failure, isRefusal} from './failure';
+import {newId} from './ids';
+
+const TIMEOUT_MS = 15_000;
+const STALL_MS = 30_000;
+
+export const client = create({timeout: TIMEOUT_MS, transitional: {clarifyTimeoutError: true}});
+
+let session = {baseURL: '', token: null, ended: new AbortController()};
+let observer = {onReply: () => {}, onFailure: () => {}};
+let unanswered = null;
+
+/** Whatever the last session still has under way is cut off, and its replies are dropped. */
+export const startHttpSession = (baseURL, token = null) => {
+    session.ended.abort();
+    session = {baseURL, token, ended: new AbortController()};
+    unanswered = null;
+};
+
+/** `onReply(serverTime)` hears every answer, and `onFailure(failure)` every failure of this session. */
+export const observeHttp = (next) => {
+    observer = next;
+};
+
+/** A path on the server with the headers that open it, for images, downloads and sockets. */
+export const locate = (path) => ({
+    uri: session.baseURL + path,
+    headers: {Authorization: `Bearer ${session.token}`},
+    token: session.token,
+});
+
+const failureOf = (error) => {
+    if (!error.response)
+        return new Failure(error.code === 'ETIMEDOUT' || isCancel(error) ? 'timeout' : 'offline', {cause: error});
+    const {status, data, headers} = error.response;
+    if (data?.error?.code) return new Failure(data.error.code, {status, details: data.error.details});
+    // A proxy in between answers in its own words.
+    const code = {413: 'proxy_limit', 403: 'forbidden', 404: 'not_found'}[status];
+    return new Failure(code && (status === 413 || headers['server-time']) ? code : 'bad_reply', {status});
+};
+
+export const request = async ({key, signal, ...config}) => {
+    const {baseURL, token, ended} = session;
+    const headers = {
+        ...(token && {Authorization: `Bearer ${token}`}),
+        ...(key && {'Idempotency-Key': key}),
+        ...config.headers,
+    };
+    const outcome = await client.request({baseURL, signal: signal ?? ended.signal, ...config, headers}).then(
+        (response) => ({response}),
+        (error) => ({response: error.response, failure: failureOf(error)}),
+    );
+    if (ended.signal.aborted) throw new Failure('session_ended');
+
+    const serverTime = outcome.response?.headers['server-time'];
+    // A Wi-Fi sign-in page answers 200 too; only our server sends its time.
+    const failure = outcome.failure ?? (serverTime ? null : new Failure('bad_reply'));
+    if (serverTime) observer.onReply(serverTime);
+    if (!failure) return outcome.response.data;
+    observer.onFailure(failure);
+    throw failure;
+};
+
+/** A write that got no clear answer keeps its key, so that trying it again cannot double it. */
+const write = (method) => async (url, data, key) => {
+    if (key) return request({method, url, data, key});
+    const signature = JSON.stringify([method, url, data]);
+    const attempt = unanswered?.signature === signature ? unanswered : {signature, key: newId()};
+    unanswered = null;
+    try {
+        return await request({method, url, data, key: attempt.key});
+    } catch (error) {
+        if (!isRefusal(error) && error.code !== 'session_ended') unanswered = attempt;
+        throw error;
+    }
+};
+
+export const get = (url, params) => request({url, params});
+export const [post, patch, put, destroy] = ['post', 'patch', 'put', 'delete'].map(write);
+
+/** Every item of a list. */
+export const getAll = async (url, params, cursor) => {
+    const {items, nextCursor} = await get(url, {...params, cursor});
+    return nextCursor ? [...items, ...(await getAll(url, params, nextCursor))] : items;
+};
+
+/** Sends a form with a file. It times out when no byte has moved for a while, however long it runs. */
+export const upload = async (url, form, {key, onProgress} = {}) => {
+    const stop = new AbortController();
+    const {signal: ended} = session.ended;
+    const abort = () => stop.abort();
+    let stall = setTimeout(abort, STALL_MS);
+    const onUploadProgress = ({progress}) => {
+        clearTimeout(stall);
+        stall = setTimeout(abort, STALL_MS);
+        onProgress?.(progress ?? 0);
+    };
+    ended.addEventListener('abort', abort);
+    try {
+        const headers = {'Content-Type': 'multipart/form-data'};
+        return await request({
+            method: 'post',
+            url,
+            data: form,
+            key,
+            headers,
+            timeout: 0,
+            signal: stop.signal,
+            onUploadProgress,
+        });
+    } finally {
+        clearTimeout(stall);
+        ended.removeEventListener('abort', abort);
+    }
+};
+
+export const isServerReachable = () =>
+    get('/health').then(
+        () => true,
+        () => false,
+    );

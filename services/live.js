@@ -1,0 +1,38 @@
+import {locate} from './http';
+
+const FIRST_WAIT_MS = 500;
+const LONGEST_WAIT_MS = 15_000;
+const REFUSED = [4401, 4403];
+
+/** Keeps a signed-in socket open, reconnecting with backoff. The first message of each is `ready`. */
+export const connectLive = ({onMessage, onRefused}) => {
+    const {uri, token} = locate('/ws');
+    let wait = FIRST_WAIT_MS;
+    let socket;
+    let timer;
+
+    const close = () => {
+        clearTimeout(timer);
+        if (!socket) return;
+        Object.assign(socket, {onopen: null, onmessage: null, onclose: null});
+        socket.close();
+    };
+
+    const open = () => {
+        close();
+        socket = new WebSocket(uri.replace(/^http/, 'ws'));
+        socket.onopen = () => socket.send(JSON.stringify({type: 'auth', token}));
+        socket.onmessage = ({data}) => {
+            wait = FIRST_WAIT_MS;
+            onMessage(JSON.parse(data));
+        };
+        socket.onclose = ({code}) => {
+            timer = setTimeout(open, wait * (0.5 + Math.random() / 2));
+            wait = Math.min(wait * 2, LONGEST_WAIT_MS);
+            if (REFUSED.includes(code)) onRefused();
+        };
+    };
+
+    open();
+    return {reconnect: open, close};
+};

@@ -1,0 +1,11 @@
+import {setStringAsync} from 'expo-clipboard';
+import {Share} from 'react-native';
+
+export const copyText = (text) => setStringAsync(text);
+
+/** Whether a share sheet opened. Where the browser has none, the text is copied instead. */
+export const shareText = (message) =>
+    Share.share({message}).then(
+        () => true,
+        (error) => error.name === 'AbortError' || copyText(message).then(() => false),
+    );

@@ -1,0 +1,25 @@
+import {create} from 'zustand';
+import {dateOf, MINUTE} from '@/domain/time';
+
+let offset = 0;
+
+/** The server's clock is the official one, so the device's is corrected by each reply. */
+export const serverNow = () => Date.now() + offset;
+
+const read = () => ({now: serverNow(), today: dateOf(serverNow())});
+
+export const useClock = create(read);
+
+/** Updates the store when the minute has changed. */
+export const tickClock = () => {
+    if (Math.floor(serverNow() / MINUTE) !== Math.floor(useClock.getState().now / MINUTE)) useClock.setState(read());
+};
+
+export const setServerTime = (instant) => {
+    offset = Date.parse(instant) - Date.now();
+    tickClock();
+};
+
+/** Milliseconds, renewed each minute. */
+export const useNow = () => useClock((state) => state.now);
+export const useToday = () => useClock((state) => state.today);

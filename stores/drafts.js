@@ -1,0 +1,88 @@
+/** A report from its first letter until it is queued. A draft is an outbox item, so submitting is one write. */
+import {Refusal} from '@/domain/errors';
+import {checkInput} from '@/domain/inputs/check';
+import {reportInput} from '@/domain/inputs/tasks';
+import {LIMITS} from '@/domain/limits';
+import {newId} from '@/services/ids';
+import {keepPicked, pick} from '@/services/picker';
+import {showFailure} from './feedback';
+import {newItem, queueComplete} from './outbox';
+import {sendQueued} from './outboxSender';
+import {discardFiles, dropItem, findItem, nextSeq, putItem, useOutbox} from './outboxStore';
+
+export {openDeviceSettings} from '@/services/device';
+export {dropItem as discardReport};
+
+const storedDraft = ({items}, taskId) => items.findLast((item) => item.state === 'draft' && item.taskId === taskId);
+
+/** After a redo, the author's last report is the starting point. */
+const startingPoint = (task) => {
+    const last = task.reports?.at(-1);
+    if (task.status !== 'redo' || last?.authorId !== task.assigneeId) return {memo: '', files: []};
+    return {memo: last.memo, files: last.attachments.map((attachment) => ({...attachment, attachment}))};
+};
+
+const draftOf = (task) =>
+    storedDraft(useOutbox.getState(), task.id) ??
+    newItem(task, {type: 'report', state: 'draft', ...startingPoint(task)});
+
+export const useDraft = (task) => useOutbox((state) => storedDraft(state, task.id)) ?? startingPoint(task);
+
+export const setMemo = (task, memo) => putItem({...draftOf(task), memo}).catch(showFailure);
+
+export const removeFile = async (task, file) => {
+    const draft = draftOf(task);
+    await putItem({...draft, files: draft.files.filter(({id}) => id !== file.id)});
+    await discardFiles([file]);
+};
+
+/** Keeps every picked file that it can, and then throws why the first of the others failed. */
+export const attachFrom = async (task, source) => {
+    const {owner} = useOutbox.getState();
+    const room = () => LIMITS.attachments - draftOf(task).files.length;
+    const failures = [];
+    for (const asset of await pick(source, room())) {
+        try {
+            if (room() <= 0) throw new Refusal('too_many_files', {max: LIMITS.attachments});
+            const file = await keepPicked(asset);
+            if (useOutbox.getState().owner !== owner) return discardFiles([file]);
+            const draft = draftOf(task);
+            await putItem({...draft, files: [...draft.files, file]});
+        } catch (error) {
+            failures.push(error);
+        }
+    }
+    if (failures.length) throw failures[0];
+};
+
+/** `task` has the queue laid over it. A todo task is completed first. */
+export const submitDraft = async (task) => {
+    const draft = draftOf(task);
+    checkInput(reportInput, {taskId: task.id, memo: draft.memo, attachmentIds: draft.files.map((file) => file.id)});
+    if (task.status === 'todo') queueComplete(task);
+    // The report is queued in memory even when the device cannot store it.
+    await putItem({...draft, state: 'waiting', seq: nextSeq()}).finally(() => void sendQueued(task.id));
+};
+
+export const retryUpload = async ({id}) => {
+    const item = findItem(id);
+    await putItem({...item, state: 'waiting'}).finally(() => void sendQueued(item.taskId));
+};
+
+/**
+ * Makes an unsent report its task's draft again, joined with any draft begun since. Its files
+ * upload anew, because the server drops uploads that no report took.
+ */
+export const reopenAsDraft = async (item) => {
+    const since = storedDraft(useOutbox.getState(), item.taskId);
+    const files = [...item.files, ...(since?.files ?? []).filter(({id}) => !item.files.some((file) => file.id === id))];
+    await putItem({
+        ...item,
+        state: 'draft',
+        error: undefined,
+        seq: nextSeq(),
+        memo: [item.memo, since?.memo].filter(Boolean).join('\n'),
+        files: files.map((file) => (file.isLocal ? {...file, attachment: undefined, uploadKey: newId()} : file)),
+    });
+    if (since) await dropItem({...since, files: []});
+};

@@ -1,0 +1,72 @@
+import {create} from 'zustand';
+import {formatError} from '@/helpers/format';
+import i18n from '@/locales';
+
+const BANNER_MS = 5000;
+const MOST_BANNERS = 2;
+
+/** `hosts` are the mounted DialogHosts; only the last, which is in the top sheet, shows the dialog. */
+export const useFeedback = create(() => ({dialog: null, hosts: [], banners: []}));
+
+/** Returns the function that takes the host off again. */
+export const registerDialogHost = (id) => {
+    useFeedback.setState(({hosts}) => ({hosts: [...hosts, id]}));
+    return () => useFeedback.setState(({hosts}) => ({hosts: hosts.filter((host) => host !== id)}));
+};
+
+export const answerDialog = (value) => {
+    const {dialog} = useFeedback.getState();
+    useFeedback.setState({dialog: null});
+    dialog?.resolve(value);
+};
+
+/** Asks with `choices` of `{value, label, variant?}` and Cancel. Gives the value, or undefined. */
+export const ask = ({title, message, choices, cancelLabel}) =>
+    new Promise((resolve) => {
+        answerDialog(undefined);
+        useFeedback.setState({dialog: {title, message, choices, cancelLabel, resolve}});
+    });
+
+export const confirm = ({label, variant = 'danger', ...question}) =>
+    ask({...question, choices: [{value: true, label, variant}]});
+
+export const confirmDiscard = () =>
+    confirm({
+        title: i18n.t('common.discardTitle'),
+        label: i18n.t('common.discard'),
+        cancelLabel: i18n.t('common.keepEditing'),
+    });
+
+export const withRetryPrompt = async (action) => {
+    try {
+        return await action();
+    } catch (error) {
+        const isRetried =
+            error.code === 'timeout' &&
+            (await confirm({title: formatError(error), label: i18n.t('common.retry'), variant: 'primary'}));
+        if (!isRetried) throw error;
+        return withRetryPrompt(action);
+    }
+};
+
+export const dismissBanner = (banner) =>
+    useFeedback.setState(({banners}) => ({banners: banners.filter((other) => other !== banner)}));
+
+/** A passing message: `{title, message?, tone?, onPress?}`. A failure stays twice as long. */
+export const showBanner = (fields) => {
+    const banner = {tone: 'success', ...fields, key: `${fields.title}${fields.message}`};
+    useFeedback.setState(({banners}) => ({
+        banners: [...banners.filter(({key}) => key !== banner.key), banner].slice(-MOST_BANNERS),
+    }));
+    setTimeout(dismissBanner, BANNER_MS * (banner.tone === 'error' ? 2 : 1), banner);
+};
+
+export const showFailure = (error, about) => {
+    if (error.code === 'session_ended') return;
+    showBanner({tone: 'error', title: about ?? formatError(error), message: about && formatError(error)});
+};
+
+export const clearFeedback = () => {
+    answerDialog(undefined);
+    useFeedback.setState({banners: []});
+};

@@ -1,0 +1,27 @@
+import {useCallback} from 'react';
+import * as members from '@/services/members';
+import {useRead, writing} from './queries';
+
+const TOPICS = ['members', 'tasks', 'rules'];
+
+/** Live events keep it fresh, so the many rows that show a name do not each fetch it. */
+export const useMembers = () => useRead(['members'], members.fetchMembers, {staleTime: Infinity});
+
+/** `nameOf(id)`, for a user's or a membership's id. */
+export const useNames = () => {
+    const {data} = useMembers();
+    return useCallback(
+        (id) => data?.find((member) => member.userId === id || member.id === id)?.displayName ?? '',
+        [data],
+    );
+};
+
+export const activeInstructors = (list = []) =>
+    list.filter((member) => member.status === 'active' && member.role === 'instructor');
+
+export const inviteMember = writing(TOPICS, members.invite);
+export const renewInvite = writing(TOPICS, members.renewInvite);
+export const admitMember = writing(TOPICS, members.admit);
+export const updateMember = writing(TOPICS, members.update);
+export const removeMember = writing(TOPICS, members.remove);
+export const handOver = writing(TOPICS, members.handOver);

@@ -1,0 +1,72 @@
+/** What the instructor does to a task. It shows at once, and is sent when it can be. */
+import {useMemo} from 'react';
+import {useShallow} from 'zustand/react/shallow';
+import {checkSubItem, complete, isOpen} from '@/domain/tasks';
+import {newId} from '@/services/ids';
+import {showFailure} from './feedback';
+import {sendQueued, stopSending} from './outboxSender';
+import {isQueued, loadItems, nextSeq, putItem, unloadItems, useOutbox} from './outboxStore';
+
+export const openOutbox = async (membershipId) => {
+    await loadItems(membershipId);
+    sendQueued();
+};
+
+export const closeOutbox = () => {
+    stopSending();
+    unloadItems();
+};
+
+export const newItem = (task, fields) => ({
+    id: newId(),
+    seq: nextSeq(),
+    state: 'waiting',
+    taskId: task.id,
+    title: task.title,
+    ...fields,
+});
+
+const enqueue = (task, fields) => {
+    putItem(newItem(task, fields)).catch((error) => showFailure(error, task.title));
+    sendQueued(task.id);
+};
+
+export const queueCheck = (task, subItemId, checked) => enqueue(task, {type: 'check', subItemId, checked});
+
+export const queueComplete = (task) => enqueue(task, {type: 'complete'});
+
+const applyItem = (task, item) => {
+    if (!isOpen(task)) return task;
+    if (item.type === 'report') return {...task, queuedReport: item};
+    if (item.type === 'complete') return task.status === 'redo' ? task : {...task, ...complete(task), isPending: true};
+    if (!task.subItems.some(({id}) => id === item.subItemId)) return task;
+    return {
+        ...task,
+        ...checkSubItem(task, item.subItemId, item.checked),
+        isPending: true,
+        pendingIds: [...(task.pendingIds ?? []), item.subItemId],
+    };
+};
+
+/**
+ * The server's newest copy of a task with its queued items laid over it, so that no refresh undoes
+ * a check. It gains `isPending`, `pendingIds` (of sub-items) and `queuedReport`.
+ */
+export const overlay = (task, confirmed, items) =>
+    items.reduce(applyItem, confirmed?.version > task.version ? {...task, ...confirmed} : task);
+
+export const useLiveTask = (task) => {
+    const confirmed = useOutbox((state) => state.confirmed[task.id]);
+    const items = useOutbox(
+        useShallow((state) => state.items.filter((item) => item.taskId === task.id && isQueued(item))),
+    );
+    return useMemo(() => overlay(task, confirmed, items), [task, confirmed, items]);
+};
+
+export const useUploadProgress = (fileId) => useOutbox((state) => state.progress[fileId]);
+
+/** Reports that the server refused, or whose upload gave up. */
+export const useUnsentReports = () =>
+    useOutbox(useShallow((state) => state.items.filter((item) => ['refused', 'upload_failed'].includes(item.state))));
+
+export const countUnsent = () => useOutbox.getState().items.filter((item) => item.state !== 'draft').length;

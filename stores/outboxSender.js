@@ -1,0 +1,110 @@
+/** Sends the queue: in order within a task, and each task apart from the others. */
+import {isRefusal, isUnreachable} from '@/services/failure';
+import {isServerReachable} from '@/services/http';
+import {check, complete, report, uploadFile} from '@/services/tasks';
+import {useConnection} from './connection';
+import {showFailure} from './feedback';
+import {confirmTask, dropItem, isQueued, putItem, setProgress, useOutbox, whenStored} from './outboxStore';
+import {refreshSoon} from './queries';
+
+const SENDERS = {check, complete, report};
+const UPLOAD_RETRIES = 3;
+const FIRST_WAIT_MS = 500;
+const LONGEST_WAIT_MS = 30_000;
+
+/** By task id: `{isSending, timer, failures, failedUploads}`. */
+let lanes = new Map();
+
+const headOf = (taskId) => useOutbox.getState().items.find((item) => item.taskId === taskId && isQueued(item));
+
+const uploadNext = async (item, file, isOpen) => {
+    try {
+        const attachment = await uploadFile(file, (fraction) => isOpen() && setProgress(file.id, fraction));
+        if (isOpen())
+            await putItem({
+                ...item,
+                files: item.files.map((other) => (other === file ? {...file, attachment} : other)),
+            });
+    } finally {
+        setProgress(file.id, undefined);
+    }
+};
+
+const deliver = async (item, isOpen) => {
+    const reply = await SENDERS[item.type](item);
+    if (!isOpen()) return;
+    confirmTask(reply.task ?? reply);
+    refreshSoon('tasks');
+    await dropItem(item);
+};
+
+const refuse = (item, error) => {
+    showFailure(error, item.title);
+    refreshSoon('tasks');
+    return item.type === 'report'
+        ? putItem({...item, state: 'refused', error: {code: error.code, details: error.details}})
+        : dropItem(item);
+};
+
+/** Takes the item one step on. Returns false when the lane should wait before the next try. */
+const advance = async (item, lane, isOpen) => {
+    const file = item.files?.find((candidate) => !candidate.attachment);
+    try {
+        await (file ? uploadNext(item, file, isOpen) : deliver(item, isOpen));
+        Object.assign(lane, {failures: 0, failedUploads: 0});
+        return true;
+    } catch (error) {
+        const isFailedUpload = file && isOpen() && (!isUnreachable(error) || (await isServerReachable()));
+        if (!isOpen()) return true;
+        if (isRefusal(error) || error.code === 'file_lost') await refuse(item, error);
+        else if (isFailedUpload && (lane.failedUploads += 1) > UPLOAD_RETRIES)
+            await putItem({...item, state: 'upload_failed'});
+        else return false;
+        return true;
+    }
+};
+
+const drain = async (taskId, lane) => {
+    const {owner} = useOutbox.getState();
+    const isOpen = () => useOutbox.getState().owner === owner;
+    for (;;) {
+        await whenStored();
+        const item = headOf(taskId);
+        if (!isOpen() || item?.state !== 'waiting' || !useConnection.getState().isOnline) return true;
+        if (!(await advance(item, lane, isOpen))) return false;
+    }
+};
+
+const sendLane = async (taskId) => {
+    const own = lanes;
+    const lane = own.get(taskId) ?? {failures: 0, failedUploads: 0};
+    if (lane.isSending) return;
+    clearTimeout(lane.timer);
+    own.set(taskId, Object.assign(lane, {isSending: true}));
+
+    const isDrained = await drain(taskId, lane).catch((error) => showFailure(error));
+    lane.isSending = false;
+    if (own !== lanes) return;
+    if (!isDrained)
+        lane.timer = setTimeout(sendLane, Math.min(FIRST_WAIT_MS * 2 ** lane.failures++, LONGEST_WAIT_MS), taskId);
+    else if (headOf(taskId)?.state !== 'waiting') own.delete(taskId);
+    else if (useConnection.getState().isOnline) sendLane(taskId);
+};
+
+/** Sends what is waiting now, without sitting out any backoff. */
+export const sendQueued = (taskId) => {
+    const taskIds = taskId
+        ? [taskId]
+        : new Set(
+              useOutbox
+                  .getState()
+                  .items.filter(isQueued)
+                  .map((item) => item.taskId),
+          );
+    return Promise.all([...taskIds].map(sendLane));
+};
+
+export const stopSending = () => {
+    lanes.forEach((lane) => clearTimeout(lane.timer));
+    lanes = new Map();
+};

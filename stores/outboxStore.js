@@ -1,0 +1,71 @@
+/**
+ * The instructor's unsent work, one stored record per item, under its membership:
+ * `{id, seq, type, state, taskId, title}` and
+ * - type `check`: `subItemId, checked`
+ * - type `complete`
+ * - type `report`: `memo, files, error?`; a file is `{id, name, kind, sizeBytes, isLocal, uploadKey, attachment?}`
+ * `state` is `waiting`, and for a report also `draft`, `upload_failed` or `refused`.
+ */
+import {create} from 'zustand';
+import {discard} from '@/services/localFiles';
+import {loadAll, remove, save} from '@/services/storage';
+
+/** `confirmed` holds tasks as the server last returned them to a write; `progress` is per file. */
+const EMPTY = {owner: null, items: [], confirmed: {}, progress: {}};
+
+export const useOutbox = create(() => EMPTY);
+
+export const isQueued = (item) => item.state === 'waiting' || item.state === 'upload_failed';
+
+export const findItem = (id) => useOutbox.getState().items.find((item) => item.id === id);
+
+const prefixOf = (membershipId) => `outbox/${membershipId}/`;
+const keyOf = (item) => prefixOf(useOutbox.getState().owner.membershipId) + item.id;
+const inOrder = (items) => items.sort((a, b) => a.seq - b.seq);
+const others = (item) => useOutbox.getState().items.filter(({id}) => id !== item.id);
+
+let lastWrite = Promise.resolve();
+
+const inTurn = (write) => {
+    const result = lastWrite.then(write);
+    lastWrite = result.catch(() => {});
+    return result;
+};
+
+/** Resolves once storage has caught up with the store. */
+export const whenStored = () => lastWrite;
+
+export const loadItems = async (membershipId) => {
+    const items = await inTurn(() => loadAll(prefixOf(membershipId)));
+    useOutbox.setState({...EMPTY, owner: {membershipId}, items: inOrder(items)});
+};
+
+export const unloadItems = () => useOutbox.setState(EMPTY);
+
+/** After every other item, even when the device's clock has gone back. */
+export const nextSeq = () => Math.max(Date.now(), ...useOutbox.getState().items.map((item) => item.seq + 1));
+
+/** Shows the item at once, and resolves when it is stored. */
+export const putItem = (item) => {
+    const key = keyOf(item);
+    useOutbox.setState({items: inOrder([...others(item), item])});
+    return inTurn(() => save(key, item));
+};
+
+export const discardFiles = (files) =>
+    Promise.all(files.filter((file) => file.isLocal).map((file) => discard(file.id)));
+
+export const dropItem = async (item) => {
+    const key = keyOf(item);
+    useOutbox.setState({items: others(item)});
+    await inTurn(() => remove(key));
+    await discardFiles(item.files ?? []);
+};
+
+export const confirmTask = (task) =>
+    useOutbox.setState(({confirmed}) =>
+        confirmed[task.id]?.version > task.version ? {} : {confirmed: {...confirmed, [task.id]: task}},
+    );
+
+export const setProgress = (fileId, fraction) =>
+    useOutbox.setState(({progress}) => ({progress: {...progress, [fileId]: fraction}}));

@@ -1,0 +1,84 @@
+/**
+ * Server data. The first part of a query's key is its topic: a write or a live event names topics,
+ * and their queries are fetched again.
+ */
+import {QueryClient, useInfiniteQuery, useQuery} from '@tanstack/react-query';
+import {useMemo} from 'react';
+
+const PAGE_SIZE = 50;
+
+export const queryClient = new QueryClient({
+    defaultOptions: {
+        queries: {
+            networkMode: 'always',
+            retry: false,
+            gcTime: Infinity,
+            staleTime: 0,
+            refetchOnWindowFocus: false,
+            refetchOnReconnect: false,
+        },
+    },
+});
+
+export const useRead = (queryKey, fetch, options) => useQuery({queryKey, queryFn: () => fetch(), ...options});
+
+/** A paged list. `fetchPage({limit, cursor})` gives `{items, nextCursor}`; `data` is the items so far. */
+export const usePages = (queryKey, fetchPage, options) => {
+    const {
+        data: paged,
+        error,
+        isFetching,
+        refetch,
+        hasNextPage,
+        fetchNextPage,
+    } = useInfiniteQuery({
+        queryKey,
+        queryFn: ({pageParam}) => fetchPage({limit: PAGE_SIZE, cursor: pageParam ?? undefined}),
+        initialPageParam: null,
+        getNextPageParam: (page) => page.nextCursor,
+        ...options,
+    });
+    const data = useMemo(() => paged?.pages.flatMap((page) => page.items), [paged]);
+    return {
+        data,
+        error,
+        isFetching,
+        refetch,
+        hasMore: hasNextPage,
+        loadMore: () => hasNextPage && !isFetching && fetchNextPage(),
+    };
+};
+
+/** A fetch that is under way may predate the change, so it is dropped too. */
+export const refresh = async (...topics) => {
+    const filters = {predicate: ({queryKey}) => !topics.length || topics.includes(queryKey[0])};
+    await queryClient.cancelQueries(filters);
+    await queryClient.invalidateQueries(filters);
+};
+
+const due = new Set();
+let isRefreshing = false;
+
+/** For events, which come in bursts: one refresh runs at a time, and covers all that came meanwhile. */
+export const refreshSoon = async (topic) => {
+    due.add(topic);
+    if (isRefreshing) return;
+    isRefreshing = true;
+    while (due.size) {
+        const topics = [...due];
+        due.clear();
+        await refresh(...topics);
+    }
+    isRefreshing = false;
+};
+
+/** Wraps a write so that its topics are fetched again, also after a refusal, which often means stale data. */
+export const writing =
+    (topics, action) =>
+    async (...args) => {
+        try {
+            return await action(...args);
+        } finally {
+            refresh(...topics);
+        }
+    };

@@ -1,0 +1,75 @@
+import {useEffect, useMemo} from 'react';
+import {groupHome} from '@/domain/home';
+import {startOfDay} from '@/domain/time';
+import * as tasks from '@/services/tasks';
+import {useToday} from './clock';
+import {confirmTask} from './outboxStore';
+import {queryClient, usePages, useRead, writing} from './queries';
+
+const HOME = ['tasks', 'home'];
+const TOPICS = ['tasks', 'rules'];
+const detailKey = (id) => ['tasks', 'detail', id];
+
+export const useHome = (options) => useRead(HOME, tasks.fetchHome, options);
+
+const prefetchTask = (id) => queryClient.prefetchQuery({queryKey: detailKey(id), queryFn: () => tasks.fetchTask(id)});
+
+/** The sections of an instructor's Home for today, also from yesterday's cache. */
+export const useTodos = () => {
+    const {data: home, error, isFetching, refetch} = useHome();
+    const today = useToday();
+    const data = useMemo(() => home && groupHome(Object.values(home).flat(), startOfDay(today)), [home, today]);
+    // A redo starts from the last report, which must be at hand offline too.
+    useEffect(() => home?.redo.forEach((task) => prefetchTask(task.id)), [home?.redo]);
+    return {data, error, isFetching, refetch};
+};
+
+export const useTaskList = (filters) =>
+    usePages(['tasks', 'list', filters], (page) => tasks.fetchTasks({...filters, ...page}));
+
+const tasksIn = (data) => {
+    if (data?.pages) return data.pages.flatMap((page) => page.items);
+    if (data?.toReview) return data.toReview.map(({task, report}) => ({...task, reports: [report]}));
+    return data?.today ? Object.values(data).flat() : [];
+};
+
+const newestListed = (id) =>
+    queryClient
+        .getQueriesData({queryKey: ['tasks']})
+        .flatMap(([, data]) => tasksIn(data))
+        .filter((task) => task.id === id)
+        .sort((a, b) => b.version - a.version)[0];
+
+/** A task. Until its detail is fetched, or without a connection, a list's copy stands in, with no history. */
+export const useTask = (id) => {
+    const {data: detail, error, isFetching, refetch} = useRead(detailKey(id), () => tasks.fetchTask(id));
+    const listed = useMemo(() => newestListed(id), [id]);
+    const data = useMemo(
+        () => (listed && !(detail?.version >= listed.version) ? {...detail, ...listed} : detail),
+        [detail, listed],
+    );
+    return {data, error, isFetching, refetch};
+};
+
+export const createTask = writing(TOPICS, tasks.create);
+export const updateTask = writing(TOPICS, tasks.update);
+
+/** The task's own screen is closing, so its detail is not fetched again. */
+export const deleteTask = writing(TOPICS, async (id, onDeleted) => {
+    await tasks.remove(id);
+    onDeleted?.();
+    queryClient.removeQueries({queryKey: detailKey(id)});
+});
+
+/** Decides on a report, and gives the id of the next task that waits for review. */
+export const reviewReport = writing(TOPICS, async (report, decision) => {
+    confirmTask((await tasks.review(report.id, decision)).task);
+    const queue = queryClient.getQueryData(HOME)?.toReview ?? [];
+    const place = Math.max(
+        0,
+        queue.findIndex((entry) => entry.report.id === report.id),
+    );
+    const toReview = queue.filter((entry) => entry.report.id !== report.id);
+    queryClient.setQueryData(HOME, (home) => home && {...home, toReview});
+    return (toReview[place] ?? toReview[0])?.task.id;
+});
