@@ -1,0 +1,82 @@
+import {createNavigationContainerRef, DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {Suspense, useEffect, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Platform} from 'react-native';
+import {useColors} from '@/context/theme';
+import {showBanner} from '@/stores/feedback';
+import {onAlert} from '@/stores/notifications';
+import {useAccount} from '@/stores/session';
+import {startSync} from '@/stores/sync';
+import {describeAlert, openAlert} from './home/alerts';
+import {roleOf, screensFor} from './screens';
+import TabNavigator from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+export const navigationRef = createNavigationContainerRef();
+
+const pathsOf = (screens) => Object.fromEntries(screens.map(({name, path}) => [name, path]));
+
+/** A page opened by its address sits on the tabs, so that Back has somewhere to go. */
+const linkingFor = ({tabs, stack}) => ({
+    enabled: Platform.OS === 'web',
+    prefixes: [],
+    config: {
+        path: 'app',
+        initialRouteName: tabs.length ? 'Tabs' : stack[0].name,
+        screens: {...(tabs.length && {Tabs: {screens: pathsOf(tabs)}}), ...pathsOf(stack)},
+    },
+});
+
+const withSuspense = ({children}) => <Suspense>{children}</Suspense>;
+
+const RootNavigator = () => {
+    const {t} = useTranslation();
+    const colors = useColors();
+    const account = useAccount();
+    const role = roleOf(account);
+    const {id: membershipId, status} = account?.membership ?? {};
+    const screens = useMemo(() => screensFor(role), [role]);
+    const linking = useMemo(() => linkingFor(screens), [screens]);
+    const theme = useMemo(
+        () => ({
+            ...DefaultTheme,
+            dark: colors.scheme === 'dark',
+            colors: {...DefaultTheme.colors, background: colors.page},
+        }),
+        [colors],
+    );
+
+    useEffect(() => (membershipId ? startSync(status) : undefined), [membershipId, status]);
+    useEffect(
+        () =>
+            onAlert((alert) =>
+                showBanner({tone: 'accent', ...describeAlert(alert), onPress: () => openAlert(navigationRef, alert)}),
+            ),
+        [],
+    );
+
+    return (
+        <NavigationContainer
+            key={`${membershipId} ${role}`}
+            ref={navigationRef}
+            linking={linking}
+            theme={theme}
+            documentTitle={{formatter: () => t('common.appName')}}
+        >
+            <Stack.Navigator screenOptions={{headerShown: false}} screenLayout={withSuspense}>
+                {screens.tabs.length > 0 && (
+                    <Stack.Screen name="Tabs">
+                        {() => <TabNavigator tabs={screens.tabs} menu={screens.menu} />}
+                    </Stack.Screen>
+                )}
+                {screens.stack.map(({name, component}) => (
+                    <Stack.Screen key={name} name={name} component={component} />
+                ))}
+            </Stack.Navigator>
+        </NavigationContainer>
+    );
+};
+
+export default RootNavigator;

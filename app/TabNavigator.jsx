@@ -1,0 +1,37 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import PropTypes from 'prop-types';
+import {Suspense} from 'react';
+import {useTranslation} from 'react-i18next';
+import TabBar from '@/components/TabBar';
+import {MenuContext} from '@/context/menu';
+import {useIsDirector} from '@/stores/session';
+import {useHome} from '@/stores/tasks';
+
+const Tab = createBottomTabNavigator();
+
+const countToReview = (home) => home.toReview?.length;
+const withSuspense = ({children}) => <Suspense>{children}</Suspense>;
+const drawBar = (props) => <TabBar {...props} />;
+
+const TabNavigator = ({tabs, menu}) => {
+    const {t} = useTranslation();
+    const {data: toReview} = useHome({enabled: useIsDirector(), select: countToReview});
+    return (
+        <MenuContext value={menu}>
+            <Tab.Navigator screenOptions={{headerShown: false}} screenLayout={withSuspense} tabBar={drawBar}>
+                {tabs.map(({name, component, tab}) => (
+                    <Tab.Screen
+                        key={name}
+                        name={name}
+                        component={component}
+                        options={{title: t(tab.label), icon: tab.icon, count: name === 'Home' ? toReview : 0}}
+                    />
+                ))}
+            </Tab.Navigator>
+        </MenuContext>
+    );
+};
+
+TabNavigator.propTypes = {tabs: PropTypes.array.isRequired, menu: PropTypes.array.isRequired};
+
+export default TabNavigator;

@@ -1,0 +1,64 @@
+import PropTypes from 'prop-types';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import FormField from '@/components/FormField';
+import Screen from '@/components/Screen';
+import Segmented from '@/components/Segmented';
+import SubmitButton from '@/components/SubmitButton';
+import {joinInput, signupInput} from '@/domain/inputs/accounts';
+import {LIMITS} from '@/domain/limits';
+import {join, signUp} from '@/stores/session';
+import AddressField from './AddressField';
+import {useAccountForm} from './useAccountForm';
+
+const SignUp = ({route}) => {
+    const {t} = useTranslation();
+    const form = useAccountForm({
+        defaults: {mode: route.params?.mode === 'join' ? 'join' : 'create', displayName: '', academyName: '', code: ''},
+        address: route.params?.address,
+        schemaOf: ({mode}) => (mode === 'join' ? joinInput : signupInput),
+        onSubmit: (input, {mode}) => (mode === 'join' ? join : signUp)(input),
+    });
+    const mode = useWatch({control: form.control, name: 'mode'});
+    const modes = ['create', 'join'].map((value) => ({value, label: t(`account.${value}`)}));
+
+    return (
+        <Screen title={t('account.signUp')} footer={<SubmitButton form={form} label={t(`account.${mode}`)} />}>
+            <FormField
+                form={form}
+                name="mode"
+                as={Segmented}
+                isLabelHidden
+                label={t('account.signUp')}
+                options={modes}
+            />
+            {mode === 'join' ? (
+                <FormField
+                    key="code"
+                    form={form}
+                    name="code"
+                    kind="code"
+                    label={t('account.code')}
+                    hint={t('account.codeHint')}
+                />
+            ) : (
+                <FormField key="academyName" form={form} name="academyName" label={t('account.academyName')} />
+            )}
+            <FormField form={form} name="displayName" autoComplete="name" label={t('account.yourName')} />
+            <FormField form={form} name="email" kind="email" label={t('common.email')} />
+            <FormField
+                form={form}
+                name="password"
+                kind="newPassword"
+                label={t('account.password')}
+                hint={t('account.passwordHint', {min: LIMITS.passwordMin})}
+                onSubmitEditing={form.submit}
+            />
+            <AddressField form={form} />
+        </Screen>
+    );
+};
+
+SignUp.propTypes = {route: PropTypes.object.isRequired};
+
+export default SignUp;

@@ -1,0 +1,84 @@
+import {useNavigation} from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import AppText from '@/components/AppText';
+import Button from '@/components/Button';
+import Card from '@/components/Card';
+import Checkbox from '@/components/Checkbox';
+import Notice from '@/components/Notice';
+import Row from '@/components/Row';
+import SubItemChecks from '@/components/SubItemChecks';
+import Tap from '@/components/Tap';
+import TaskBadges, {stripeOf, useIsOverdue} from '@/components/TaskBadges';
+import {describeProgress} from '@/components/TaskRow';
+import {isOpen, PROGRESS_STATUSES} from '@/domain/tasks';
+import {formatInstant} from '@/helpers/format';
+import {useToday} from '@/stores/clock';
+import {queueComplete, useLiveTask} from '@/stores/outbox';
+
+const MOST_SUB_ITEMS = 8;
+
+/** A to-do that can be checked off and reported without leaving Home. */
+const TodoCard = ({task: stored}) => {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    const today = useToday();
+    const task = useLiveTask(stored);
+    const isLate = useIsOverdue(task);
+    const {title, status, subItems} = task;
+    const isWorkable = isOpen(task) && !task.queuedReport;
+    const open = (screen) => () => navigation.navigate(screen, {taskId: task.id});
+
+    return (
+        <Card role="group" aria-label={title} stripe={stripeOf(task, isLate)}>
+            <Row gap="none">
+                {status !== 'redo' && (
+                    <Checkbox
+                        isLabelHidden
+                        label={t('tasks.completeNamed', {title})}
+                        value={PROGRESS_STATUSES.includes(status)}
+                        isDisabled={status !== 'todo'}
+                        onChange={() => queueComplete(task)}
+                    />
+                )}
+                <Tap aria-label={title} onPress={open('TaskDetail')} style={styles.title}>
+                    <AppText variant="strong" numberOfLines={3}>
+                        {title}
+                    </AppText>
+                    <AppText variant="small" tone={isLate ? 'error' : 'muted'}>
+                        {[t('tasks.due', {when: formatInstant(task.dueAt, today)}), describeProgress(t, task)]
+                            .filter(Boolean)
+                            .join(' · ')}
+                    </AppText>
+                </Tap>
+            </Row>
+            {status === 'redo' && <Notice tone="warning" icon="chatbubble-ellipses" message={task.redoComment} />}
+            {isWorkable && subItems.length > 0 && <SubItemChecks task={task} isEditable most={MOST_SUB_ITEMS} />}
+            {isWorkable && subItems.length > MOST_SUB_ITEMS && (
+                <Button
+                    variant="plain"
+                    isCompact
+                    label={t('home.showMore', {count: subItems.length - MOST_SUB_ITEMS})}
+                    onPress={open('TaskDetail')}
+                />
+            )}
+            <TaskBadges task={task} isTodoHidden />
+            {isWorkable && (
+                <Button
+                    isCompact
+                    variant={status === 'todo' ? 'secondary' : 'primary'}
+                    label={t('report.title')}
+                    onPress={open('Report')}
+                />
+            )}
+        </Card>
+    );
+};
+
+TodoCard.propTypes = {task: PropTypes.object.isRequired};
+
+const styles = StyleSheet.create({title: {flex: 1, justifyContent: 'center'}});
+
+export default memo(TodoCard);

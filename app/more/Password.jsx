@@ -1,0 +1,42 @@
+import PropTypes from 'prop-types';
+import {useTranslation} from 'react-i18next';
+import FormField from '@/components/FormField';
+import Notice from '@/components/Notice';
+import Screen from '@/components/Screen';
+import SubmitButton from '@/components/SubmitButton';
+import {passwordInput} from '@/domain/inputs/accounts';
+import {LIMITS} from '@/domain/limits';
+import {useAppForm} from '@/helpers/useAppForm';
+import {showBanner} from '@/stores/feedback';
+import {changePassword} from '@/stores/session';
+
+const Password = ({navigation}) => {
+    const {t} = useTranslation();
+    const handleDone = () => {
+        navigation.goBack();
+        showBanner({title: t('more.passwordChanged')});
+    };
+    const form = useAppForm({
+        defaults: {currentPassword: '', newPassword: ''},
+        schema: passwordInput,
+        onSubmit: (input) => changePassword(input),
+        onDone: handleDone,
+    });
+    return (
+        <Screen title={t('more.password')} footer={<SubmitButton form={form} />}>
+            <FormField form={form} name="currentPassword" kind="password" label={t('more.currentPassword')} />
+            <FormField
+                form={form}
+                name="newPassword"
+                kind="newPassword"
+                label={t('more.newPassword')}
+                hint={t('account.passwordHint', {min: LIMITS.passwordMin})}
+            />
+            <Notice message={t('more.passwordNote')} />
+        </Screen>
+    );
+};
+
+Password.propTypes = {navigation: PropTypes.object.isRequired};
+
+export default Password;

@@ -1,0 +1,59 @@
+import PropTypes from 'prop-types';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import AppText from '@/components/AppText';
+import Button from '@/components/Button';
+import Card from '@/components/Card';
+import FormField from '@/components/FormField';
+import InviteCode from '@/components/InviteCode';
+import Screen from '@/components/Screen';
+import SubmitButton from '@/components/SubmitButton';
+import {inviteInput} from '@/domain/inputs/accounts';
+import {useAppForm} from '@/helpers/useAppForm';
+import {useLeaveGuard} from '@/helpers/useLeaveGuard';
+import {inviteMember} from '@/stores/members';
+
+const Invite = ({navigation}) => {
+    const {t} = useTranslation();
+    const [invite, setInvite] = useState(null);
+    const handleDone = (result) => {
+        setInvite(result);
+        form.reset();
+    };
+    const form = useAppForm({
+        defaults: {name: '', phone: '', email: ''},
+        schema: inviteInput,
+        onSubmit: (input) => inviteMember(input),
+        onDone: handleDone,
+    });
+    useLeaveGuard(form);
+
+    if (invite) {
+        return (
+            <Screen title={t('roster.invite')} footer={<Button label={t('common.done')} onPress={navigation.goBack} />}>
+                <AppText>{t('roster.codeReady', {name: invite.membership.displayName})}</AppText>
+                <Card>
+                    <InviteCode code={invite.code} />
+                </Card>
+            </Screen>
+        );
+    }
+    return (
+        <Screen title={t('roster.invite')} footer={<SubmitButton form={form} label={t('roster.sendCode')} />}>
+            <FormField form={form} name="name" label={t('common.name')} />
+            <FormField form={form} name="phone" kind="phone" label={t('common.phone')} />
+            <FormField
+                form={form}
+                name="email"
+                kind="email"
+                autoComplete="off"
+                label={t('common.email')}
+                hint={t('roster.inviteHint')}
+            />
+        </Screen>
+    );
+};
+
+Invite.propTypes = {navigation: PropTypes.object.isRequired};
+
+export default Invite;

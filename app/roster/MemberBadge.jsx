@@ -1,0 +1,18 @@
+import PropTypes from 'prop-types';
+import {useTranslation} from 'react-i18next';
+import Badge from '@/components/Badge';
+
+const TONES = {active: 'success', invited: 'accent', waiting: 'warning', inactive: 'muted'};
+
+/** Someone who joined with the academy's code is `invited` too, and waits for the director. */
+export const standingOf = ({status, userId}) => (status === 'invited' && userId ? 'waiting' : status);
+
+const MemberBadge = ({member}) => {
+    const {t} = useTranslation();
+    const standing = standingOf(member);
+    return <Badge tone={TONES[standing]} label={t(`roster.status.${standing}`)} />;
+};
+
+MemberBadge.propTypes = {member: PropTypes.object.isRequired};
+
+export default MemberBadge;

@@ -1,0 +1,114 @@
+import {useNavigation} from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import FormField from '@/components/FormField';
+import LoadingScreen from '@/components/LoadingScreen';
+import Notice from '@/components/Notice';
+import Screen from '@/components/Screen';
+import Segmented from '@/components/Segmented';
+import SubmitButton from '@/components/SubmitButton';
+import {useAppForm} from '@/helpers/useAppForm';
+import {useLeaveGuard} from '@/helpers/useLeaveGuard';
+import {serverNow} from '@/stores/clock';
+import {createRules, updateRule, useRule} from '@/stores/rules';
+import {createTask, updateTask, useTask} from '@/stores/tasks';
+import AssigneeField from './AssigneeField';
+import DeadlineFields from './DeadlineFields';
+import {defaultsFor, fieldOf, inputFor, schemaFor} from './editorForm';
+import RepeatFields from './RepeatFields';
+import SubItemList from './SubItemList';
+
+const EditorForm = ({task, rule, assigneeId, repeat: firstRepeat}) => {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    const [defaults] = useState(() => defaultsFor({task, rule, assigneeId, repeat: firstRepeat, now: serverNow()}));
+
+    const save = (input, values) => {
+        if (task) return updateTask(task.id, input);
+        if (rule) return updateRule(rule.id, input);
+        return values.repeat === 'none' ? createTask(input) : createRules(input);
+    };
+    const showSaved = (saved) => {
+        if (task || rule) navigation.goBack();
+        else if (saved.items) navigation.replace('RuleDetail', {ruleId: saved.items[0].id});
+        else navigation.replace('TaskDetail', {taskId: saved.id});
+    };
+    const form = useAppForm({
+        defaults,
+        schema: (values) => schemaFor(values, rule),
+        toInput: (values) => inputFor(values, task),
+        fieldOf,
+        onSubmit: save,
+        onDone: showSaved,
+    });
+    useLeaveGuard(form);
+
+    const repeat = useWatch({control: form.control, name: 'repeat'});
+    const repeats = [...(rule ? [] : ['none']), 'daily', 'weekly'].map((value) => ({
+        value,
+        label: t(`editor.repeats.${value}`),
+    }));
+    const handleRepeat = (value) => {
+        form.setValue('repeat', value, {shouldDirty: true});
+        if (value === 'none') form.setValue('assigneeIds', form.getValues('assigneeIds').slice(0, 1));
+    };
+
+    const fields = (
+        <>
+            {Boolean(task?.recurringRuleId || rule) && (
+                <Notice message={t(rule ? 'editor.futureOnly' : 'editor.thisDayOnly')} />
+            )}
+            <FormField form={form} name="title" label={t('editor.title')} />
+            <FormField form={form} name="description" kind="long" label={t('editor.description')} />
+            {!task && <Segmented label={t('editor.repeat')} options={repeats} value={repeat} onChange={handleRepeat} />}
+            <FormField form={form} name="assigneeIds" as={AssigneeField} isMultiple={repeat !== 'none' && !rule} />
+            {repeat === 'none' ? <DeadlineFields form={form} /> : <RepeatFields form={form} rule={rule} />}
+        </>
+    );
+
+    return (
+        <Screen
+            title={t(task ? 'editor.editTask' : rule ? 'editor.editRule' : 'tasks.new')}
+            isScrolling={false}
+            footer={<SubmitButton form={form} />}
+        >
+            <FormField form={form} name="subItems" as={SubItemList} header={fields} />
+        </Screen>
+    );
+};
+
+EditorForm.propTypes = {
+    task: PropTypes.object,
+    rule: PropTypes.object,
+    assigneeId: PropTypes.string,
+    repeat: PropTypes.string,
+};
+
+const StoredEditor = ({kind, id}) => {
+    const {t} = useTranslation();
+    const useStored = kind === 'task' ? useTask : useRule;
+    return (
+        <LoadingScreen title={t('common.edit')} query={useStored(id)}>
+            {(stored) => <EditorForm {...{[kind]: stored}} />}
+        </LoadingScreen>
+    );
+};
+
+StoredEditor.propTypes = {kind: PropTypes.oneOf(['task', 'rule']).isRequired, id: PropTypes.string.isRequired};
+
+/** Edits `taskId` or `ruleId`. With neither it creates, and can start from `assigneeId` and `repeat`. */
+const TaskEditor = ({route}) => {
+    const {taskId, ruleId, assigneeId, repeat} = route.params ?? {};
+    const id = taskId ?? ruleId;
+    return id ? (
+        <StoredEditor key={id} kind={taskId ? 'task' : 'rule'} id={id} />
+    ) : (
+        <EditorForm assigneeId={assigneeId} repeat={repeat} />
+    );
+};
+
+TaskEditor.propTypes = {route: PropTypes.object.isRequired};
+
+export default TaskEditor;

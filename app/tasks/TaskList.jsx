@@ -1,0 +1,60 @@
+import PropTypes from 'prop-types';
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import EmptyState from '@/components/EmptyState';
+import IconButton from '@/components/IconButton';
+import PagedList from '@/components/PagedList';
+import Screen from '@/components/Screen';
+import TaskRow from '@/components/TaskRow';
+import {useNames} from '@/stores/members';
+import {useIsDirector} from '@/stores/session';
+import {useTaskList} from '@/stores/tasks';
+import TaskFilters from './TaskFilters';
+
+const NO_FILTERS = {status: undefined, assigneeId: undefined, date: undefined, ruleId: undefined};
+
+const TaskList = ({navigation, route}) => {
+    const {t} = useTranslation();
+    const isDirector = useIsDirector();
+    const nameOf = useNames();
+    const {status, assigneeId, date, ruleId} = route.params ?? {};
+    const tasks = useTaskList({assigneeId, date, ruleId, ...(status === 'overdue' ? {overdue: true} : {status})});
+    const renderTask = useCallback(
+        (task) => <TaskRow task={task} assigneeName={isDirector ? nameOf(task.assigneeId) : undefined} />,
+        [isDirector, nameOf],
+    );
+    const create = () => navigation.navigate('TaskEditor');
+
+    const empty =
+        status || assigneeId || date || ruleId ? (
+            <EmptyState
+                icon="funnel-outline"
+                message={t('tasks.noMatch')}
+                actionLabel={t('tasks.clearFilters')}
+                onAction={() => navigation.setParams(NO_FILTERS)}
+            />
+        ) : (
+            <EmptyState
+                icon="checkbox-outline"
+                message={t(isDirector ? 'tasks.empty' : 'tasks.emptyForInstructor')}
+                actionLabel={t('tasks.create')}
+                onAction={isDirector ? create : undefined}
+            />
+        );
+
+    return (
+        <Screen
+            isRoot
+            isScrolling={false}
+            title={t('tasks.title')}
+            actions={isDirector && <IconButton isFilled icon="add" label={t('tasks.new')} onPress={create} />}
+            band={<TaskFilters filters={{status, assigneeId, date, ruleId}} onChange={navigation.setParams} />}
+        >
+            <PagedList query={tasks} renderItem={renderTask} empty={empty} />
+        </Screen>
+    );
+};
+
+TaskList.propTypes = {navigation: PropTypes.object.isRequired, route: PropTypes.object.isRequired};
+
+export default TaskList;

@@ -1,0 +1,20 @@
+import {useTranslation} from 'react-i18next';
+import EmptyState from '@/components/EmptyState';
+import Screen from '@/components/Screen';
+import {useUnsentReports} from '@/stores/outbox';
+import UnsentReport from './UnsentReport';
+
+const Unsent = () => {
+    const {t} = useTranslation();
+    const items = useUnsentReports();
+    return (
+        <Screen title={t('unsent.title')}>
+            {items.map((item) => (
+                <UnsentReport key={item.id} item={item} />
+            ))}
+            {!items.length && <EmptyState icon="cloud-done-outline" message={t('unsent.empty')} />}
+        </Screen>
+    );
+};
+
+export default Unsent;

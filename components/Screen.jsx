@@ -1,0 +1,98 @@
+import {useNavigation} from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SPACE} from '@/constants/tokens';
+import {useStyles} from '@/context/theme';
+import AppText from './AppText';
+import IconButton from './IconButton';
+import OfflineBanner from './OfflineBanner';
+
+/**
+ * A page: header band, scrolling body and a footer that stays above the keyboard.
+ * `isRoot` pages (tabs, sign-in) have no Back. `heading` replaces the title, and `band` goes below it.
+ */
+const Screen = ({title, heading, actions, band, footer, isRoot = false, isScrolling = true, onBack, children}) => {
+    const {t} = useTranslation();
+    const styles = useStyles(makeStyles);
+    const insets = useSafeAreaInsets();
+    const navigation = useNavigation();
+    const bottom = isRoot ? 0 : insets.bottom;
+
+    return (
+        <KeyboardAvoidingView behavior="padding" style={styles.page}>
+            <View style={[styles.band, {paddingTop: insets.top}]}>
+                <View style={[styles.header, !isRoot && styles.headerWithBack]}>
+                    {!isRoot && (
+                        <IconButton
+                            icon="chevron-back"
+                            label={t('common.back')}
+                            onPress={onBack ?? navigation.goBack}
+                        />
+                    )}
+                    {heading ?? (
+                        <AppText role="heading" aria-level={1} variant="title" numberOfLines={2} style={styles.fills}>
+                            {title}
+                        </AppText>
+                    )}
+                    {actions}
+                </View>
+                {band && <View style={styles.below}>{band}</View>}
+            </View>
+            <OfflineBanner />
+            {isScrolling ? (
+                <ScrollView
+                    tabIndex={0}
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={[styles.content, !footer && {paddingBottom: SPACE.gutter + bottom}]}
+                >
+                    {children}
+                </ScrollView>
+            ) : (
+                <View style={[styles.fills, !footer && {paddingBottom: bottom}]}>{children}</View>
+            )}
+            {footer && <View style={[styles.footer, {paddingBottom: Math.max(bottom, SPACE.gap)}]}>{footer}</View>}
+        </KeyboardAvoidingView>
+    );
+};
+
+Screen.propTypes = {
+    title: PropTypes.string,
+    heading: PropTypes.node,
+    actions: PropTypes.node,
+    band: PropTypes.node,
+    footer: PropTypes.node,
+    isRoot: PropTypes.bool,
+    isScrolling: PropTypes.bool,
+    onBack: PropTypes.func,
+    children: PropTypes.node,
+};
+
+const makeStyles = (colors) =>
+    StyleSheet.create({
+        page: {flex: 1, backgroundColor: colors.page},
+        fills: {flex: 1},
+        band: {backgroundColor: colors.band, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.border},
+        header: {
+            flexDirection: 'row',
+            alignItems: 'center',
+            gap: SPACE.tiny,
+            minHeight: 68,
+            paddingHorizontal: SPACE.gutter,
+            paddingVertical: SPACE.gap,
+        },
+        headerWithBack: {paddingHorizontal: SPACE.small},
+        below: {paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gap, gap: SPACE.small},
+        content: {padding: SPACE.gutter, gap: SPACE.gutter},
+        footer: {
+            gap: SPACE.small,
+            paddingHorizontal: SPACE.gutter,
+            paddingTop: SPACE.gap,
+            borderTopWidth: 1,
+            borderColor: colors.border,
+            backgroundColor: colors.card,
+        },
+    });
+
+export default Screen;
