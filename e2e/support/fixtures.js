@@ -1,0 +1,84 @@
+import {AxeBuilder} from '@axe-core/playwright';
+import {test as base, expect} from '@playwright/test';
+import {createAcademy} from '../../testing/academy.js';
+import {startBackend} from '../../testing/backend.js';
+import {openPhone} from '../../testing/browser.js';
+
+export {expect};
+
+/**
+ * - `backend`: the real one, with a clock that the flow sets; `backendOptions` go to it.
+ * - `academy`: API clients for its `director`, `instructor` and `colleague`.
+ * - `open(account, options)`: a phone. A console error on it fails the flow, unless it matches
+ *   `options.expectedErrors`; Chromium logs one for each refused or failed request.
+ */
+export const test = base.extend({
+    backendOptions: [{}, {option: true}],
+    async backend({backendOptions}, use) {
+        const backend = await startBackend(backendOptions);
+        await use(backend);
+        await backend.close();
+    },
+    academy: async ({backend}, use) => use(await createAcademy(backend.url)),
+    async open({browser, backend}, use) {
+        const opened = [];
+        await use(async (account = backend.anonymous, {expectedErrors, ...options} = {}) => {
+            const page = await openPhone(browser, account, options);
+            opened.push({page, expectedErrors});
+            return page;
+        });
+        const errors = opened.flatMap(({page, expectedErrors}) =>
+            page.errors.filter((error) => !expectedErrors?.test(error)),
+        );
+        await Promise.all(opened.map(({page}) => page.context().close()));
+        expect(errors).toEqual([]);
+    },
+});
+
+// Screens below the top one stay in the page, so each query keeps to what shows.
+const byRole = (role) => (scope, name) =>
+    scope.getByRole(role, {name, exact: typeof name === 'string'}).filter({visible: true});
+
+export const [button, checkbox, radio, region, group, tab, heading, dialog] = [
+    'button',
+    'checkbox',
+    'radio',
+    'region',
+    'group',
+    'tab',
+    'heading',
+    'dialog',
+].map(byRole);
+export const field = (scope, label) =>
+    scope.getByLabel(label, {exact: true}).and(scope.locator('input, textarea')).filter({visible: true});
+export const text = (scope, content) =>
+    scope.getByText(content, {exact: typeof content === 'string'}).filter({visible: true});
+
+export const fillIn = async (scope, values) => {
+    for (const [label, value] of Object.entries(values)) await field(scope, label).fill(value);
+};
+
+/** Presses a picker's button and chooses files, each `{name, mimeType, buffer}`. */
+export const pickFiles = async (page, label, files) => {
+    const chooser = page.waitForEvent('filechooser');
+    await button(page, label).click();
+    await (await chooser).setFiles(files);
+};
+
+/** No serious fault by axe, and nothing that reaches past the screen's sides. */
+export const expectAccessible = async (page) => {
+    const {violations} = await new AxeBuilder({page}).analyze();
+    const serious = violations.filter(({impact}) => impact === 'serious' || impact === 'critical');
+    expect(serious.map(({id, nodes}) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`)).toEqual(
+        [],
+    );
+
+    const cutOff = await page.evaluate(() =>
+        [...document.querySelectorAll('[dir="auto"], input, textarea, button')]
+            .filter(
+                (element) => element.checkVisibility() && element.getBoundingClientRect().right > window.innerWidth + 1,
+            )
+            .map((element) => element.outerHTML.slice(0, 200)),
+    );
+    expect(cutOff).toEqual([]);
+};

@@ -1,0 +1,49 @@
+/** Stand-ins for native modules, and Node's network in place of the phone's. */
+import {readFileSync} from 'node:fs';
+import {runInThisContext} from 'node:vm';
+import {configure} from '@testing-library/react-native';
+import WebSocket from 'ws';
+import {pathOf} from './fileSystem';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+    require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('expo-file-system', () => require('./fileSystem'));
+jest.mock('expo-crypto', () => ({getRandomBytes: require('node:crypto').randomBytes}));
+jest.mock('expo-localization', () => ({getLocales: jest.fn(() => [{languageCode: 'en'}])}));
+jest.mock('expo-image-picker', () => ({
+    launchCameraAsync: jest.fn(),
+    launchImageLibraryAsync: jest.fn(),
+    requestCameraPermissionsAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({ImageManipulator: {manipulate: jest.fn()}, SaveFormat: {JPEG: 'jpeg'}}));
+jest.mock('expo-document-picker', () => ({getDocumentAsync: jest.fn()}));
+jest.mock('expo-sharing', () => ({shareAsync: jest.fn(async () => {})}));
+jest.mock('expo-clipboard', () => ({setStringAsync: jest.fn(async () => true)}));
+
+const node = runInThisContext('({fetch, Blob, FormData})');
+
+/** React Native's FormData takes a file as `{uri, name, type}`. */
+class PhoneFormData extends node.FormData {
+    append(name, value, ...rest) {
+        if (value.uri) super.append(name, new node.Blob([readFileSync(pathOf(value))], {type: value.type}), value.name);
+        else super.append(name, value, ...rest);
+    }
+}
+
+/** A phone's socket reports a failure only by closing. */
+class PhoneSocket extends WebSocket {
+    constructor(url) {
+        super(url);
+        this.on('error', () => {});
+    }
+}
+
+for (const [name, value] of Object.entries({...node, FormData: PhoneFormData, WebSocket: PhoneSocket})) {
+    Object.defineProperty(globalThis, name, {value, configurable: true, writable: true});
+}
+
+configure({asyncUtilTimeout: 30_000});
