@@ -6,9 +6,11 @@ import {openDatabase} from './db/index.js';
 import {findCaller} from './features/accounts/sessions.js';
 import {JOBS} from './features/index.js';
 import {openBus} from './gateways/bus.js';
+import {openChannels} from './gateways/channels.js';
 import {openFiles} from './gateways/files.js';
 import {openLimiter} from './gateways/limiter.js';
 import {createPasswords} from './gateways/passwords.js';
+import {openPolisher} from './gateways/polisher.js';
 import {serveSockets} from './gateways/sockets.js';
 import {createJobs} from './jobs.js';
 import {createLog} from './log.js';
@@ -22,11 +24,15 @@ const KEEP_ALIVE_MS = 65_000;
 export const openServices = async (settings, given = {}) => {
     await mkdir(settings.dataDir, {recursive: true, mode: 0o700});
     const log = given.log ?? createLog(settings.logLevel);
+    const channels = openChannels(settings);
+    const polisher = openPolisher(settings);
     const database = await openDatabase(settings, log);
     const services = {
         settings,
         log,
         database,
+        channels,
+        polisher,
         clock: () => Date.now(),
         passwords: createPasswords(),
         bus: await openBus(),

@@ -1,16 +1,35 @@
 import account from './account/screens';
+import contracts from './contracts/screens';
 import home from './home/screens';
 import more from './more/screens';
+import parents from './parents/screens';
+import payroll from './payroll/screens';
+import postings from './postings/screens';
 import roster from './roster/screens';
 import rules from './rules/screens';
+import schedule from './schedule/screens';
 import tasks from './tasks/screens';
+import work from './work/screens';
 
 /**
  * Every screen: `{name, path, component, roles}`, where `path` is its address in a browser.
  * `tab: {icon, label, roles?}` makes it a tab, and `menu: {icon, label, roles?}` a row of More.
  * Labels are locale keys. Tabs and rows keep this order.
  */
-export const SCREENS = [account, home, tasks, rules, roster, more].flat();
+export const SCREENS = [
+    account,
+    home,
+    tasks,
+    rules,
+    schedule,
+    roster,
+    work,
+    contracts,
+    payroll,
+    parents,
+    postings,
+    more,
+].flat();
 
 /** guest, waiting, removed, director or instructor. */
 export const roleOf = (account) => {

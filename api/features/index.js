@@ -4,14 +4,21 @@ import {forgetOldKeys} from '../http/idempotency.js';
 import accounts from './accounts/routes.js';
 import {removeUnusedUploads} from './attachments/cleanup.js';
 import attachments from './attachments/routes.js';
+import contracts from './contracts/routes.js';
 import home from './home/routes.js';
 import members from './members/routes.js';
 import notifications from './notifications/routes.js';
+import parentJobs from './parents/jobs.js';
+import parents from './parents/routes.js';
+import payroll from './payroll/routes.js';
+import postings from './postings/routes.js';
 import reports from './reports/routes.js';
 import closures from './rules/closureRoutes.js';
 import {createGenerator} from './rules/generator.js';
 import rules from './rules/routes.js';
+import schedule from './schedule/routes.js';
 import tasks from './tasks/routes.js';
+import work from './work/routes.js';
 
 const health = {
     route: 'GET /health',
@@ -34,6 +41,12 @@ export const ROUTES = [
     closures,
     accounts,
     members,
+    schedule,
+    contracts,
+    work,
+    payroll,
+    parents,
+    postings,
     health,
 ].flat();
 
@@ -41,4 +54,5 @@ export const JOBS = [
     {name: 'generator', everyMs: 500, create: createGenerator},
     {name: 'unused uploads', everyMs: HOUR, create: (services) => () => removeUnusedUploads(services)},
     {name: 'old keys', everyMs: HOUR, create: (services) => () => forgetOldKeys(services)},
+    ...parentJobs,
 ];

@@ -1,7 +1,13 @@
+import contracts from './contracts.js';
 import core from './core.js';
+import parents from './parents.js';
+import payroll from './payroll.js';
+import postings from './postings.js';
+import schedule from './schedule.js';
+import work from './work.js';
 
 /** Every error by its stable code: `[HTTP status, English, Korean]`. */
-export const ERRORS = {...core};
+export const ERRORS = {...core, ...schedule, ...contracts, ...work, ...payroll, ...parents, ...postings};
 
 export const describeError = (code, params = {}, language = 'en') =>
     ERRORS[code][language === 'ko' ? 2 : 1].replace(/{(\w+)}/g, (_, name) =>

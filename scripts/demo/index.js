@@ -4,11 +4,17 @@ import path from 'node:path';
 import {startServer} from '../../api/server.js';
 import {readSettings} from '../../api/settings.js';
 import {addDays, dateOf, instantAt} from '../../domain/time.js';
+import {addContracts} from './contracts.js';
+import {addParents} from './parents.js';
+import {addPayroll} from './payroll.js';
+import {addPostings} from './postings.js';
+import {addSchedule} from './schedule.js';
 import {createStaff} from './staff.js';
 import {addTasks} from './tasks.js';
+import {addWork} from './work.js';
 
 /** Each adds one area's sample data, and may return lines to print. */
-const AREAS = [addTasks];
+const AREAS = [addSchedule, addContracts, addWork, addPayroll, addPostings, addParents, addTasks];
 
 /**
  * The real backend in memory, filled with sample data through its API. While that is entered,
