@@ -5,6 +5,7 @@ import Loaded from '@/components/Loaded';
 import Section from '@/components/Section';
 import {useNames} from '@/stores/members';
 import {useHome} from '@/stores/tasks';
+import HandoverNotice from '../rules/HandoverNotice';
 import ProgressCard from './ProgressCard';
 import ReviewCard from './ReviewCard';
 import SomeOf from './SomeOf';
@@ -39,6 +40,7 @@ const DirectorBlocks = () => {
                         )}
                     </Section>
                     <Section title={t('home.progress')}>
+                        <HandoverNotice />
                         <SomeOf first={12} items={progress}>
                             {(entry) => <ProgressCard key={entry.userId} {...entry} name={nameOf(entry.userId)} />}
                         </SomeOf>
