@@ -1,0 +1,11 @@
+import * as z from 'zod';
+import {LIMITS} from '../limits.js';
+import {clearable, filled, listQuery, month, text, won} from './fields.js';
+
+export const runInput = z.object({month: month()});
+
+export const runListQuery = listQuery({month: month().optional()});
+
+export const payLineInput = z.object({gross: won().optional(), deductions: clearable(won()), note: clearable(text())});
+
+export const reopenInput = z.object({reason: filled(LIMITS.text)});

@@ -1,0 +1,49 @@
+/**
+ * Pay, in whole won. A line holds what was calculated (`minutes`, `payType`, `payAmount`) apart from
+ * what the director entered (`adjustment`, `typedDeductions`, `note`), so either can change alone.
+ */
+import {refusalAt} from './errors/index.js';
+import {rateIn} from './members.js';
+import {workedMinutes} from './work.js';
+
+/** Hourly pay divides once, and half a won rounds up. */
+export const calculatedGross = ({payType, payAmount, minutes}) => {
+    if (!payType) return 0;
+    return payType === 'monthly' ? payAmount : Math.floor((minutes * payAmount + 30) / 60);
+};
+
+/** 3.3%, rounded down to 10 won. */
+export const withholding = (gross) => Math.floor((gross * 33) / 10_000) * 10;
+
+export const amountsOf = (line) => {
+    const calculated = calculatedGross(line);
+    const gross = Math.max(0, calculated + line.adjustment);
+    const deductions = line.typedDeductions ?? withholding(gross);
+    return {calculatedGross: calculated, adjustment: gross - calculated, gross, deductions, net: gross - deductions};
+};
+
+/** The calculated part of one instructor's line, from their records of the month and all their rates. */
+export const calculateLine = (month, records, rates) => {
+    const {payType = null, payAmount = null} = rateIn(rates, month) ?? {};
+    const approved = records.filter((record) => record.approved);
+    return {
+        payType,
+        payAmount,
+        minutes: approved.reduce((sum, record) => sum + workedMinutes(record), 0),
+        excludedRecords: records.length - approved.length,
+    };
+};
+
+/** The entered part of a line after an edit. Null `deductions` follow gross again. */
+export const editLine = (line, {gross, deductions, note}) => {
+    const entered = {
+        adjustment: gross === undefined ? line.adjustment : gross - calculatedGross(line),
+        typedDeductions: deductions === undefined ? line.typedDeductions : deductions,
+        note: note === undefined ? line.note : (note ?? ''),
+    };
+    if (amountsOf({...line, ...entered}).net < 0 && (gross !== undefined || deductions !== undefined))
+        throw refusalAt(deductions === undefined ? 'gross' : 'deductions', 'deductions_over_gross');
+    return entered;
+};
+
+export const lacksPay = (line) => line.minutes > 0 && !line.payType;
