@@ -1,1 +1,149 @@
-export default [];
+import {contractFileName, contractTitle} from '../../../domain/contracts.js';
+import {checkInput} from '../../../domain/inputs/check.js';
+import {
+    contractInput,
+    contractListQuery,
+    contractPatchInput,
+    contractUploadInput,
+} from '../../../domain/inputs/contracts.js';
+import {each, found, newId, paginate} from '../../db/queries.js';
+import {allow, isDirector} from '../../http/access.js';
+import {sendStored, withUpload} from '../../http/upload.js';
+import {loadMember} from '../members/queries.js';
+import {notify} from '../notifications/notify.js';
+import {storeRendered, storeUploaded, writeDraft} from './pdfs.js';
+import {announce, changeContract, contentOf, isOwn, loadContract, presentContract} from './store.js';
+
+const listContracts = ({db, caller, query}) => {
+    const contracts = db
+        .selectFrom('contracts')
+        .selectAll()
+        .where((eb) => eb.and({academyId: caller.academyId, membershipId: query.membershipId}))
+        .$if(!isDirector(caller), (own) =>
+            own.where('membershipId', '=', caller.membershipId).where('status', '!=', 'draft'),
+        );
+    return paginate(contracts, query, {by: ['id'], direction: 'desc'}, each(presentContract));
+};
+
+const createDraft = async (ctx) => {
+    const draft = {
+        ...(await contentOf(ctx, ctx.body)),
+        id: newId(),
+        academyId: ctx.caller.academyId,
+        status: 'draft',
+        version: 1,
+        pdfId: null,
+        createdAt: ctx.now,
+        sentAt: null,
+        signedAt: null,
+    };
+    await ctx.db.insertInto('contracts').values(draft).execute();
+    announce(ctx);
+    return presentContract(draft);
+};
+
+const editDraft = async (tx, draft) => {
+    const content = await contentOf(tx, {...draft, ...tx.body});
+    if (Object.keys(content).every((column) => content[column] === draft[column])) return presentContract(draft);
+    return changeContract(tx, draft, {...content, version: draft.version + 1, pdfId: null});
+};
+
+const deleteDraft = async (tx, draft) => {
+    await tx.db.deleteFrom('contracts').where('id', '=', draft.id).execute();
+    announce(tx);
+};
+
+const savePdf = async (ctx, write) => {
+    const contract = await loadContract(ctx);
+    return withUpload(ctx, async (file, fields) => {
+        const {version = contract.version} = checkInput(contractUploadInput, fields);
+        const pdfId = await (file ? storeUploaded(ctx, file) : storeRendered(ctx, contract));
+        return writeDraft(ctx, write, (tx, draft) => changeContract(tx, draft, {pdfId}), {
+            version: file ? version : contract.version,
+            pdfId,
+        });
+    });
+};
+
+const sendDraft = async (ctx, write) => {
+    const contract = await loadContract(ctx);
+    const pdfId = contract.pdfId ? null : await storeRendered(ctx, contract);
+    const send = async (tx, draft) => {
+        const {academyId, userId, status} = await loadMember(tx, draft.membershipId);
+        allow(status === 'active', 'contract_instructor_removed');
+        await notify(tx, [{academyId, userId, type: 'contract:sent', title: contractTitle(draft)}]);
+        return changeContract(tx, draft, {status: 'sent', sentAt: tx.now, pdfId: draft.pdfId ?? pdfId}, [userId]);
+    };
+    return writeDraft(ctx, write, send, {version: contract.version, pdfId});
+};
+
+export default [
+    {
+        route: 'GET /contracts',
+        summary: 'Contracts, newest first; an instructor gets only their own, once sent',
+        access: 'everStaff',
+        query: contractListQuery,
+        handle: listContracts,
+    },
+    {
+        route: 'POST /contracts',
+        summary: 'Starts a draft contract',
+        access: 'director',
+        body: contractInput,
+        status: 201,
+        write: createDraft,
+    },
+    {
+        route: 'GET /contracts/:id',
+        summary: 'One contract',
+        access: 'everStaff',
+        handle: async (ctx) => presentContract(await loadContract(ctx)),
+    },
+    {
+        route: 'PATCH /contracts/:id',
+        summary: 'Edits a draft, which discards its PDF',
+        access: 'director',
+        body: contractPatchInput,
+        handle: (ctx, write) => writeDraft(ctx, write, editDraft),
+    },
+    {
+        route: 'DELETE /contracts/:id',
+        summary: 'Deletes a draft',
+        access: 'director',
+        handle: (ctx, write) => writeDraft(ctx, write, deleteDraft),
+    },
+    {
+        route: 'POST /contracts/:id/pdf',
+        summary: 'Stores a draft’s PDF: the uploaded file, or else one that the backend renders',
+        access: 'director',
+        multipart: true,
+        handle: savePdf,
+    },
+    {
+        route: 'GET /contracts/:id/pdf/:pdfId',
+        summary: 'A contract’s PDF, at its pdfUrl',
+        access: 'everStaff',
+        async handle(ctx) {
+            const contract = await loadContract(ctx);
+            found(contract.pdfId === ctx.params.pdfId);
+            await sendStored(ctx, contract.pdfId, {name: contractFileName(contract), contentType: 'application/pdf'});
+        },
+    },
+    {
+        route: 'POST /contracts/:id/send',
+        summary: 'Freezes a draft and shows it to its instructor; renders its PDF if it has none',
+        access: 'director',
+        handle: sendDraft,
+    },
+    {
+        route: 'POST /contracts/:id/agree',
+        summary: 'The instructor signs a sent contract',
+        access: 'staff',
+        async write(ctx) {
+            const contract = await loadContract(ctx);
+            allow(isOwn(ctx.caller, contract));
+            allow(contract.status === 'sent', 'contract_signed');
+            return changeContract(ctx, contract, {status: 'signed', signedAt: ctx.now}, [ctx.caller.userId]);
+        },
+    },
+];

@@ -1,0 +1,70 @@
+import {refusalAt} from '../../../domain/errors/index.js';
+import {hasDatesInOrder} from '../../../domain/inputs/contracts.js';
+import {loadRow, pick, updateRow} from '../../db/queries.js';
+import {changed, toDirectorsAnd} from '../../gateways/events.js';
+import {allow, isDirector} from '../../http/access.js';
+import {loadMember} from '../members/queries.js';
+
+const listedFields = pick(
+    ...['id', 'membershipId', 'startDate', 'endDate', 'payType', 'payAmount', 'duties', 'terms', 'language'],
+    ...['academyName', 'directorName', 'instructorName', 'status', 'version', 'createdAt', 'sentAt', 'signedAt'],
+);
+
+export const presentContract = (row) => ({
+    ...listedFields(row),
+    weeklyHours: Number(row.weeklyHours),
+    pdfUrl: row.pdfId && `/contracts/${row.id}/pdf/${row.pdfId}`,
+});
+
+export const isOwn = (caller, contract) => contract.membershipId === caller.membershipId && contract.status !== 'draft';
+
+/** The contract of the path, if the caller may read it. */
+export const loadContract = async (ctx) => {
+    const contract = await loadRow(ctx, 'contracts', ctx.params.id);
+    allow(isDirector(ctx.caller) || isOwn(ctx.caller, contract));
+    return contract;
+};
+
+export const loadDraft = async (ctx) => {
+    const contract = await loadContract(ctx);
+    allow(contract.status === 'draft', 'contract_frozen');
+    return contract;
+};
+
+/** The columns that the document is drawn from: the director's fields, and the parties' names as they are now. */
+export const contentOf = async (ctx, fields) => {
+    const {membershipId, startDate, endDate = null, payType, payAmount, language = 'ko'} = fields;
+    const member = await loadMember(ctx, membershipId);
+    // An invite's row is deleted when a returning instructor redeems it, so nothing may refer to it.
+    if (!member.joinedAt || isDirector(member)) throw refusalAt('membershipId', 'contract_needs_instructor');
+    if (!hasDatesInOrder(fields)) throw refusalAt('endDate', 'end_before_start');
+    const employer = await ctx.db
+        .selectFrom('academies as a')
+        .innerJoin('users as u', 'u.id', 'a.ownerId')
+        .select(['a.name as academyName', 'u.displayName as directorName'])
+        .where('a.id', '=', ctx.caller.academyId)
+        .executeTakeFirstOrThrow();
+    return {
+        membershipId,
+        startDate,
+        endDate,
+        payType,
+        payAmount,
+        weeklyHours: String(fields.weeklyHours),
+        duties: fields.duties ?? '',
+        terms: fields.terms ?? '',
+        language,
+        ...employer,
+        instructorName: member.displayName,
+    };
+};
+
+export const announce = ({emit, caller}, userIds = []) =>
+    emit(toDirectorsAnd(caller.academyId, userIds, changed('contracts')));
+
+/** `userIds` hear of the change besides the director. */
+export const changeContract = async (tx, contract, changes, userIds) => {
+    await updateRow(tx.db, 'contracts', contract.id, changes);
+    announce(tx, userIds);
+    return presentContract({...contract, ...changes});
+};
