@@ -2,7 +2,7 @@ import {createHash, randomBytes} from 'node:crypto';
 import {prepared} from '../../db/queries.js';
 import {disconnect} from '../../gateways/events.js';
 
-const sessionIdOf = (token) => createHash('sha256').update(token).digest('base64url');
+export const sessionIdOf = (token) => createHash('sha256').update(token).digest('base64url');
 
 const selectCaller = prepared((db, $) =>
     db

@@ -27,7 +27,7 @@ export const toTask = (row) => ({
     subItems: JSON.parse(row.subItems),
     needsReassignment: row.needsReassignment === 1,
 });
-const toRow = (task) => ({
+export const toRow = (task) => ({
     ...task,
     subItems: JSON.stringify(task.subItems),
     needsReassignment: Number(task.needsReassignment),
