@@ -5,7 +5,8 @@ const refs = (columns) => sql.join(columns.map((column) => sql.ref(column)));
 /**
  * What migrations build with, the same on both databases. A column is `'text'`, `'int'` or the
  * name of the table whose id it holds, with `?` where it may be null. Instants, dates and JSON are
- * text, in byte order; booleans are 0 and 1.
+ * text, in byte order; booleans are 0 and 1. SQLite keeps the short rows of an `isNarrow` table in
+ * its key's own tree, which saves a tree on each write and each look-up.
  */
 export const schemaTools = (db, kind) => {
     const text = kind === 'postgres' ? sql`text collate "C"` : sql`text`;
@@ -18,13 +19,14 @@ export const schemaTools = (db, kind) => {
     };
 
     return {
-        table: (name, columns, {key = ['id'], checks = []} = {}) => {
+        table: (name, columns, {key = ['id'], checks = [], isNarrow = false} = {}) => {
             const parts = [
                 ...Object.entries(columns).map(column),
                 sql`primary key (${refs(key)})`,
                 ...checks.map((check) => sql`check (${sql.raw(check)})`),
             ];
-            return sql`create table ${sql.table(name)} (${sql.join(parts)})`.execute(db);
+            const layout = isNarrow && kind === 'sqlite' ? sql`without rowid` : sql``;
+            return sql`create table ${sql.table(name)} (${sql.join(parts)}) ${layout}`.execute(db);
         },
         index: (table, columns, {unique = false, where} = {}) =>
             sql`create ${sql.raw(unique ? 'unique' : '')} index ${sql.id([table, ...columns].join('_'))}

@@ -3,6 +3,8 @@ import {Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler} from 'ky
 
 const CACHED_STATEMENTS = 500;
 const WRITES_PER_COMMIT = 200;
+// 16 MB of log. A page that is written many times in between goes to the main file only once.
+const PAGES_PER_CHECKPOINT = 4000;
 
 const kyselyOver = (acquireConnection) =>
     new Kysely({
@@ -29,6 +31,9 @@ export const openSqlite = (file) => {
     handle.pragma('synchronous = FULL');
     handle.pragma('fullfsync = ON');
     handle.pragma('foreign_keys = ON');
+    // A savepoint copies each page that it changes, by default to a temporary file.
+    handle.pragma('temp_store = MEMORY');
+    handle.pragma(`wal_autocheckpoint = ${PAGES_PER_CHECKPOINT}`);
 
     const statements = new Map();
     const prepare = (sql) => {
@@ -56,12 +61,18 @@ export const openSqlite = (file) => {
         return connection;
     });
 
+    /** Gives the job's answer, to be called after the commit. */
+    const runJob = async (job) => {
+        const value = await job.work(trx);
+        return () => job.resolve(value);
+    };
+
     const runUnderSavepoint = async (job) => {
         run('savepoint job');
         try {
-            const value = await job.work(trx);
+            const answer = await runJob(job);
             run('release job');
-            return () => job.resolve(value);
+            return answer;
         } catch (error) {
             // SQLite ends the whole transaction on a full disk or an I/O error.
             if (!handle.inTransaction) throw error;
@@ -75,7 +86,8 @@ export const openSqlite = (file) => {
         try {
             run('begin immediate');
             const answers = [];
-            for (const job of jobs) answers.push(await runUnderSavepoint(job));
+            // A job on its own has no neighbour to spare, and a savepoint slows a long one.
+            for (const job of jobs) answers.push(await (jobs.length === 1 ? runJob : runUnderSavepoint)(job));
             run('commit');
             answers.forEach((answer) => answer());
         } catch (error) {

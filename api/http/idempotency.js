@@ -3,6 +3,7 @@ import {DAY, toIso} from '../../domain/time.js';
 import {prepared} from '../db/queries.js';
 
 const KEPT_DAYS = 90;
+const KEYS_PER_DELETE = 500;
 const MOST_KEY_LENGTH = 255;
 
 const selectKey = prepared((db, $) =>
@@ -35,10 +36,25 @@ export const oncePerKey = async ({db, caller, req, now}, work) => {
     return reply;
 };
 
-export const forgetOldKeys = ({transact, clock}) =>
-    transact([], ({db}) =>
-        db
-            .deleteFrom('idempotency_keys')
-            .where('createdAt', '<', toIso(clock() - KEPT_DAYS * DAY))
-            .execute(),
-    );
+const deleteOldKeys = (db, before) =>
+    db
+        .deleteFrom('idempotency_keys')
+        .where((eb) =>
+            eb(
+                eb.refTuple('membershipId', 'key'),
+                'in',
+                eb
+                    .selectFrom('idempotency_keys')
+                    .select(['membershipId', 'key'])
+                    .where('createdAt', '<', before)
+                    .limit(KEYS_PER_DELETE),
+            ),
+        )
+        .executeTakeFirst();
+
+/** Works in short transactions, so that requests are served in between. */
+export const forgetOldKeys = async ({transact, clock}) => {
+    const before = toIso(clock() - KEPT_DAYS * DAY);
+    for (let deleted = KEYS_PER_DELETE; deleted === KEYS_PER_DELETE;)
+        deleted = Number((await transact([], ({db}) => deleteOldKeys(db, before))).numDeletedRows);
+};

@@ -13,6 +13,13 @@ const parseJson = express.json({limit: LIMITS.jsonBytes});
 const readBody = (req, res) =>
     new Promise((resolve, reject) => parseJson(req, res, (error) => (error ? reject(error) : resolve(req.body ?? {}))));
 
+// `res.json` copies a long reply into a Buffer, and under load those pile up until a collection.
+const sendJson = (res, status, reply) => {
+    res.statusCode = status;
+    res.setHeader('Content-Type', 'application/json; charset=utf-8');
+    res.end(JSON.stringify(reply));
+};
+
 const authorize = async (route, req, db) => {
     if (route.access === 'public') return null;
     const token = /^Bearer +(\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
@@ -41,8 +48,8 @@ const handlerOf = (route, services) => async (req, res) => {
     const reply = await (route.write ? write(route.write) : route.handle(ctx, write));
 
     if (res.headersSent) return;
-    if (reply === undefined) res.status(204).end();
-    else res.status(route.status ?? 200).json(reply);
+    if (reply === undefined) res.writeHead(204).end();
+    else sendJson(res, route.status ?? 200, reply);
 };
 
 /**

@@ -43,7 +43,7 @@ export const up = async ({table, index}) => {
         {key: ['membershipId', 'fromMonth']},
     );
 
-    await table('sessions', {id: 'text', membershipId: 'memberships', createdAt: 'text'});
+    await table('sessions', {id: 'text', membershipId: 'memberships', createdAt: 'text'}, {isNarrow: true});
     await index('sessions', ['membershipId']);
 
     await table('push_tokens', {token: 'text', userId: 'users', sessionId: 'text'}, {key: ['token']});

@@ -20,11 +20,19 @@ export const up = async ({table, index}) => {
     await index('rules', ['nextRunAt']);
     await index('rules', ['settledAt']);
 
-    await table('rule_dates', {ruleId: 'rules', date: 'text', outcome: 'text'}, {key: ['ruleId', 'date']});
-    await table('rule_skips', {ruleId: 'rules', date: 'text'}, {key: ['ruleId', 'date']});
+    await table(
+        'rule_dates',
+        {ruleId: 'rules', date: 'text', outcome: 'text'},
+        {key: ['ruleId', 'date'], isNarrow: true},
+    );
+    await table('rule_skips', {ruleId: 'rules', date: 'text'}, {key: ['ruleId', 'date'], isNarrow: true});
     await table('closures', {id: 'text', academyId: 'academies', from: 'text', to: 'text'});
     await index('closures', ['academyId', 'to']);
-    await table('held_alerts', {taskId: 'text', academyId: 'academies', userId: 'users'}, {key: ['taskId']});
+    await table(
+        'held_alerts',
+        {taskId: 'text', academyId: 'academies', userId: 'users'},
+        {key: ['taskId'], isNarrow: true},
+    );
 
     await table(
         'tasks',
@@ -53,13 +61,13 @@ export const up = async ({table, index}) => {
     await index('tasks', ['recurringRuleId', 'occurrenceDate'], {unique: true});
     await index('tasks', ['academyId', 'dueAt', 'id'], shown);
     await index('tasks', ['academyId', 'status', 'dueAt'], shown);
-    await index('tasks', ['assigneeId', 'academyId', 'dueAt'], shown);
+    await index('tasks', ['assigneeId', 'academyId', 'dueAt', 'id'], shown);
     await index('tasks', ['assigneeId', 'academyId', 'status', 'dueAt'], shown);
 
     await table(
         'status_changes',
         {taskId: 'tasks', version: 'int', status: 'text', actorId: 'users', at: 'text'},
-        {key: ['taskId', 'version']},
+        {key: ['taskId', 'version'], isNarrow: true},
     );
 
     await table('attachments', {
