@@ -1,13 +1,18 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {createInterface} from 'node:readline';
+import {text} from 'node:stream/consumers';
 import {fileURLToPath} from 'node:url';
 
 const CLI = fileURLToPath(new URL('../api/cli.js', import.meta.url));
 
-/** The server as an operator runs it, in its own process, on a free loopback port. `output` collects its lines. */
-export const spawnServer = async (env, {nodeArgs = []} = {}) => {
-    const child = spawn(process.execPath, [...nodeArgs, CLI, 'serve'], {
+/**
+ * The server as an operator runs it, in its own process, on a free loopback port. `output` collects
+ * its lines. `launcher` is a command that execs its arguments, and `cli` another copy of the program.
+ */
+export const spawnServer = async (env, {nodeArgs = [], launcher = [], cli = CLI} = {}) => {
+    const [command, ...args] = [...launcher, process.execPath, ...nodeArgs, cli, 'serve'];
+    const child = spawn(command, args, {
         env: {PATH: process.env.PATH, PORT: '0', ...env},
         stdio: ['ignore', 'pipe', 'inherit'],
     });
@@ -27,3 +32,17 @@ export const spawnServer = async (env, {nodeArgs = []} = {}) => {
     };
     return {url, pid: child.pid, output, stop};
 };
+
+/** Runs the command-line program to its end, with `input` as its standard input. */
+export const runCli = async (args, env, input = '') => {
+    const child = spawn(process.execPath, [CLI, ...args], {env: {PATH: process.env.PATH, ...env}});
+    child.stdin.on('error', () => {}).end(input);
+    const [stdout, stderr, [code]] = await Promise.all([text(child.stdout), text(child.stderr), once(child, 'exit')]);
+    return {code, stdout, stderr};
+};
+
+/** `nodeArgs` that make a server's clock run on from `instant`, as if it were that time at this call. */
+export const clockFrom = (instant) => [
+    '--import',
+    `data:text/javascript,const real = Date.now; Date.now = () => real() + ${instant - Date.now()};`,
+];
