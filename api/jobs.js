@@ -1,6 +1,7 @@
 /**
  * Runs background jobs. A job is `{name, everyMs, create(services)}`, where `create` gives the
- * function to run; that gets an AbortSignal, raised at shutdown. A job never overlaps itself.
+ * function to run; that gets an AbortSignal, raised at shutdown. A job never overlaps itself,
+ * and one that keeps failing in the same way is logged once.
  */
 export const createJobs = (jobs, services) => {
     const stopping = new AbortController();
@@ -13,7 +14,14 @@ export const createJobs = (jobs, services) => {
     };
 
     const repeat = async (entry) => {
-        await run(entry).catch((err) => services.log.error({err, job: entry.name}, 'A background job failed'));
+        try {
+            await run(entry);
+            if (entry.failure) services.log.info({job: entry.name}, 'A background job works again');
+            entry.failure = null;
+        } catch (err) {
+            if (entry.failure !== String(err)) services.log.error({err, job: entry.name}, 'A background job failed');
+            entry.failure = String(err);
+        }
         if (!stopping.signal.aborted) entry.timer = setTimeout(repeat, entry.everyMs, entry);
     };
 

@@ -11,4 +11,8 @@ const describe = (error) => ({
     ...(!error.severity && {message: error.message}),
 });
 
-export const createLog = (level, destination) => pino({level, base: null, serializers: {err: describe}}, destination);
+// A full disk or a closed pipe loses log lines, and must not end the server.
+process.stdout.on('error', () => {});
+
+export const createLog = (level, destination = process.stdout) =>
+    pino({level, base: null, serializers: {err: describe}}, destination);

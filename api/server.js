@@ -1,9 +1,10 @@
 import {once} from 'node:events';
 import {mkdir} from 'node:fs/promises';
 import {createServer} from 'node:http';
+import {DAY} from '../domain/time.js';
 import {createApp} from './app.js';
 import {openDatabase} from './db/index.js';
-import {findCaller} from './features/accounts/sessions.js';
+import {removeOrphanFiles} from './features/attachments/cleanup.js';
 import {JOBS} from './features/index.js';
 import {openBus} from './gateways/bus.js';
 import {openChannels} from './gateways/channels.js';
@@ -12,6 +13,7 @@ import {openLimiter} from './gateways/limiter.js';
 import {createPasswords} from './gateways/passwords.js';
 import {openPolisher} from './gateways/polisher.js';
 import {serveSockets} from './gateways/sockets.js';
+import {drainable} from './http/drain.js';
 import {createJobs} from './jobs.js';
 import {createLog} from './log.js';
 import {createTransact} from './transact.js';
@@ -19,6 +21,8 @@ import {createTransact} from './transact.js';
 // A slow upload may take as long as it needs, but not stand still.
 const STALL_MS = 2 * 60_000;
 const KEEP_ALIVE_MS = 65_000;
+const DATABASE_SILENCE_MS = 30_000;
+const SESSION_CHECK_MS = 5000;
 
 /** Opens the database and the gateways. `given` replaces any of them, the clock included. */
 export const openServices = async (settings, given = {}) => {
@@ -26,7 +30,14 @@ export const openServices = async (settings, given = {}) => {
     const log = given.log ?? createLog(settings.logLevel);
     const channels = openChannels(settings);
     const polisher = openPolisher(settings);
+    const files = await openFiles(settings.dataDir);
     const database = await openDatabase(settings, log);
+    const silenceMs = settings.databaseSilenceMs ?? DATABASE_SILENCE_MS;
+    database.dropSilentConnections?.(silenceMs);
+    const bus = await openBus(database, log, {silenceMs}).catch(async (error) => {
+        await database.close();
+        throw error;
+    });
     const services = {
         settings,
         log,
@@ -35,13 +46,13 @@ export const openServices = async (settings, given = {}) => {
         polisher,
         clock: () => Date.now(),
         passwords: createPasswords(),
-        bus: await openBus(),
-        files: await openFiles(settings.dataDir),
-        limiter: await openLimiter(),
+        bus,
+        files,
+        limiter: await openLimiter(database),
         ...given,
     };
     const close = async () => {
-        await services.bus.close();
+        await bus.close();
         await database.close();
     };
     return {...services, transact: createTransact(services), close};
@@ -55,18 +66,17 @@ export const startServer = async (settings, given) => {
         createApp(services),
     );
     server.setTimeout(STALL_MS);
-    const sockets = serveSockets({
-        ...services,
-        server,
-        findCaller: (token) => findCaller(services.database.read, token),
-    });
-    const jobs = createJobs(JOBS, services);
+    const drain = drainable(server);
+    const sockets = serveSockets({...services, server});
+    const upkeep = [
+        {name: 'ended sessions', everyMs: SESSION_CHECK_MS, create: () => sockets.closeEnded},
+        {name: 'orphan files', everyMs: DAY, create: () => (signal) => removeOrphanFiles(services, signal)},
+    ];
+    const jobs = createJobs([...JOBS, ...upkeep], services);
 
     const close = async () => {
         sockets.close();
-        const idle = setInterval(() => server.closeIdleConnections(), 20);
-        await Promise.all([new Promise((resolve) => server.close(resolve)), jobs.stop()]);
-        clearInterval(idle);
+        await Promise.all([drain(), jobs.stop()]);
         await services.close();
     };
 

@@ -1,15 +1,43 @@
+import {isIP} from 'node:net';
 import path from 'node:path';
 import * as z from 'zod';
 
+const MOST_PROXIES = 5;
+const NAMED_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
+// The widest private ranges are 10.0.0.0/8 and fc00::/7. An IPv6 range from zero can hold all of IPv4.
+const isNarrow = (address, bits) =>
+    isIP(address) === 4 ? bits >= 8 && bits <= 32 : bits >= (/^0*:/.test(address) ? 104 : 7) && bits <= 128;
+
+const isProxyAddress = (entry) => {
+    const [, address, bits] = /^([^/]+)(?:\/(\d+))?$/.exec(entry) ?? [];
+    return NAMED_RANGES.includes(entry) || (isIP(address) > 0 && (!bits || isNarrow(address, Number(bits))));
+};
+
+/** Express's `trust proxy`. Trusting everyone would let any caller choose the address that limits count by. */
+const trustProxy = z
+    .string()
+    .trim()
+    .toLowerCase()
+    .transform((value) => {
+        if (['', 'false'].includes(value)) return 0;
+        return /^\d+$/.test(value)
+            ? Number(value)
+            : (value.replace(/\blocalhost\b/, 'loopback').match(/[^\s,]+/g) ?? []);
+    })
+    .refine(
+        (value) => (Array.isArray(value) ? value.every(isProxyAddress) : value <= MOST_PROXIES),
+        `must name your own proxies only: loopback, their addresses (10.0.0.5, 10.0.0.0/24) or their number (1 to ${MOST_PROXIES})`,
+    );
+
 const schema = z.object({
-    PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+    PORT: z.coerce.number('must be a number from 0 to 65535').int().min(0).max(65535).default(4000),
     HOST: z.string().default('127.0.0.1'),
     DATA_DIR: z.string().default('data'),
     DATABASE_URL: z
         .string()
         .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
         .optional(),
-    TRUST_PROXY: z.string().optional(),
+    TRUST_PROXY: trustProxy.optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

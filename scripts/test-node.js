@@ -3,9 +3,10 @@ import {readdirSync} from 'node:fs';
 import path from 'node:path';
 import {ROOT, runNode} from './lib/run.js';
 
+const endings = process.env.TEST_DATABASE_URL ? ['.test.js', '.postgres.js'] : ['.test.js'];
 const files = ['domain', 'api'].flatMap((folder) =>
     readdirSync(path.join(ROOT, folder), {recursive: true})
-        .filter((file) => file.endsWith('.test.js'))
+        .filter((file) => endings.some((ending) => file.endsWith(ending)))
         .map((file) => path.join(folder, file)),
 );
 

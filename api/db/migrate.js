@@ -3,33 +3,45 @@ import {schemaTools} from './schemaTools.js';
 
 const FOLDER = new URL('./migrations/', import.meta.url);
 
-/**
- * Runs the migrations that the database lacks, in file-name order and in one transaction.
- * Kysely's own migrator uses none on SQLite, where a crash would leave half a schema.
- */
-export const migrate = async (database) => {
-    const names = (await readdir(FOLDER))
+/** The names of this version's migrations, in their order. */
+export const knownMigrations = async () =>
+    (await readdir(FOLDER))
         .filter((file) => file.endsWith('.js'))
         .map((file) => file.slice(0, -3))
         .sort();
-    const migrations = await Promise.all(
-        names.map(async (name) => ({name, ...(await import(new URL(`${name}.js`, FOLDER)))})),
-    );
 
-    await database.write(['migrations'], async (db) => {
-        await db.schema
-            .createTable('migrations')
-            .ifNotExists()
-            .addColumn('name', 'text', (column) => column.primaryKey())
-            .execute();
-        const applied = (await db.selectFrom('migrations').select('name').execute()).map((row) => row.name);
-        const unknown = applied.find((name) => !names.includes(name));
-        if (unknown)
-            throw new Error(`This database was written by a newer version (migration ${unknown}). Upgrade the server.`);
+export const appliedMigrations = async (db) =>
+    (await db.selectFrom('migrations').select('name').orderBy('name').execute()).map((row) => row.name);
 
-        for (const {name, up} of migrations.filter((migration) => !applied.includes(migration.name))) {
-            await up(schemaTools(db, database.kind), db);
-            await db.insertInto('migrations').values({name}).execute();
-        }
-    });
+/** Throws when `what`, which has the migrations `names`, comes from a later version than this one. */
+export const refuseNewer = async (what, names) => {
+    const known = await knownMigrations();
+    const unknown = names.find((name) => !known.includes(name));
+    if (unknown) throw new Error(`${what} was written by a newer version (migration ${unknown}). Upgrade the server.`);
+};
+
+/** Runs those of the migrations `names` that the database lacks, inside the caller's transaction. */
+export const applyMigrations = async (db, kind, names) => {
+    await db.schema
+        .createTable('migrations')
+        .ifNotExists()
+        .addColumn('name', 'text', (column) => column.primaryKey())
+        .execute();
+    const applied = await appliedMigrations(db);
+    await refuseNewer('This database', applied);
+
+    for (const name of names.filter((wanted) => !applied.includes(wanted))) {
+        const {up} = await import(new URL(`${name}.js`, FOLDER));
+        await up(schemaTools(db, kind), db);
+        await db.insertInto('migrations').values({name}).execute();
+    }
+};
+
+/**
+ * Brings the database up to date, in one transaction.
+ * Kysely's own migrator uses none on SQLite, where a crash would leave half a schema.
+ */
+export const migrate = async (database) => {
+    const names = await knownMigrations();
+    await database.write(['migrations'], (db) => applyMigrations(db, database.kind, names));
 };

@@ -6,14 +6,27 @@ const types = {
     getTypeParser: (oid, format) => (oid === INT8 || oid === NUMERIC ? Number : pg.types.getTypeParser(oid, format)),
 };
 
+// A machine that vanishes in the middle of a write must not keep its academy's lock.
+const ABANDONED_TRANSACTION_MS = 60_000;
+
 /**
  * PostgreSQL. A write first takes the locks that it names, in a fixed order, so the writes of one
  * academy run one after another, as they do in SQLite.
  */
 export const openPostgres = (connectionString, log) => {
-    const pool = new pg.Pool({connectionString, types, connectionTimeoutMillis: 5000});
-    // A broken connection also fails its query; an unheard `error` event would end the process.
-    pool.on('connect', (client) => client.on('error', () => {}));
+    const config = {
+        connectionString,
+        types,
+        connectionTimeoutMillis: 5000,
+        idle_in_transaction_session_timeout: ABANDONED_TRANSACTION_MS,
+    };
+    const pool = new pg.Pool(config);
+    pool.on('connect', (client) => {
+        // A broken connection also fails its query; an unheard `error` event would end the process.
+        client.on('error', () => {});
+        const {stream} = client.connection;
+        stream.on('timeout', () => stream.destroy());
+    });
     pool.on('error', ({code}) => log.warn({code}, 'An idle database connection was lost'));
     const read = new Kysely({dialect: new PostgresDialect({pool})});
 
@@ -25,5 +38,18 @@ export const openPostgres = (connectionString, log) => {
             return work(trx);
         });
 
-    return {kind: 'postgres', pool, read, write, close: () => pool.end()};
+    return {
+        kind: 'postgres',
+        pool,
+        read,
+        write,
+        /** A client outside the pool, not yet connected. */
+        newClient: (options) => new pg.Client({...config, ...options}),
+        /**
+         * From now on, drops a connection that says nothing for `ms`. A cut network reports no error
+         * for many minutes, and pg's own query timeout would hand the stuck connection out again.
+         */
+        dropSilentConnections: (ms) => pool.on('acquire', (client) => client.connection.stream.setTimeout(ms)),
+        close: () => pool.end(),
+    };
 };

@@ -1,6 +1,8 @@
-import {mkdir, open, readdir, rename, rm, stat} from 'node:fs/promises';
+import {mkdir, open, opendir, readdir, rename, rm, stat} from 'node:fs/promises';
 import path from 'node:path';
 import {v4 as randomName} from 'uuid';
+
+export const FILES_FOLDER = 'files';
 
 const sync = async (file, flags) => {
     const handle = await open(file, flags);
@@ -11,12 +13,14 @@ const sync = async (file, flags) => {
     }
 };
 
+export const syncFile = (file) => sync(file, 'r+');
+
 // Windows cannot open a folder, and commits a rename without being asked.
-const syncFolder = (folder) => (process.platform === 'win32' ? undefined : sync(folder, 'r'));
+export const syncFolder = (folder) => (process.platform === 'win32' ? undefined : sync(folder, 'r'));
 
 /** Stored files, by key. A file is whole and on disk before `keep` returns, so write its row afterwards. */
 export const openFiles = async (dataDir) => {
-    const root = path.join(dataDir, 'files');
+    const root = path.join(dataDir, FILES_FOLDER);
     const scratchDir = path.join(root, 'incoming');
     await mkdir(scratchDir, {recursive: true, mode: 0o700});
 
@@ -32,11 +36,19 @@ export const openFiles = async (dataDir) => {
         async keep(scratchFile, key) {
             const folder = path.dirname(pathOf(key));
             if (await mkdir(folder, {recursive: true})) await syncFolder(root);
-            await sync(scratchFile, 'r+');
+            await syncFile(scratchFile);
             await rename(scratchFile, pathOf(key));
             await syncFolder(folder);
         },
         remove: (key) => rm(pathOf(key), {force: true}),
+        /** The key of every stored file. */
+        async *keys() {
+            for (const folder of await readdir(root)) {
+                if (!/^[\da-f]{4}$/.test(folder)) continue;
+                for await (const {name} of await opendir(path.join(root, folder)))
+                    if (name.startsWith(folder)) yield name;
+            }
+        },
         /** Removes what interrupted uploads left behind. */
         async clearScratch(olderThanMs) {
             for (const name of await readdir(scratchDir)) {

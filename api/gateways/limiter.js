@@ -1,4 +1,5 @@
-import {RateLimiterMemory, RateLimiterRes} from 'rate-limiter-flexible';
+import {createHash} from 'node:crypto';
+import {RateLimiterMemory, RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
 import {Refusal} from '../../domain/errors/index.js';
 import {MINUTE} from '../../domain/time.js';
 
@@ -8,15 +9,31 @@ const RATES = {
     signup: {points: 100, duration: 60 * 60},
 };
 
-export const openLimiter = async () => {
+// Keys hold addresses, which need not be stored.
+const digest = (key) => createHash('sha256').update(String(key)).digest('base64url');
+
+const limiterFor = ({kind, pool}, keyPrefix, rate) =>
+    kind === 'postgres'
+        ? new RateLimiterPostgres({
+              ...rate,
+              keyPrefix,
+              storeClient: pool,
+              storeType: 'pool',
+              tableName: 'rate_limits',
+              tableCreated: true,
+          })
+        : new RateLimiterMemory(rate);
+
+/** Counts in PostgreSQL, which every process shares. The embedded database has one process, which counts in memory. */
+export const openLimiter = async (database) => {
     const limiters = Object.fromEntries(
-        Object.entries(RATES).map(([name, rate]) => [name, new RateLimiterMemory(rate)]),
+        Object.entries(RATES).map(([name, rate]) => [name, limiterFor(database, name, rate)]),
     );
     const turns = new Map();
 
     const count = async (name, key) => {
         try {
-            await limiters[name].consume(key);
+            await limiters[name].consume(digest(key));
         } catch (error) {
             if (!(error instanceof RateLimiterRes)) throw error;
             throw new Refusal('too_often', {minutes: Math.max(1, Math.ceil(error.msBeforeNext / MINUTE))});
@@ -26,7 +43,7 @@ export const openLimiter = async () => {
     const countUnlessRight = async (name, key, attempt) => {
         await count(name, key);
         const result = await attempt();
-        if (result) await limiters[name].reward(key);
+        if (result) await limiters[name].reward(digest(key));
         return result;
     };
 

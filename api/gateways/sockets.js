@@ -1,8 +1,10 @@
 import {WebSocketServer} from 'ws';
+import {findCaller} from '../features/accounts/sessions.js';
 
 const AUTH_WITHIN_MS = 10_000;
 const PING_EVERY_MS = 30_000;
 const MOST_BUFFERED_BYTES = 4 * 1024 * 1024;
+const SESSIONS_PER_QUERY = 500;
 const SIGNED_OUT = 4401;
 const NOT_ALLOWED = 4403;
 const SERVER_ERROR = 1011;
@@ -19,15 +21,25 @@ const tokenIn = (data) => {
     }
 };
 
+const statusesOf = async (db, sessionIds) => {
+    const rows = await db
+        .selectFrom('sessions as s')
+        .innerJoin('memberships as m', 'm.id', 's.membershipId')
+        .select(['s.id', 'm.status'])
+        .where('s.id', 'in', sessionIds)
+        .execute();
+    return new Map(rows.map(({id, status}) => [id, status]));
+};
+
 /** Serves `/ws`: each signed-in socket gets the events that its member may see. */
-export const serveSockets = ({server, bus, findCaller, log}) => {
+export const serveSockets = ({server, bus, database, log}) => {
     const sockets = new WebSocketServer({server, path: '/ws', maxPayload: 4096});
     const byAcademy = new Map();
     const silent = new WeakSet();
 
     const admit = async (socket, data) => {
         const token = tokenIn(data);
-        const caller = token && (await findCaller(token));
+        const caller = token && (await findCaller(database.read, token));
         if (!caller) return socket.close(SIGNED_OUT);
         if (caller.status !== 'active') return socket.close(NOT_ALLOWED);
         if (socket.readyState !== socket.OPEN) return;
@@ -39,7 +51,7 @@ export const serveSockets = ({server, bus, findCaller, log}) => {
             if (!listeners.size) byAcademy.delete(caller.academyId);
         });
         // A removal may have been announced between the look-up and the line above.
-        if ((await findCaller(token))?.status !== 'active') return socket.close(NOT_ALLOWED);
+        if ((await findCaller(database.read, token))?.status !== 'active') return socket.close(NOT_ALLOWED);
         socket.send('{"type":"ready"}');
     };
 
@@ -80,8 +92,26 @@ export const serveSockets = ({server, bus, findCaller, log}) => {
     }, PING_EVERY_MS);
 
     const dropAll = () => sockets.clients.forEach((socket) => socket.terminate());
+    bus.onGap(dropAll);
+
+    const closeEnded = async () => {
+        const open = [...byAcademy.values()].flatMap((listeners) => [...listeners]);
+        while (open.length) {
+            const batch = open.splice(0, SESSIONS_PER_QUERY);
+            const statuses = await statusesOf(
+                database.read,
+                batch.map(([, caller]) => caller.sessionId),
+            );
+            for (const [socket, {sessionId}] of batch) {
+                if (statuses.get(sessionId) !== 'active')
+                    socket.close(statuses.has(sessionId) ? NOT_ALLOWED : SIGNED_OUT);
+            }
+        }
+    };
 
     return {
+        /** Closes the sockets of sessions whose end no event announced: a command ended them, or a process that died. */
+        closeEnded,
         /** Makes every app reconnect and refetch. */
         dropAll,
         close() {

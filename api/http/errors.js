@@ -1,19 +1,14 @@
 import {Refusal} from '../../domain/errors/index.js';
 import {LIMITS} from '../../domain/limits.js';
-
-const DISK_FULL = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100'];
-const DATABASE_AWAY = /^(ECONNREFUSED|ECONNRESET|EPIPE|SQLITE_BUSY|08...|57P0.|53300)$/;
-// pg gives these no code.
-const CONNECTION_LOST = /^Connection terminated|^timeout exceeded when trying to connect|not queryable$/;
+import {isDatabaseAway, isDiskFull} from '../db/faults.js';
 
 const refusalFor = (error) => {
     if (error instanceof Refusal) return error;
     if (error.type === 'entity.too.large') return new Refusal('body_too_large', {max: LIMITS.jsonBytes / 1024});
     if (error.status >= 400 && error.status < 500)
         return new Refusal(error.status === 404 ? 'not_found' : 'malformed_request');
-    if (DISK_FULL.includes(error.code)) return new Refusal('disk_full');
-    if (DATABASE_AWAY.test(error.code) || CONNECTION_LOST.test(error.message))
-        return new Refusal('database_unavailable');
+    if (isDiskFull(error)) return new Refusal('disk_full');
+    if (isDatabaseAway(error)) return new Refusal('database_unavailable');
     return new Refusal('internal');
 };
 
