@@ -1,0 +1,104 @@
+import assert from 'node:assert/strict';
+import {once} from 'node:events';
+import {readdir} from 'node:fs/promises';
+import {request} from 'node:http';
+import {connect} from 'node:net';
+import path from 'node:path';
+import {json} from 'node:stream/consumers';
+import {describe, it} from 'node:test';
+import {assignTask, createAcademy, seoulIso, setRule, signUpDirector, START} from '../../testing/academy.js';
+import {backendFor} from '../../testing/backend.js';
+import {fileForm} from '../../testing/client.js';
+import {at, deploymentFor} from '../../testing/deployment.js';
+import {eventually} from '../../testing/eventually.js';
+import {listen} from '../../testing/socket.js';
+import {createJobs} from '../jobs.js';
+
+describe('a full disk', () => {
+    it('should refuse writes clearly, keep reading, and carry on once there is room', async (t) => {
+        const backend = await backendFor(t, {env: {DATABASE_URL: '', LOG_LEVEL: 'silent'}});
+        const {director, instructor} = await createAcademy(backend.url);
+        const large = '가'.repeat(5000);
+        await setRule(director, instructor, {template: {title: 'Take attendance', description: large}});
+        const saved = await assignTask(director, instructor);
+        const {handle} = backend.services.database;
+        handle.pragma(`max_page_count = ${handle.pragma('page_count', {simple: true})}`);
+
+        const task = {title: 'Long', description: large, assigneeId: instructor.id, dueAt: seoulIso(START)};
+        const key = {'idempotency-key': 'once'};
+        assert.equal(await director.refusal('POST', '/tasks', task, key), '507 disk_full');
+        await backend.advance('2027-03-01 09:00');
+        assert.deepEqual(
+            (await instructor.all('/tasks')).map(({id}) => id),
+            [saved.id],
+        );
+
+        handle.pragma('max_page_count = 1000000');
+        await director.post('/tasks', task, key);
+        await backend.advance('2027-03-01 09:01');
+        assert.deepEqual(
+            (await instructor.all('/tasks')).map(({title}) => title),
+            ['Take attendance', saved.title, 'Long'],
+        );
+    });
+
+    it('should refuse an upload that does not fit, and keep no part of it', async (t) => {
+        const {env, serve} = await deploymentFor(t);
+        // 4 or 8 MB, by the shell's block size.
+        const server = await serve({launcher: ['sh', '-c', 'ulimit -f 8192 && exec "$@"', 'sh']});
+        const director = await signUpDirector(server.url);
+
+        const tooMuch = fileForm('large.bin', Buffer.alloc(9 * 1024 * 1024, 'x'));
+        assert.equal(await director.refusal('POST', '/attachments', tooMuch), '507 disk_full');
+        await eventually(async () =>
+            assert.deepEqual(await readdir(path.join(env.DATA_DIR, 'files'), {recursive: true}), ['incoming']),
+        );
+        const {blobUrl} = await director.upload('small.txt', 'fits');
+        assert.equal(String(await director.get(blobUrl)), 'fits');
+    });
+});
+
+describe('SIGTERM', () => {
+    it('should finish an upload that is under way, and wait for no idle connection', {timeout: 50_000}, async (t) => {
+        const {env, serve} = await deploymentFor(t);
+        const server = await serve();
+        const director = await signUpDirector(server.url);
+        const socket = await listen(director);
+        const unused = connect(new URL(server.url).port, '127.0.0.1').on('error', () => {});
+        await once(unused, 'connect');
+
+        const upload = request(`${server.url}/attachments`, {
+            method: 'POST',
+            headers: {authorization: `Bearer ${director.token}`, 'content-type': 'multipart/form-data; boundary=b'},
+        });
+        const answered = once(upload, 'response');
+        upload.write('--b\r\nContent-Disposition: form-data; name="file"; filename="notes.txt"\r\n\r\nbefore, ');
+        await eventually(async () =>
+            assert.equal((await readdir(path.join(env.DATA_DIR, 'files/incoming'))).length, 1),
+        );
+
+        const exited = server.stop('SIGTERM');
+        await socket.closed;
+        await assert.rejects(fetch(`${server.url}/health`));
+        server.stop('SIGTERM');
+        upload.end('and after\r\n--b--\r\n');
+        const {blobUrl} = await json((await answered)[0]);
+        assert.deepEqual(await exited, [0, null]);
+        assert.equal(String(await at(await serve(), director).get(blobUrl)), 'before, and after');
+    });
+});
+
+describe('a failing job', () => {
+    it('should be logged once, and run until it works again', async (t) => {
+        const lines = [];
+        const log = {error: (_, line) => lines.push(line), info: (_, line) => lines.push(line)};
+        let runs = 0;
+        const jobs = createJobs([{name: 'flaky', everyMs: 1, create: () => () => assert.ok(++runs > 5, 'Away')}], {
+            log,
+        });
+        t.after(jobs.stop);
+        jobs.start();
+        await eventually(() => assert.ok(runs > 8));
+        assert.deepEqual(lines, ['A background job failed', 'A background job works again']);
+    });
+});
