@@ -1,6 +1,6 @@
 import {createNavigationContainerRef, DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {Suspense, useEffect, useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {useColors} from '@/context/theme';
@@ -28,8 +28,6 @@ const linkingFor = ({tabs, stack}) => ({
         screens: {...(tabs.length && {Tabs: {screens: pathsOf(tabs)}}), ...pathsOf(stack)},
     },
 });
-
-const withSuspense = ({children}) => <Suspense>{children}</Suspense>;
 
 const RootNavigator = () => {
     const {t} = useTranslation();
@@ -65,7 +63,7 @@ const RootNavigator = () => {
             theme={theme}
             documentTitle={{formatter: () => t('common.appName')}}
         >
-            <Stack.Navigator screenOptions={{headerShown: false}} screenLayout={withSuspense}>
+            <Stack.Navigator screenOptions={{headerShown: false}}>
                 {screens.tabs.length > 0 && (
                     <Stack.Screen name="Tabs">
                         {() => <TabNavigator tabs={screens.tabs} menu={screens.menu} />}

@@ -1,6 +1,5 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import PropTypes from 'prop-types';
-import {Suspense} from 'react';
 import {useTranslation} from 'react-i18next';
 import TabBar from '@/components/TabBar';
 import {MenuContext} from '@/context/menu';
@@ -10,7 +9,6 @@ import {useHome} from '@/stores/tasks';
 const Tab = createBottomTabNavigator();
 
 const countToReview = (home) => home.toReview?.length;
-const withSuspense = ({children}) => <Suspense>{children}</Suspense>;
 const drawBar = (props) => <TabBar {...props} />;
 
 const TabNavigator = ({tabs, menu}) => {
@@ -18,7 +16,7 @@ const TabNavigator = ({tabs, menu}) => {
     const {data: toReview} = useHome({enabled: useIsDirector(), select: countToReview});
     return (
         <MenuContext value={menu}>
-            <Tab.Navigator screenOptions={{headerShown: false}} screenLayout={withSuspense} tabBar={drawBar}>
+            <Tab.Navigator screenOptions={{headerShown: false}} tabBar={drawBar}>
                 {tabs.map(({name, component, tab}) => (
                     <Tab.Screen
                         key={name}

@@ -1,12 +1,11 @@
 import PropTypes from 'prop-types';
-import {lazy, Suspense, useState} from 'react';
+import {Suspense, useState} from 'react';
 import Column from './Column';
 import FileRow from './FileRow';
+import {PhotoViewer} from './lazyParts';
 import Row from './Row';
 import Tap from './Tap';
 import Thumbnail from './Thumbnail';
-
-const PhotoViewer = lazy(() => import('./PhotoViewer'));
 
 /** A report's files. Photos open full screen; with `onRemove` or `isQueued` each has a row of its own. */
 const Attachments = ({files, isQueued = false, onRemove}) => {

@@ -1,13 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import PropTypes from 'prop-types';
-import {useState} from 'react';
+import {Suspense, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import FormField from '@/components/FormField';
+import {SubItemList} from '@/components/lazyParts';
 import LoadingScreen from '@/components/LoadingScreen';
 import Notice from '@/components/Notice';
 import Screen from '@/components/Screen';
 import Segmented from '@/components/Segmented';
+import Spinner from '@/components/Spinner';
 import SubmitButton from '@/components/SubmitButton';
 import {useAppForm} from '@/helpers/useAppForm';
 import {useLeaveGuard} from '@/helpers/useLeaveGuard';
@@ -16,9 +18,8 @@ import {createRules, updateRule, useRule} from '@/stores/rules';
 import {createTask, updateTask, useTask} from '@/stores/tasks';
 import AssigneeField from './AssigneeField';
 import DeadlineFields from './DeadlineFields';
-import {defaultsFor, fieldOf, inputFor, schemaFor} from './editorForm';
+import {defaultsFor, fieldOf, inputFor, schemaFor, subItemRow} from './editorForm';
 import RepeatFields from './RepeatFields';
-import SubItemList from './SubItemList';
 
 const EditorForm = ({task, rule, assigneeId, repeat: firstRepeat}) => {
     const {t} = useTranslation();
@@ -74,7 +75,9 @@ const EditorForm = ({task, rule, assigneeId, repeat: firstRepeat}) => {
             isScrolling={false}
             footer={<SubmitButton form={form} />}
         >
-            <FormField form={form} name="subItems" as={SubItemList} header={fields} />
+            <Suspense fallback={<Spinner />}>
+                <FormField form={form} name="subItems" as={SubItemList} header={fields} newRow={subItemRow} />
+            </Suspense>
         </Screen>
     );
 };

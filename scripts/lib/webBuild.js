@@ -19,6 +19,7 @@ const SOURCES = [
     'app.config.js',
     'babel.config.cjs',
     'index.js',
+    'metro.config.cjs',
     'package-lock.json',
     'scripts/lib/webBuild.js',
 ];

@@ -4,17 +4,16 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Gesture, GestureHandlerRootView} from 'react-native-gesture-handler';
 import ReorderableList, {reorderItems, useReorderableDrag} from 'react-native-reorderable-list';
-import AppText from '@/components/AppText';
-import Button from '@/components/Button';
-import Column from '@/components/Column';
-import IconButton from '@/components/IconButton';
-import Labelled from '@/components/Labelled';
-import Row from '@/components/Row';
-import TextField from '@/components/TextField';
+import AppText from './AppText';
+import Button from './Button';
+import Column from './Column';
+import IconButton from './IconButton';
+import Labelled from './Labelled';
+import Row from './Row';
+import TextField from './TextField';
 import {SPACE} from '@/constants/tokens';
 import {LIMITS} from '@/domain/limits';
 import {ask} from '@/stores/feedback';
-import {subItemRow} from './editorForm';
 
 const HOLD_MS = 250;
 
@@ -59,7 +58,7 @@ SubItemInput.propTypes = {
 };
 
 /** The editor's scrolling body: `header`, then the sub-items. A handle drags when held, and offers moves when tapped. */
-const SubItemList = ({header, value: rows, error, onChange}) => {
+const SubItemList = ({header, newRow, value: rows, error, onChange}) => {
     const {t} = useTranslation();
     const [newKey, setNewKey] = useState(null);
     const pan = useMemo(() => Gesture.Pan().activateAfterLongPress(HOLD_MS + 20), []);
@@ -67,7 +66,7 @@ const SubItemList = ({header, value: rows, error, onChange}) => {
 
     const addAt = (index) => {
         if (isFull) return;
-        const row = subItemRow();
+        const row = newRow();
         setNewKey(row.key);
         onChange([...rows.slice(0, index), row, ...rows.slice(index)]);
     };
@@ -136,6 +135,7 @@ const SubItemList = ({header, value: rows, error, onChange}) => {
 
 SubItemList.propTypes = {
     header: PropTypes.node,
+    newRow: PropTypes.func.isRequired,
     value: PropTypes.array.isRequired,
     error: PropTypes.string,
     onChange: PropTypes.func.isRequired,
