@@ -8,7 +8,7 @@ export class Failure extends Error {
     }
 }
 
-export const isUnreachable = (error) => error.code === 'offline' || error.code === 'timeout';
+export const isUnreachable = (error) => ['offline', 'timeout', 'bad_reply'].includes(error.code);
 
 /** The server read the request and said no; sending it again would not help. */
 export const isRefusal = (error) =>

@@ -3,12 +3,15 @@ import {Failure, isRefusal} from './failure';
 import {newId} from './ids';
 
 const TIMEOUT_MS = 15_000;
+const PROBE_TIMEOUT_MS = 5000;
+const HEALTH = '/health';
 const STALL_MS = 30_000;
 
 export const client = create({timeout: TIMEOUT_MS, transitional: {clarifyTimeoutError: true}});
 
 let session = {baseURL: '', token: null, ended: new AbortController()};
-let observer = {onReply: () => {}, onFailure: () => {}};
+let observer = {onReply: () => {}, onSilence: () => {}, onFailure: () => {}};
+let probe = null;
 let unanswered = null;
 
 /** Whatever the last session still has under way is cut off, and its replies are dropped. */
@@ -16,9 +19,13 @@ export const startHttpSession = (baseURL, token = null) => {
     session.ended.abort();
     session = {baseURL, token, ended: new AbortController()};
     unanswered = null;
+    probe = null;
 };
 
-/** `onReply(serverTime)` hears every answer, and `onFailure(failure)` every failure of this session. */
+/**
+ * `onReply(serverTime)` hears each answer of the server, `onSilence()` that it cannot be reached,
+ * and `onFailure(failure)` each failure of this session.
+ */
 export const observeHttp = (next) => {
     observer = next;
 };
@@ -57,6 +64,9 @@ export const request = async ({key, signal, ...config}) => {
     // A Wi-Fi sign-in page answers 200 too; only our server sends its time.
     const failure = outcome.failure ?? (serverTime ? null : new Failure('bad_reply'));
     if (serverTime) observer.onReply(serverTime);
+    // One lost or slow request is not an outage; the health check decides.
+    else if (config.url === HEALTH) observer.onSilence();
+    else isServerReachable();
     if (!failure) return outcome.response.data;
     observer.onFailure(failure);
     throw failure;
@@ -116,7 +126,9 @@ export const upload = async (url, form, {key, onProgress} = {}) => {
 };
 
 export const isServerReachable = () =>
-    get('/health').then(
-        () => true,
-        () => false,
-    );
+    (probe ??= request({url: HEALTH, timeout: PROBE_TIMEOUT_MS})
+        .then(
+            () => true,
+            () => false,
+        )
+        .finally(() => (probe = null)));

@@ -3,8 +3,11 @@ import {Refusal} from '@/domain/errors';
 import {checkInput} from '@/domain/inputs/check';
 import {reportInput} from '@/domain/inputs/tasks';
 import {LIMITS} from '@/domain/limits';
+import {isOpen} from '@/domain/tasks';
+import {isRefusal} from '@/services/failure';
 import {newId} from '@/services/ids';
 import {keepPicked, pick} from '@/services/picker';
+import {fetchTask} from '@/services/tasks';
 import {showFailure} from './feedback';
 import {newItem, queueComplete} from './outbox';
 import {sendQueued} from './outboxSender';
@@ -67,6 +70,28 @@ export const submitDraft = async (task) => {
 export const retryUpload = async ({id}) => {
     const item = findItem(id);
     await putItem({...item, state: 'waiting'}).finally(() => void sendQueued(item.taskId));
+};
+
+const reasonToGiveUp = async (taskId) => {
+    try {
+        const task = await fetchTask(taskId);
+        return isOpen(task) ? null : {code: `task_${task.status}`};
+    } catch (error) {
+        return isRefusal(error) ? {code: error.code} : null;
+    }
+};
+
+/** A draft whose task was deleted or given away has no form to show in, so it moves to Unsent. */
+export const rescueDrafts = async (shownTasks) => {
+    const isOutOfSight = (item) =>
+        item.state === 'draft' && !shownTasks.some((task) => task.id === item.taskId && isOpen(task));
+    for (const draft of useOutbox.getState().items.filter(isOutOfSight)) {
+        const error = await reasonToGiveUp(draft.taskId);
+        if (!error || findItem(draft.id) !== draft) continue;
+        await (
+            draft.memo.trim() || draft.files.length ? putItem({...draft, state: 'refused', error}) : dropItem(draft)
+        ).catch(showFailure);
+    }
 };
 
 /**

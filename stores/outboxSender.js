@@ -4,7 +4,7 @@ import {isServerReachable} from '@/services/http';
 import {check, complete, report, uploadFile} from '@/services/tasks';
 import {useConnection} from './connection';
 import {showFailure} from './feedback';
-import {confirmTask, dropItem, isQueued, putItem, setProgress, useOutbox, whenStored} from './outboxStore';
+import {confirmTask, dropItem, isQueued, isStored, putItem, setProgress, useOutbox, whenStored} from './outboxStore';
 import {refreshSoon} from './queries';
 
 const SENDERS = {check, complete, report};
@@ -55,8 +55,10 @@ const advance = async (item, lane, isOpen) => {
         return true;
     } catch (error) {
         const isFailedUpload = file && isOpen() && (!isUnreachable(error) || (await isServerReachable()));
+        const wasSentElsewhere = error.code === 'file_lost' && isOpen() && !(await isStored(item));
         if (!isOpen()) return true;
-        if (isRefusal(error) || error.code === 'file_lost') await refuse(item, error);
+        if (wasSentElsewhere) await dropItem(item);
+        else if (isRefusal(error) || error.code === 'file_lost') await refuse(item, error);
         else if (isFailedUpload && (lane.failedUploads += 1) > UPLOAD_RETRIES)
             await putItem({...item, state: 'upload_failed'});
         else return false;

@@ -8,7 +8,7 @@
  */
 import {create} from 'zustand';
 import {discard} from '@/services/localFiles';
-import {loadAll, remove, save} from '@/services/storage';
+import {load, loadAll, remove, save} from '@/services/storage';
 
 /** `confirmed` holds tasks as the server last returned them to a write; `progress` is per file. */
 const EMPTY = {owner: null, items: [], confirmed: {}, progress: {}};
@@ -39,6 +39,9 @@ export const loadItems = async (membershipId) => {
     const items = await inTurn(() => loadAll(prefixOf(membershipId)));
     useOutbox.setState({...EMPTY, owner: {membershipId}, items: inOrder(items)});
 };
+
+/** False once another browser tab has sent the item. */
+export const isStored = async (item) => Boolean(await load(keyOf(item)));
 
 export const unloadItems = () => useOutbox.setState(EMPTY);
 

@@ -2,6 +2,7 @@
  * Server data. The first part of a query's key is its topic: a write or a live event names topics,
  * and their queries are fetched again.
  */
+import {useIsFocused} from '@react-navigation/native';
 import {QueryClient, useInfiniteQuery, useQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
 
@@ -35,6 +36,8 @@ export const usePages = (queryKey, fetchPage, options) => {
         queryKey,
         queryFn: ({pageParam}) => fetchPage({limit: PAGE_SIZE, cursor: pageParam ?? undefined}),
         initialPageParam: null,
+        // Refetching a long list takes a request a page, so a list that is out of sight waits.
+        subscribed: useIsFocused(),
         getNextPageParam: (page) => page.nextCursor,
         ...options,
     });
@@ -56,21 +59,20 @@ export const refresh = async (...topics) => {
     await queryClient.invalidateQueries(filters);
 };
 
-const due = new Set();
-let isRefreshing = false;
+const outdated = new Set();
 
-/** For events, which come in bursts: one refresh runs at a time, and covers all that came meanwhile. */
-export const refreshSoon = async (topic) => {
-    due.add(topic);
-    if (isRefreshing) return;
-    isRefreshing = true;
-    while (due.size) {
-        const topics = [...due];
-        due.clear();
-        await refresh(...topics);
-    }
-    isRefreshing = false;
-};
+/** For events, which come in bursts: each query finishes its fetch, and then one more covers them all. */
+export const refreshSoon = (topic) =>
+    queryClient
+        .getQueryCache()
+        .findAll({queryKey: [topic]})
+        .forEach(async (query) => {
+            if (outdated.has(query)) return;
+            outdated.add(query);
+            await query.promise?.catch(() => {});
+            outdated.delete(query);
+            queryClient.invalidateQueries({predicate: (other) => other === query}, {cancelRefetch: false});
+        });
 
 /** Wraps a write so that its topics are fetched again, also after a refusal, which often means stale data. */
 export const writing =

@@ -1,7 +1,6 @@
 import {create} from 'zustand';
 import * as accounts from '@/services/accounts';
 import {keepAppOffline} from '@/services/appShell';
-import {isUnreachable} from '@/services/failure';
 import {observeHttp, startHttpSession} from '@/services/http';
 import {forgetDownloads} from '@/services/remoteFiles';
 import {defaultAddress, IS_ADDRESS_EDITABLE} from '@/services/serverAddress';
@@ -63,8 +62,8 @@ observeHttp({
         setServerTime(serverTime);
         setOnline(true);
     },
+    onSilence: () => setOnline(false),
     onFailure(failure) {
-        if (isUnreachable(failure)) setOnline(false);
         if (!useSession.getState().account) return;
         if (failure.status === 401) leave();
         if (failure.code === 'removed') checkAccount();

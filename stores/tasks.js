@@ -3,6 +3,7 @@ import {groupHome} from '@/domain/home';
 import {startOfDay} from '@/domain/time';
 import * as tasks from '@/services/tasks';
 import {useToday} from './clock';
+import {rescueDrafts} from './drafts';
 import {confirmTask} from './outboxStore';
 import {queryClient, usePages, useRead, writing} from './queries';
 
@@ -19,6 +20,9 @@ export const useTodos = () => {
     const {data: home, error, isFetching, refetch} = useHome();
     const today = useToday();
     const data = useMemo(() => home && groupHome(Object.values(home).flat(), startOfDay(today)), [home, today]);
+    useEffect(() => {
+        if (home) rescueDrafts(Object.values(home).flat());
+    }, [home]);
     // A redo starts from the last report, which must be at hand offline too.
     useEffect(() => home?.redo.forEach((task) => prefetchTask(task.id)), [home?.redo]);
     return {data, error, isFetching, refetch};
@@ -45,7 +49,7 @@ export const useTask = (id) => {
     const {data: detail, error, isFetching, refetch} = useRead(detailKey(id), () => tasks.fetchTask(id));
     const listed = useMemo(() => newestListed(id), [id]);
     const data = useMemo(
-        () => (listed && !(detail?.version >= listed.version) ? {...detail, ...listed} : detail),
+        () => (listed && !(detail?.version >= listed.version) ? {reports: detail?.reports, ...listed} : detail),
         [detail, listed],
     );
     return {data, error, isFetching, refetch};
