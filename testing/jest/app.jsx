@@ -45,7 +45,8 @@ export const launch = async ({url, token, user, academy, membership}) => {
 };
 
 /** Waits for a control to show and be enabled, and presses it. */
-export const press = async (name, role = 'button') =>
+export const press = async (name, role = 'button') => {
     fireEvent.press(await screen.findByRole(role, {name, disabled: false}));
+};
 
 export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -1,0 +1,121 @@
+import {readFileSync} from 'node:fs';
+import {screen, waitFor} from '@testing-library/react-native';
+import {requestCameraPermissionsAsync} from 'expo-image-picker';
+import {shareAsync} from 'expo-sharing';
+import {Linking} from 'react-native';
+import {LIMITS} from '@/domain/limits';
+import {assignTask, reportTask} from '@/testing/academy';
+import {goTo, launch, press, setUpApp, type} from '@/testing/jest/app';
+import {pathOf} from '@/testing/jest/fileSystem';
+import {interceptRequests, restoreRequests} from '@/testing/jest/network';
+import {willPickFiles, willPickPhoto} from '@/testing/jest/pickers';
+
+const PICTURE = readFileSync(require.resolve('@/assets/icon.png'));
+const world = setUpApp();
+afterEach(restoreRequests);
+
+const openForm = async () => {
+    const task = await assignTask(world.director, world.instructor);
+    await launch(world.instructor);
+    await press('Report completion');
+    await type('Memo', 'Kept');
+    return task;
+};
+
+const expectMemoKept = () => expect(screen.getByLabelText('Memo')).toHaveDisplayValue('Kept');
+
+it('should shrink a photo along its long side, and send it as a JPEG by name', async () => {
+    const task = await openForm();
+    const context = willPickPhoto({fileName: 'IMG_0001.HEIC', width: 3024, height: 4032, content: PICTURE});
+    await press('Photos');
+    await screen.findByText('IMG_0001.jpg');
+    expect(context.resize).toHaveBeenCalledWith({height: 2048});
+
+    await press('Submit report');
+    await screen.findByText('Submitted');
+    expect((await world.director.get(`/tasks/${task.id}`)).reports[0].attachments).toMatchObject([
+        {kind: 'image', name: 'IMG_0001.jpg'},
+    ]);
+});
+
+it('should say when a photo cannot be compressed, and keep the draft', async () => {
+    await openForm();
+    willPickPhoto({
+        fileName: 'broken.heic',
+        width: 100,
+        height: 100,
+        render: () => Promise.reject(new Error('decode')),
+    });
+    await press('Photos');
+    expect(await screen.findByText(/^broken.heic could not be compressed/)).toBeOnTheScreen();
+    expectMemoKept();
+});
+
+it('should refuse a file one byte over the limit without a request, and keep the others', async () => {
+    await openForm();
+    const sent = [];
+    interceptRequests(({url}) => void sent.push(url));
+    willPickFiles([
+        {name: 'over.zip', content: new Uint8Array(LIMITS.attachmentBytes + 1)},
+        {name: 'at.zip', content: new Uint8Array(LIMITS.attachmentBytes)},
+    ]);
+    await press('Files');
+
+    expect(await screen.findByText('A file can be at most 20 MB.')).toBeOnTheScreen();
+    expect(screen.getByText('at.zip')).toBeOnTheScreen();
+    expect(screen.queryByText('over.zip')).not.toBeOnTheScreen();
+    expect(sent).not.toContain('/attachments');
+    expectMemoKept();
+});
+
+it('should take ten files of eleven, and name the limit', async () => {
+    await openForm();
+    willPickFiles(Array.from({length: 11}, (_, index) => ({name: `${index}.txt`, content: 'x'})));
+    await press('Files');
+    expect(await screen.findByText('A report can have at most 10 attachments.')).toBeOnTheScreen();
+    expect(screen.getByText('10/10')).toBeOnTheScreen();
+});
+
+it('should explain a denied camera, and offer files and the settings', async () => {
+    await openForm();
+    const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+    requestCameraPermissionsAsync.mockResolvedValueOnce({granted: false});
+    await press('Camera');
+    await screen.findByText(/may not use the camera/);
+    await press('Open settings');
+    expect(openSettings).toHaveBeenCalled();
+
+    willPickFiles([{name: 'scan.pdf', content: 'x'}]);
+    await press('Pick a file');
+    expect(await screen.findByText('scan.pdf')).toBeOnTheScreen();
+});
+
+it('should need a memo or an attachment', async () => {
+    await openForm();
+    await type('Memo', '  ');
+    await press('Submit report');
+    expect(await screen.findByText('Add a memo or at least one attachment.')).toBeOnTheScreen();
+});
+
+it('should page through photos full screen, and hand a file on under its Korean name', async () => {
+    const {director, instructor} = world;
+    const task = await assignTask(director, instructor);
+    const uploads = [
+        await instructor.upload('1.png', PICTURE),
+        await instructor.upload('2.png', PICTURE),
+        await instructor.upload('중2 출석부.xlsx', 'cells'),
+    ];
+    await reportTask(instructor, task, {attachmentIds: uploads.map(({id}) => id)});
+    await launch(director);
+    await goTo('TaskDetail', {taskId: task.id});
+
+    await press('1.png');
+    await screen.findByText('1 / 2');
+    await press('Next');
+    expect(await screen.findByText('2 / 2')).toBeOnTheScreen();
+    await press('Close');
+
+    await press('중2 출석부.xlsx');
+    await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/중2 출석부\.xlsx$/)));
+    expect(readFileSync(pathOf(shareAsync.mock.lastCall[0]), 'utf8')).toBe('cells');
+});

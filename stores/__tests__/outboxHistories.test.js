@@ -1,0 +1,187 @@
+/** The real queue against the real backend, through random faults, restarts and changes of user. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as fc from 'fast-check';
+import {startHttpSession} from '@/services/http';
+import {assignTask, createAcademy, PASSWORD} from '@/testing/academy';
+import {startBackendProcess} from '@/testing/jest/backend';
+import {interceptRequests} from '@/testing/jest/network';
+import {willPickFiles} from '@/testing/jest/pickers';
+import {setOnline} from '../connection';
+import {attachFrom, retryUpload, setMemo, submitDraft} from '../drafts';
+import {clearFeedback} from '../feedback';
+import {closeOutbox, queueCheck, queueComplete} from '../outbox';
+import {sendQueued} from '../outboxSender';
+import {useOutbox, whenStored} from '../outboxStore';
+import {logIn, restoreSession, signOut, useSession} from '../session';
+
+const HISTORIES = 200;
+const TASKS_EACH = 2;
+
+const taskIndex = fc.nat(TASKS_EACH - 1);
+const action = (type, fields = {}) => fc.record({type: fc.constant(type), ...fields});
+const actions = fc.array(
+    fc.oneof(
+        {weight: 6, arbitrary: action('check', {task: taskIndex, item: fc.nat(2), checked: fc.boolean()})},
+        {weight: 1, arbitrary: action('complete', {task: taskIndex})},
+        {weight: 3, arbitrary: action('report', {task: taskIndex, files: fc.nat(2)})},
+        {weight: 4, arbitrary: action('wait')},
+        {weight: 2, arbitrary: action('restart')},
+        {weight: 1, arbitrary: action('switchUser')},
+        {weight: 1, arbitrary: action('expireToken')},
+    ),
+    {minLength: 6, maxLength: 16},
+);
+const fates = fc.array(
+    fc.constantFrom(
+        'pass',
+        'pass',
+        'pass',
+        'droppedRequest',
+        'droppedReply',
+        'droppedReply',
+        'timeout',
+        500,
+        503,
+        429,
+        408,
+    ),
+    {minLength: 10, maxLength: 30},
+);
+
+let backend;
+let academy;
+
+beforeAll(async () => {
+    backend = await startBackendProcess();
+    academy = await createAcademy(backend.url);
+    useSession.setState({address: backend.url});
+});
+
+afterAll(async () => {
+    clearFeedback();
+    await backend.close();
+});
+
+const signInAs = async (person) => {
+    setOnline(true);
+    await logIn({email: person.user.email, password: PASSWORD});
+};
+
+/** What the server must end with, kept apart from the code under test. */
+const modelOf = (task) => ({task, checks: [false, false, false], status: 'todo', report: null});
+
+const expectDelivered = async ({task, checks, status, report}) => {
+    const stored = await academy.director.get(`/tasks/${task.id}`);
+    expect(stored.subItems.map((item) => item.checked)).toEqual(checks);
+    expect(stored.status).toBe(status);
+    expect(stored.reports.map(({memo, authorId}) => ({memo, authorId}))).toEqual(
+        report ? [{memo: report.memo, authorId: task.assigneeId}] : [],
+    );
+    const files = [];
+    for (const {name, blobUrl} of stored.reports[0]?.attachments ?? [])
+        files.push({name, content: String(await academy.director.get(blobUrl))});
+    expect(files).toEqual(report?.files ?? []);
+    return stored.version;
+};
+
+const play = async (steps, faults) => {
+    const people = [academy.instructor, academy.colleague];
+    const models = [];
+    for (const person of people)
+        models.push(
+            (await Promise.all(Array.from({length: TASKS_EACH}, () => assignTask(academy.director, person)))).map(
+                modelOf,
+            ),
+        );
+
+    let user = 0;
+    let writes = 0;
+    const left = [...faults];
+    const idle = interceptRequests(({url}) => (url.startsWith('/auth') ? 'pass' : left.shift()));
+    const reconnect = async () => {
+        setOnline(true);
+        await sendQueued();
+        await idle();
+    };
+    const edit = (change) => async (step) => {
+        const model = models[user][step.task];
+        if (!model.report) await change(model, step);
+    };
+
+    const STEPS = {
+        check: edit((model, {item, checked}) => {
+            if (model.checks[item] && !checked) model.status = 'todo';
+            model.checks[item] = checked;
+            if (model.checks.every(Boolean)) model.status = 'done';
+            queueCheck(model.task, model.task.subItems[item].id, checked);
+            writes += 1;
+        }),
+        complete: edit((model) => {
+            model.status = 'done';
+            queueComplete(model.task);
+            writes += 1;
+        }),
+        report: edit(async (model, step) => {
+            const files = Array.from({length: step.files}, (_, index) => ({
+                name: `파일 ${index}.txt`,
+                content: `${model.task.id} ${index}`,
+            }));
+            model.report = {memo: `메모 ${model.task.id}`, files};
+            await setMemo(model.task, model.report.memo);
+            willPickFiles(files);
+            await attachFrom(model.task, 'files');
+            await submitDraft({...model.task, status: model.status});
+            writes += model.status === 'todo' ? 2 : 1;
+            model.status = 'submitted';
+        }),
+        wait: reconnect,
+        async restart() {
+            await whenStored();
+            closeOutbox();
+            startHttpSession(backend.url);
+            setOnline(true);
+            await restoreSession();
+        },
+        async switchUser() {
+            await signOut();
+            user = 1 - user;
+            await signInAs(people[user]);
+        },
+        async expireToken() {
+            await reconnect();
+            await fetch(`${backend.url}/auth/logout`, {
+                method: 'POST',
+                headers: {authorization: `Bearer ${useSession.getState().account.token}`},
+            });
+            await reconnect();
+            await signInAs(people[user]);
+        },
+    };
+
+    await AsyncStorage.setItem('address', JSON.stringify(backend.url));
+    await signInAs(people[user]);
+    for (const step of steps) await STEPS[step.type](step);
+
+    left.length = 0;
+    for (const person of people) {
+        await signOut();
+        await signInAs(person);
+        for (const item of useOutbox.getState().items.filter(({state}) => state === 'upload_failed'))
+            await retryUpload(item);
+        while (useOutbox.getState().items.some(({state}) => state === 'waiting'))
+            await reconnect().then(() => new Promise(setImmediate));
+        expect(useOutbox.getState().items).toEqual([]);
+    }
+    await signOut();
+    await idle();
+
+    // Each write raises a task's version by one, so the sum shows any that was lost or applied twice.
+    const versions = await Promise.all(models.flat().map(expectDelivered));
+    expect(versions.reduce((sum, version) => sum + version - 1, 0)).toBe(writes);
+    await whenStored();
+    expect((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('outbox'))).toEqual([]);
+};
+
+it(`should lose nothing and double nothing in ${HISTORIES} histories`, async () => {
+    await fc.assert(fc.asyncProperty(actions, fates, play), {seed: 20270301, numRuns: HISTORIES, endOnFailure: true});
+}, 600_000);
