@@ -1,10 +1,12 @@
 import {Refusal, refusalAt} from '../../../domain/errors/index.js';
 import {handoverInput, inviteInput, memberInput} from '../../../domain/inputs/accounts.js';
 import {listQuery} from '../../../domain/inputs/fields.js';
+import {languageInput} from '../../../domain/inputs/parents.js';
 import {maskBankAccount} from '../../../domain/members.js';
 import {newId, paginate, updateRow} from '../../db/queries.js';
 import {changed, toStaff} from '../../gateways/events.js';
 import {allow, isDirector} from '../../http/access.js';
+import {sendInviteCode} from '../parents/invitations.js';
 import {activate, deactivate, freshInviteCode, handOver} from './lifecycle.js';
 import {setPay} from './pay.js';
 import {loadMember, presentMembers, requireAssignable, selectMembers} from './queries.js';
@@ -19,15 +21,16 @@ const announce = (ctx, id) => {
 const issueInvite = async (ctx, id) => {
     await updateRow(ctx.db, 'memberships', id, await freshInviteCode(ctx));
     const membership = await announce(ctx, id);
+    await sendInviteCode(ctx, membership);
     return {code: membership.inviteCode, membership};
 };
 
 export default [
     {
         route: 'POST /invites',
-        summary: 'Invites an instructor with a single-use code',
+        summary: 'Invites an instructor with a single-use code, and sends it',
         access: 'director',
-        body: inviteInput,
+        body: inviteInput.extend(languageInput.shape),
         status: 201,
         async write(ctx) {
             const {name, phone, email} = ctx.body;
@@ -49,8 +52,9 @@ export default [
     },
     {
         route: 'POST /members/:id/invite-code',
-        summary: 'Gives an open invite a new code',
+        summary: 'Gives an open invite a new code, and sends it',
         access: 'director',
+        body: languageInput,
         async write(ctx) {
             const member = await loadMember(ctx, ctx.params.id);
             allow(member.inviteCode, 'invite_used');

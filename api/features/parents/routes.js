@@ -1,1 +1,5 @@
-export default [];
+import channels from './channelRoutes.js';
+import contacts from './contactRoutes.js';
+import messages from './messageRoutes.js';
+
+export default [...contacts, ...messages, ...channels];
