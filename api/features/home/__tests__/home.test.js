@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {groupHome} from '../../../../domain/home.js';
 import {LIMITS} from '../../../../domain/limits.js';
 import {isOpen, PROGRESS_STATUSES, TASK_STATUSES} from '../../../../domain/tasks.js';
