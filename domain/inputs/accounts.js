@@ -1,11 +1,16 @@
 import * as z from 'zod';
 import {LIMITS} from '../limits.js';
-import {clearable, email, failWith, filled, id, month, text, typed, won} from './fields.js';
+import {clearable, email, failWith, filled, id, month, normalized, text, typed, won} from './fields.js';
 import {phone} from './phone.js';
 
 export const CODE_LENGTH = 6;
 
-const password = (min) => z.string().normalize('NFC').min(min).max(LIMITS.passwordMax);
+const password = (min) =>
+    z
+        .string()
+        .overwrite((value) => normalized(value, LIMITS.passwordMax))
+        .min(min)
+        .max(LIMITS.passwordMax);
 const newPassword = () => password(LIMITS.passwordMin);
 const name = () => filled(LIMITS.name);
 const code = () =>
@@ -36,15 +41,16 @@ export const memberInput = z.object({
     bankAccount: clearable(text(LIMITS.name).refine(hasAccountNumber, failWith('bad_account'))),
 });
 
-const ADDRESS = /^(?:(https?):\/\/)?([\w.-]+|\[[\da-f:]+\])(:\d{1,5})?(?:\/.*)?$/i;
-const LOCAL_HOST = /^(localhost|.+\.local|(10|127)(\.\d+){3}|(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2})$/i;
+const ADDRESS = /^(?:(https?):\/\/)?([\w-]+(?:\.[\w-]+)*|\[[\da-f:]+\])(?::(\d{1,5}))?(?:[/?#].*)?$/i;
+const LAST_PORT = 65535;
+const LOCAL_HOST = /^(localhost|\[::1\]|.+\.local|(10|127)(\.\d+){3}|(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2})$/i;
 
 /** A server's address as typed or pasted. Without a scheme it is HTTPS, except on a local network. */
 export const serverAddress = () =>
     typed()
         .min(1)
-        .refine((value) => ADDRESS.test(value), failWith('bad_address'))
+        .refine((value) => ADDRESS.test(value) && (ADDRESS.exec(value)[3] ?? 0) <= LAST_PORT, failWith('bad_address'))
         .transform((value) => {
-            const [, scheme, host, port = ''] = ADDRESS.exec(value);
-            return `${scheme ?? (LOCAL_HOST.test(host) ? 'http' : 'https')}://${host}${port}`.toLowerCase();
+            const [, scheme, host, port] = ADDRESS.exec(value);
+            return `${scheme ?? (LOCAL_HOST.test(host) ? 'http' : 'https')}://${host}${port ? `:${port}` : ''}`.toLowerCase();
         });

@@ -6,22 +6,31 @@ import {toIso} from '../time.js';
 const YEARS = {first: LIMITS.firstYear, last: LIMITS.lastYear};
 // NUL and unpaired surrogates, which PostgreSQL and UTF-8 cannot hold.
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
+// Direction and joining marks, which come along when a number or an address is copied.
+const INVISIBLE = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+const MOST_TYPED = 1000;
+const MOST_UNITS_PER_CHARACTER = 4;
 const BLANK = /^[\s\u200B-\u200D\u2060\u3164]*$/;
 
 /** Options for `refine` that report an error of the catalogue, at `path` when given. */
 export const failWith = (code, params, path) => ({params: {code, ...params}, path, abort: true});
 
-const cleanText = (value) => (BLANK.test(value) ? '' : value.normalize('NFC').replace(/\r\n?/g, '\n').trim());
+/** Normalizing a long run of accents takes seconds, so text that cannot fit in `max` is left to be refused. */
+export const normalized = (value, max, form = 'NFC') =>
+    value.length > max * MOST_UNITS_PER_CHARACTER ? value : value.normalize(form);
+
+const cleanText = (value, max) => (BLANK.test(value) ? '' : normalized(value.replace(/\r\n?/g, '\n').trim(), max));
+const plain = (value) => normalized(value.replace(INVISIBLE, ''), MOST_TYPED, 'NFKC').trim();
 const isInYears = (value) => parseInt(value, 10) >= YEARS.first && parseInt(value, 10) <= YEARS.last;
 
 /** A string with full-width letters and digits, as Korean keyboards can type them, made plain. */
-export const typed = () => z.string().overwrite((value) => value.normalize('NFKC').trim());
+export const typed = () => z.string().overwrite(plain).max(MOST_TYPED, {abort: true});
 
 /** Text that may be empty. */
 export const text = (max = LIMITS.text) =>
     z
         .string()
-        .overwrite(cleanText)
+        .overwrite((value) => cleanText(value, max))
         .refine((value) => !UNSTORABLE.test(value), failWith('bad_character'))
         .refine((value) => value.length <= max || [...value].length <= max, failWith('too_long', {max}))
         .meta({maxLength: max});
@@ -46,6 +55,12 @@ export const ids = (max) => z.array(id()).max(max).refine(isDistinct, failWith('
 
 export const email = () =>
     typed()
+        .overwrite((value) =>
+            value
+                .split(/([@.])/)
+                .map((part) => part.trim())
+                .join(''),
+        )
         .toLowerCase()
         .min(1)
         .refine(
@@ -96,19 +111,20 @@ export const won = () =>
         .transform((value) => Number(WON.exec(String(value))[1].replaceAll(',', '')))
         .pipe(z.number().min(0).max(LIMITS.won));
 
+const asNumber = (value) => (typeof value === 'string' && /^-?\d+$/.test(plain(value)) ? Number(plain(value)) : value);
+
 /** A whole number, as a number or as typed. */
-export const wholeNumber = (min, max) =>
-    z.preprocess(
-        (value) => (typeof value === 'string' && !BLANK.test(value) ? Number(value.normalize('NFKC')) : value),
-        z.number().int().min(min).max(max),
-    );
+export const wholeNumber = (min, max) => z.preprocess(asNumber, z.number().int().min(min).max(max));
 
 export const weekday = () => z.number().int().min(0).max(6);
 
-/** The query of a list, with its own filters. */
+const unlessEmpty = (filter) =>
+    filter instanceof z.ZodOptional ? z.preprocess((value) => value || undefined, filter).optional() : filter;
+
+/** The query of a list, with its own filters. An optional one that is sent empty, as in `?status=`, is off. */
 export const listQuery = (filters = {}) =>
     z.object({
         limit: wholeNumber(1, LIMITS.pageSize).default(LIMITS.pageSize),
         cursor: z.string().max(2000).optional(),
-        ...filters,
+        ...Object.fromEntries(Object.entries(filters).map(([name, filter]) => [name, unlessEmpty(filter)])),
     });

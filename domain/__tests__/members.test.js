@@ -1,0 +1,36 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import * as fc from 'fast-check';
+import {FROM_THE_START, maskBankAccount, rateIn} from '../members.js';
+import {addMonths} from '../time.js';
+
+const SEEDED = {seed: 7};
+
+test('should pick the latest rate that has begun, in whatever order they come', () => {
+    const offset = fc.integer({min: -30, max: 30});
+    const monthAt = (count) => addMonths('2027-03', count);
+    fc.assert(
+        fc.property(fc.uniqueArray(offset), offset, (starts, asked) => {
+            const rates = starts.map((start) => ({fromMonth: monthAt(start), start}));
+            const latest = Math.max(...starts.filter((start) => start <= asked));
+            assert.equal(
+                rateIn([...rates, {fromMonth: FROM_THE_START, start: -Infinity}], monthAt(asked)).start,
+                latest,
+            );
+        }),
+        SEEDED,
+    );
+    assert.equal(rateIn([{fromMonth: '2027-04'}], '2027-03'), undefined);
+});
+
+test('should leave only the last four digits of an account, however it is grouped', () => {
+    const digit = fc.tuple(fc.nat(9), fc.constantFrom('', '', '-', ' ', '.'));
+    fc.assert(
+        fc.property(fc.array(digit, {minLength: 8, maxLength: 20}), (digits) => {
+            const hidden = digits.map(([value, gap], index) => [index < digits.length - 4 ? '*' : value, gap]);
+            assert.equal(maskBankAccount(`신한 ${digits.flat().join('')}`), `신한 ${hidden.flat().join('')}`);
+        }),
+        SEEDED,
+    );
+    assert.equal(maskBankAccount('１２３４５６７８９'), '*****6789');
+});
