@@ -8,10 +8,24 @@ const FORM_OVERHEAD_BYTES = 64 * 1024;
 
 const tooLarge = () => new Refusal('file_too_large', {max: LIMITS.attachmentBytes / 1024 / 1024});
 
-const refusalFor = (error) => {
-    if (error.syscall) return error;
-    return error.code === 'LIMIT_FILE_SIZE' ? tooLarge() : new Refusal('file_missing');
-};
+const refusalFor = (error) => (error.syscall ? error : new Refusal('file_missing'));
+
+/** multer reads a refused form to its end before it answers. A file over the limit is refused as it passes it. */
+const receive = (req, res, dest) =>
+    new Promise((resolve, reject) => {
+        const refuseAtLimit = (_field, file) =>
+            file.once('limit', () => {
+                reject(tooLarge());
+                // Makes multer remove its scratch file now: once the reply is out, it hears of no disconnect.
+                file.destroy(tooLarge());
+            });
+        multer({
+            dest,
+            defParamCharset: 'utf8',
+            limits: {fileSize: LIMITS.attachmentBytes, files: 1, fields: 5, fieldSize: 4096},
+            streamHandler: (source, parser) => source.pipe(parser.on('file', refuseAtLimit)),
+        }).single('file')(req, res, (error) => (error ? reject(refusalFor(error)) : resolve()));
+    });
 
 /**
  * Streams the multipart field `file` to a scratch file, calls `use(file, fields)` with multer's
@@ -19,13 +33,8 @@ const refusalFor = (error) => {
  */
 export const withUpload = async ({req, res, services}, use) => {
     if (req.headers['content-length'] > LIMITS.attachmentBytes + FORM_OVERHEAD_BYTES) throw tooLarge();
-    const receive = multer({
-        dest: services.files.scratchDir,
-        defParamCharset: 'utf8',
-        limits: {fileSize: LIMITS.attachmentBytes, files: 1, fields: 5, fieldSize: 4096},
-    }).single('file');
+    await receive(req, res, services.files.scratchDir);
     try {
-        await promisify(receive)(req, res).catch((error) => Promise.reject(refusalFor(error)));
         return await use(req.file, req.body ?? {});
     } finally {
         if (req.file) await rm(req.file.path, {force: true});
@@ -47,7 +56,7 @@ export const sendStored = async ({res, services}, key, {name, contentType, isInl
     await promisify(res.sendFile)
         .call(res, services.files.pathOf(key), {dotfiles: 'allow', cacheControl: false})
         .catch((error) => {
-            if (error.code !== 'ECONNABORTED') throw error;
+            if (error.code !== 'ECONNABORTED' && error.syscall !== 'write') throw error;
             res.destroy();
         });
 };

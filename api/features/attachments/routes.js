@@ -1,4 +1,4 @@
-import {found, loadRow} from '../../db/queries.js';
+import {found, loadRow, newId} from '../../db/queries.js';
 import {allow} from '../../http/access.js';
 import {sendStored, withUpload} from '../../http/upload.js';
 import {loadTask, maySee} from '../tasks/store.js';
@@ -11,6 +11,25 @@ const loadReadable = async (ctx) => {
     return attachment;
 };
 
+/** The files go again unless their row may have been committed: after a refusal, a failure or a repeat. */
+const saveUpload = async (files, write, file, fields) => {
+    const id = newId();
+    let hasRow = false;
+    try {
+        const stored = await storeUpload(files, id, file, fields);
+        return await write(async ({db, now, caller}) => {
+            await db
+                .insertInto('attachments')
+                .values({...stored, academyId: caller.academyId, uploaderId: caller.userId, createdAt: now})
+                .execute();
+            hasRow = true;
+            return presentAttachment(stored);
+        });
+    } finally {
+        if (!hasRow) await removeFiles(files, id);
+    }
+};
+
 export default [
     {
         route: 'POST /attachments',
@@ -18,19 +37,7 @@ export default [
         access: 'staff',
         multipart: true,
         status: 201,
-        handle: (ctx, write) =>
-            withUpload(ctx, async (file, fields) => {
-                const stored = await storeUpload(ctx.services.files, file, fields);
-                const reply = await write(async ({db, now, caller}) => {
-                    await db
-                        .insertInto('attachments')
-                        .values({...stored, academyId: caller.academyId, uploaderId: caller.userId, createdAt: now})
-                        .execute();
-                    return presentAttachment(stored);
-                });
-                if (reply.id !== stored.id) await removeFiles(ctx.services.files, stored.id);
-                return reply;
-            }),
+        handle: (ctx, write) => withUpload(ctx, (file, fields) => saveUpload(ctx.services.files, write, file, fields)),
     },
     {
         route: 'GET /attachments/:id',

@@ -2,7 +2,6 @@ import {writeFile} from 'node:fs/promises';
 import {Refusal, refusalAt} from '../../../domain/errors/index.js';
 import {checkInput} from '../../../domain/inputs/check.js';
 import {uploadInput} from '../../../domain/inputs/tasks.js';
-import {newId} from '../../db/queries.js';
 import {preparePhoto} from '../../gateways/photos.js';
 
 export const thumbnailKey = (id) => `${id}.thumbnail`;
@@ -27,11 +26,10 @@ const storeBytes = async (files, key, bytes, scratchFile) => {
 };
 
 /** Puts an upload on disk, and returns the row that describes it. The field `name` overrides the part's file name. */
-export const storeUpload = async (files, file, fields) => {
+export const storeUpload = async (files, id, file, fields) => {
     if (!file) throw new Refusal('file_missing');
     if (!file.size) throw new Refusal('file_empty');
     const name = plainName(checkInput(uploadInput, {name: fields.name ?? file.originalname}).name);
-    const id = newId();
 
     const picture = await preparePhoto(file.path);
     if (!picture) {
