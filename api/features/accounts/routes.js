@@ -13,7 +13,7 @@ import {changed, toStaff} from '../../gateways/events.js';
 import {newCode} from './codes.js';
 import {presentAcademy, presentAccount, presentUser} from './present.js';
 import {endSessions} from './sessions.js';
-import {guessPassword, join, logIn, signUp} from './signIn.js';
+import {guessPassword, holdPassword, join, logIn, signUp} from './signIn.js';
 
 const changeAcademy = async (ctx, changes) => {
     await updateRow(ctx.db, 'academies', ctx.caller.academyId, changes);
@@ -78,11 +78,12 @@ export default [
                 .selectAll()
                 .where('id', '=', caller.userId)
                 .executeTakeFirstOrThrow();
-            if (!(await guessPassword(ctx, user.email, body.currentPassword, user)))
-                throw refusalAt('currentPassword', 'wrong_current_password');
-            const passwordHash = await services.passwords.hash(body.newPassword);
+            const isRight = await guessPassword(ctx, user.email, body.currentPassword, user);
+            const passwordHash = isRight && (await services.passwords.hash(body.newPassword));
+            // Refused inside the write, so that the repeat of a change that went through gets its first reply.
             return write(async (tx) => {
-                await updateRow(tx.db, 'users', user.id, {passwordHash});
+                if (!isRight || !(await holdPassword(tx.db, user, passwordHash)))
+                    throw refusalAt('currentPassword', 'wrong_current_password');
                 await endSessions(tx, user.id, (id) => id !== caller.sessionId);
             });
         },
@@ -93,8 +94,11 @@ export default [
         access: 'staff',
         body: pushTokenInput,
         async write({db, caller: {userId, sessionId}, body: {token}}) {
-            await db.deleteFrom('push_tokens').where('token', '=', token).execute();
-            await db.insertInto('push_tokens').values({token, userId, sessionId}).execute();
+            await db
+                .insertInto('push_tokens')
+                .values({token, userId, sessionId})
+                .onConflict((conflict) => conflict.column('token').doUpdateSet({userId, sessionId}))
+                .execute();
             return presentUser(db, userId);
         },
     },

@@ -15,6 +15,19 @@ export const guessPassword = ({req, services}, email, password, user) =>
         services.passwords.matches(password, user?.passwordHash),
     );
 
+/**
+ * Whether the password that was checked before this transaction is still the user's. It is a write,
+ * so on PostgreSQL it waits for a change that is under way, whichever academy that locked.
+ */
+export const holdPassword = async (db, user, passwordHash = user.passwordHash) => {
+    const {numUpdatedRows} = await db
+        .updateTable('users')
+        .set({passwordHash})
+        .where((eb) => eb.and({id: user.id, passwordHash: user.passwordHash}))
+        .executeTakeFirst();
+    return numUpdatedRows > 0;
+};
+
 const openAccount = async (ctx, membershipId) => {
     const token = await startSession(ctx, membershipId);
     return {token, ...(await presentAccount({...ctx, caller: await findCaller(ctx.db, token)}))};
@@ -85,6 +98,7 @@ export const join = async (ctx) => {
     return services.transact([opened.academyId, body.email], async (tx) => {
         const stillOpen = await lookUpCode(tx, body.code);
         if (stillOpen?.academyId !== opened.academyId) throw refusalAt('code', 'unknown_code');
+        if (user && !(await holdPassword(tx.db, user))) throw refusalAt('password', 'wrong_account_password');
         const membershipId = await enter(tx, stillOpen, user?.id ?? (await createUser(tx, body, passwordHash)));
         tx.emit(toStaff(opened.academyId, changed('members')));
         return openAccount(tx, membershipId);
@@ -109,8 +123,7 @@ export const logIn = async (ctx) => {
     if (!chosen) throw new Refusal('not_found');
 
     return services.transact([body.email], async (tx) => {
-        if ((await findUser(tx.db, body.email)).passwordHash !== user.passwordHash)
-            throw new Refusal('wrong_credentials');
+        if (!(await holdPassword(tx.db, user))) throw new Refusal('wrong_credentials');
         return {...(await openAccount(tx, chosen.membershipId)), academies: memberships};
     });
 };

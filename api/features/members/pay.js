@@ -7,6 +7,7 @@ const ratesOf = async (db, membershipId) => (await loadRates(db, [membershipId])
 
 /** The first pay holds from the start. A change holds from its month on, in place of any later one. */
 export const setPay = async ({db, now}, membershipId, {payType, payAmount, payFrom = monthOf(now)}) => {
+    if (payType === undefined && payAmount === undefined) throw refusalAt('payAmount', 'required');
     const rates = await ratesOf(db, membershipId);
     const before = rateIn(rates, payFrom);
     const rate = {

@@ -1,19 +1,13 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {assignTask, createAcademy, reportTask, seoulIso} from '../../../../testing/academy.js';
-import {backendFor} from '../../../../testing/backend.js';
+import {assignTask, reportTask, seoulIso} from '../../../../testing/academy.js';
+import {sceneFor} from '../../../../testing/scene.js';
 import {listen} from '../../../../testing/socket.js';
-
-const setUp = async (t) => {
-    const backend = await backendFor(t);
-    const academy = await createAcademy(backend.url);
-    return {backend, ...academy, task: await assignTask(academy.director, academy.instructor)};
-};
 
 const review = (director, report, body) => director.post(`/reports/${report.id}/review`, body);
 
 test('should keep both rounds and list the task once after a redo', async (t) => {
-    const {director, instructor, task} = await setUp(t);
+    const {director, instructor, task} = await sceneFor(t);
     await review(director, await reportTask(instructor, task, {memo: 'First'}), {
         result: 'redo',
         comment: 'Add scores',
@@ -42,7 +36,7 @@ test('should keep both rounds and list the task once after a redo', async (t) =>
 });
 
 test('should refuse a report on a todo task, an empty report, and a redo without a comment', async (t) => {
-    const {director, instructor, task} = await setUp(t);
+    const {director, instructor, task} = await sceneFor(t);
     assert.equal(await instructor.refusal('POST', '/reports', {taskId: task.id, memo: 'x'}), '409 task_not_done');
     assert.equal(
         await instructor.refusal('POST', '/reports', {taskId: task.id, memo: ' \n\u3164'}),
@@ -57,7 +51,7 @@ test('should refuse a report on a todo task, an empty report, and a redo without
 });
 
 test('should let the first of two decisions win, and never apply an old one to a new round', async (t) => {
-    const {director, instructor, task} = await setUp(t);
+    const {director, instructor, task} = await sceneFor(t);
     const report = await reportTask(instructor, task);
     const decide = (body) => director.send('POST', `/reports/${report.id}/review`, body);
     const replies = await Promise.all(['One', 'Two'].map((comment) => decide({result: 'redo', comment})));
@@ -68,7 +62,7 @@ test('should let the first of two decisions win, and never apply an old one to a
 });
 
 test('should flag a redo after the deadline as overdue, unless it sets a new one', async (t) => {
-    const {backend, director, instructor, task} = await setUp(t);
+    const {backend, director, instructor, task} = await sceneFor(t);
     const first = await reportTask(instructor, task);
     backend.setTime('2027-03-02 10:00');
     await review(director, first, {result: 'redo', comment: 'Again'});
@@ -86,7 +80,7 @@ test('should flag a redo after the deadline as overdue, unless it sets a new one
 });
 
 test('should order To review by when each pending report came', async (t) => {
-    const {backend, director, instructor, colleague, task} = await setUp(t);
+    const {backend, director, instructor, colleague, task} = await sceneFor(t);
     const other = await assignTask(director, colleague);
     const first = await reportTask(instructor, task);
     backend.setTime('2027-03-01 09:00');
@@ -101,7 +95,7 @@ test('should order To review by when each pending report came', async (t) => {
 });
 
 test('should store one report when a lost reply is retried, even at the same moment', async (t) => {
-    const {director, instructor, task} = await setUp(t);
+    const {director, instructor, task} = await sceneFor(t);
     await instructor.patch(`/tasks/${task.id}`, {status: 'done'});
     const send = () => instructor.post('/reports', {taskId: task.id, memo: 'Once'}, {'Idempotency-Key': 'k1'});
     const [first, ...repeats] = await Promise.all([send(), send(), send()]);
@@ -115,7 +109,7 @@ test('should store one report when a lost reply is retried, even at the same mom
 });
 
 test('should send live events only to those who may see the task', async (t) => {
-    const {director, instructor, colleague, task} = await setUp(t);
+    const {director, instructor, colleague, task} = await sceneFor(t);
     const [toDirector, toInstructor, toColleague] = await Promise.all([director, instructor, colleague].map(listen));
     await review(director, await reportTask(instructor, task), {result: 'redo', comment: 'Again'});
 
