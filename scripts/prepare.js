@@ -5,7 +5,17 @@ import {ensureInstalled} from './lib/install.js';
 import {ROOT} from './lib/run.js';
 import {ensureWebBuilt} from './lib/webBuild.js';
 
-if (['pack', 'publish'].includes(process.env.npm_command)) await ensureInstalled();
+const isGlobal = process.env.npm_config_global === 'true';
+
+// npm sets this variable while it prepares a git URL. With --global it would report success and leave a dead link.
+if (isGlobal && process.env._PACOTE_NO_PREPARE_) {
+    console.error(
+        'npm cannot build a git URL for --global. Run `npm pack <the URL>`, and install the file that it makes.',
+    );
+    process.exit(1);
+}
+
+if (isGlobal || ['pack', 'publish'].includes(process.env.npm_command)) await ensureInstalled();
 
 // `npm ci --omit=dev` installs the backend alone, which cannot build the app.
 const canBuild = existsSync(path.join(ROOT, 'node_modules/expo'));

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {once} from 'node:events';
-import {readdir} from 'node:fs/promises';
+import {readdir, readFile} from 'node:fs/promises';
 import {request} from 'node:http';
 import {connect} from 'node:net';
 import path from 'node:path';
@@ -85,6 +85,14 @@ describe('SIGTERM', () => {
         const {blobUrl} = await json((await answered)[0]);
         assert.deepEqual(await exited, [0, null]);
         assert.equal(String(await at(await serve(), director).get(blobUrl)), 'before, and after');
+    });
+
+    it('should also stop a server whose `npm start` it ends', async (t) => {
+        const {serve} = await deploymentFor(t);
+        const {scripts} = JSON.parse(await readFile(new URL('../../package.json', import.meta.url)));
+        const shell = await serve({launcher: ['sh', '-c', '"$@"; true', 'sh']}, {npm_lifecycle_script: scripts.start});
+        await shell.stop('SIGTERM');
+        await eventually(() => assert.rejects(fetch(`${shell.url}/health`)));
     });
 });
 

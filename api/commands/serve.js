@@ -1,5 +1,16 @@
 import {startServer} from '../server.js';
 
+const PARENT_CHECK_MS = 200;
+
+const untilAskedToStop = () =>
+    new Promise((resolve) => {
+        // The handlers stay, since Ctrl+C under npm can arrive twice.
+        process.on('SIGINT', resolve).on('SIGTERM', resolve);
+        // `npm start` passes SIGTERM to its shell alone, which ends and would leave the server running.
+        if (process.env.npm_lifecycle_script?.endsWith('cli.js serve'))
+            setInterval((parent) => process.ppid === parent || resolve(), PARENT_CHECK_MS, process.ppid).unref();
+    });
+
 export default {
     name: 'serve',
     summary: 'Runs the backend and serves the web app',
@@ -13,10 +24,9 @@ export default {
 docs/operating.md lists every setting.`,
     async run(settings) {
         const server = await startServer(settings);
-        // The handlers stay, since Ctrl+C under npm arrives twice.
-        const signalled = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+        const asked = untilAskedToStop();
         console.log(`Academy Staff is running at ${server.url}/app/`);
-        await signalled;
+        await asked;
         await server.close();
     },
 };
