@@ -15,11 +15,20 @@ export const calculatedGross = ({payType, payAmount, minutes}) => {
 /** 3.3%, rounded down to 10 won. */
 export const withholding = (gross) => Math.floor((gross * 33) / 10_000) * 10;
 
+/** Deductions follow gross unless they were typed. */
+export const afterDeductions = (gross, typedDeductions) => {
+    const deductions = typedDeductions ?? withholding(gross);
+    return {gross, deductions, net: gross - deductions};
+};
+
 export const amountsOf = (line) => {
     const calculated = calculatedGross(line);
     const gross = Math.max(0, calculated + line.adjustment);
-    const deductions = line.typedDeductions ?? withholding(gross);
-    return {calculatedGross: calculated, adjustment: gross - calculated, gross, deductions, net: gross - deductions};
+    return {
+        calculatedGross: calculated,
+        adjustment: gross - calculated,
+        ...afterDeductions(gross, line.typedDeductions),
+    };
 };
 
 /** The calculated part of one instructor's line, from their records of the month and all their rates. */

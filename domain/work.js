@@ -64,3 +64,8 @@ export const requireSoundShift = (shift, others) => {
             to: taken.end,
         });
 };
+
+const minuteOfDay = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+export const plannedMinutes = (shifts) =>
+    shifts.reduce((sum, {start, end}) => sum + minuteOfDay(end) - minuteOfDay(start), 0);

@@ -1,0 +1,46 @@
+import PropTypes from 'prop-types';
+import {useTranslation} from 'react-i18next';
+import AppText from '@/components/AppText';
+import Column from '@/components/Column';
+import Fact from '@/components/Fact';
+import {formatWon} from '@/helpers/format';
+import {formatMinutes} from '../work/formatMinutes';
+import Amounts from './Amounts';
+
+/** How a line's net pay comes about. The director and the instructor see the same. */
+const Breakdown = ({line}) => {
+    const {t} = useTranslation();
+    const {payType, payAmount, minutes, calculatedGross, adjustment, deductionsTyped, note} = line;
+    const hours = formatMinutes(minutes);
+    return (
+        <Column gap="tiny">
+            <Fact label={t('payroll.hours')} value={hours} />
+            {payType === 'hourly' && (
+                <Fact
+                    label={t('payroll.hourlyFormula', {hours, rate: formatWon(payAmount)})}
+                    value={formatWon(calculatedGross)}
+                />
+            )}
+            {payType === 'monthly' && <Fact label={t('payroll.monthlyPay')} value={formatWon(calculatedGross)} />}
+            {adjustment !== 0 && (
+                <Fact
+                    label={t('payroll.adjustment')}
+                    value={`${adjustment > 0 ? '+' : '−'}${formatWon(Math.abs(adjustment))}`}
+                />
+            )}
+            <Amounts
+                amounts={line}
+                deductionsLabel={t(deductionsTyped ? 'payroll.typedDeductions' : 'payroll.withholding')}
+            />
+            {Boolean(note) && (
+                <AppText selectable variant="small" tone="muted">
+                    {note}
+                </AppText>
+            )}
+        </Column>
+    );
+};
+
+Breakdown.propTypes = {line: PropTypes.object.isRequired};
+
+export default Breakdown;

@@ -1,0 +1,57 @@
+import PropTypes from 'prop-types';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import Fact from '@/components/Fact';
+import FormField from '@/components/FormField';
+import Sheet from '@/components/Sheet';
+import SubmitButton from '@/components/SubmitButton';
+import {payLineInput} from '@/domain/inputs/payroll';
+import {afterDeductions} from '@/domain/pay';
+import {formatWon} from '@/helpers/format';
+import {useAppForm} from '@/helpers/useAppForm';
+import {updatePayLine} from '@/stores/payroll';
+
+const asTyped = (amount) => amount.toLocaleString('en-US');
+
+const LineSheet = ({line, onClose}) => {
+    const {t} = useTranslation();
+    const form = useAppForm({
+        defaults: {
+            gross: asTyped(line.gross),
+            deductions: line.deductionsTyped ? asTyped(line.deductions) : '',
+            note: line.note,
+        },
+        schema: payLineInput,
+        // A gross that was left alone is not sent: after a recalculation it would become an adjustment.
+        onSubmit: ({gross, ...rest}) => updatePayLine(line.id, gross === line.gross ? rest : {gross, ...rest}),
+        onDone: onClose,
+    });
+    const {data: typed} = payLineInput.safeParse(useWatch({control: form.control}));
+    const preview = typed && afterDeductions(typed.gross, typed.deductions);
+
+    return (
+        <Sheet title={line.displayName} form={form} onClose={onClose} footer={<SubmitButton form={form} />}>
+            <FormField
+                form={form}
+                name="gross"
+                kind="number"
+                label={t('payroll.gross')}
+                hint={t('payroll.grossHint', {amount: formatWon(line.calculatedGross)})}
+            />
+            <FormField
+                form={form}
+                name="deductions"
+                kind="number"
+                label={t('payroll.deductions')}
+                hint={t('payroll.deductionsHint')}
+                placeholder={preview && asTyped(preview.deductions)}
+            />
+            <Fact isStrong label={t('payroll.net')} value={preview ? formatWon(preview.net) : '–'} />
+            <FormField form={form} name="note" kind="long" label={t('payroll.note')} hint={t('payroll.noteHint')} />
+        </Sheet>
+    );
+};
+
+LineSheet.propTypes = {line: PropTypes.object.isRequired, onClose: PropTypes.func.isRequired};
+
+export default LineSheet;

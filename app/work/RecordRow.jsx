@@ -1,0 +1,77 @@
+import PropTypes from 'prop-types';
+import {useTranslation} from 'react-i18next';
+import AppText from '@/components/AppText';
+import Badge from '@/components/Badge';
+import Card from '@/components/Card';
+import Column from '@/components/Column';
+import Row from '@/components/Row';
+import TimedRow from '@/components/TimedRow';
+import {dateOf, timeOf, weekdayOf} from '@/domain/time';
+import {isForgotten} from '@/domain/work';
+import {formatDate, formatWeekday} from '@/helpers/format';
+import {useNow} from '@/stores/clock';
+import {formatMinutes} from './formatMinutes';
+import MemberName from './MemberName';
+import {useWorkRole} from './useWorkRole';
+
+const STATES = {
+    paid: {tone: 'muted', icon: 'lock-closed-outline'},
+    approved: {tone: 'success', icon: 'checkmark-circle-outline'},
+    waiting: {tone: 'warning', icon: 'hourglass-outline'},
+    working: {tone: 'accent', icon: 'play-circle-outline'},
+    forgotten: {tone: 'error', icon: 'alert-circle-outline'},
+};
+
+const stateOf = (record, now) => {
+    if (record.paid) return 'paid';
+    if (record.approved) return 'approved';
+    if (record.clockOut) return 'waiting';
+    return isForgotten(record, now) ? 'forgotten' : 'working';
+};
+
+/** `trailing` goes beside the card. */
+const RecordRow = ({record, isNamed = false, trailing, onEdit}) => {
+    const {t} = useTranslation();
+    const {mayEdit} = useWorkRole();
+    const state = stateOf(record, useNow());
+    const {date, clockIn, clockOut, breakMinutes, minutes} = record;
+    const end =
+        clockOut && (dateOf(clockOut) === date ? timeOf(clockOut) : t('work.nextDay', {time: timeOf(clockOut)}));
+
+    return (
+        <TimedRow time={formatDate(date, 'shortDate')} note={formatWeekday(weekdayOf(date))}>
+            <Row gap="tiny">
+                <Column fills>
+                    <Card stripe={STATES[state].tone} onPress={mayEdit(record) ? () => onEdit(record) : undefined}>
+                        <Column gap="none">
+                            {isNamed && <MemberName id={record.membershipId} />}
+                            <AppText
+                                variant={isNamed ? 'body' : 'strong'}
+                            >{`${timeOf(clockIn)} – ${end ?? ''}`}</AppText>
+                        </Column>
+                        <Row wraps isSpread>
+                            {Boolean(clockOut) && (
+                                <AppText variant="small" tone="muted">
+                                    {formatMinutes(minutes)}
+                                    {breakMinutes > 0 &&
+                                        ` · ${t('work.breakOf', {length: formatMinutes(breakMinutes)})}`}
+                                </AppText>
+                            )}
+                            <Badge {...STATES[state]} label={t(`work.states.${state}`)} />
+                        </Row>
+                    </Card>
+                </Column>
+                {trailing}
+            </Row>
+        </TimedRow>
+    );
+};
+
+RecordRow.propTypes = {
+    record: PropTypes.object.isRequired,
+    isNamed: PropTypes.bool,
+    trailing: PropTypes.node,
+    onEdit: PropTypes.func.isRequired,
+};
+
+export default RecordRow;

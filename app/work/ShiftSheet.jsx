@@ -1,0 +1,51 @@
+import PropTypes from 'prop-types';
+import {useTranslation} from 'react-i18next';
+import ChoiceField from '@/components/ChoiceField';
+import FieldPair from '@/components/FieldPair';
+import FormField from '@/components/FormField';
+import PickerField from '@/components/PickerField';
+import Sheet from '@/components/Sheet';
+import SubmitButton from '@/components/SubmitButton';
+import {shiftInput} from '@/domain/inputs/work';
+import {WEEKDAYS_MONDAY_FIRST} from '@/domain/time';
+import {formatWeekday} from '@/helpers/format';
+import {useAppForm} from '@/helpers/useAppForm';
+import {removeShift, saveShift} from '@/stores/work';
+import DeleteButton from './DeleteButton';
+import MemberName from './MemberName';
+
+/** A `shift` without an id is a new one. */
+const ShiftSheet = ({shift, onClose}) => {
+    const {t} = useTranslation();
+    const {id, membershipId, weekday, start = '', end = ''} = shift;
+    const form = useAppForm({
+        defaults: {membershipId, weekday, start, end},
+        schema: shiftInput,
+        onSubmit: (input) => saveShift(id, input),
+        onDone: onClose,
+    });
+    const days = WEEKDAYS_MONDAY_FIRST.map((value) => ({value, label: formatWeekday(value)}));
+
+    return (
+        <Sheet
+            title={t(id ? 'work.shifts.edit' : 'work.shifts.add')}
+            form={form}
+            onClose={onClose}
+            footer={<SubmitButton form={form} />}
+        >
+            <MemberName id={membershipId} />
+            <FormField form={form} name="weekday" as={ChoiceField} options={days} label={t('work.shifts.day')} />
+            <FieldPair leastWidth={130}>
+                <FormField form={form} name="start" as={PickerField} mode="time" label={t('work.shifts.start')} />
+                <FormField form={form} name="end" as={PickerField} mode="time" label={t('work.shifts.end')} />
+            </FieldPair>
+            {Boolean(id) && (
+                <DeleteButton question={t('work.shifts.deleteTitle')} onDelete={() => removeShift(id).then(onClose)} />
+            )}
+        </Sheet>
+    );
+};
+
+ShiftSheet.propTypes = {shift: PropTypes.object.isRequired, onClose: PropTypes.func.isRequired};
+
+export default ShiftSheet;
