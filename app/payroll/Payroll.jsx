@@ -18,7 +18,9 @@ import RunSummary from './RunSummary';
 
 const Payroll = () => {
     const {t} = useTranslation();
-    const [month, setMonth] = useState(useToday().slice(0, 7));
+    const today = useToday();
+    const [chosenMonth, setMonth] = useState(null);
+    const month = chosenMonth ?? today.slice(0, 7);
     const [editing, setEditing] = useState(null);
     const query = useRunOf(month);
     const {data: run, refetch} = query;
