@@ -48,15 +48,17 @@ const notIn = async (db, table, column, keys) => {
  * the files `<id>` and `<id>.*` by holding that id in a column called `id` or `…Id`, in any table.
  */
 export const removeOrphanFiles = async ({database: {read: db, kind}, files, log}, signal) => {
-    // Ids are ordered by time. A file older than every academy is another database's, so a wrong setting loses nothing.
+    // Ids are ordered by time. Files from outside this database's own span stay, so that starting
+    // by mistake on a new database, or on an outdated one, loses none.
     const first = await db.selectFrom('academies').select('id').orderBy('id').limit(1).executeTakeFirst();
-    if (!first) return;
+    const last = await db.selectFrom('attachments').select('id').orderBy('id', 'desc').limit(1).executeTakeFirst();
+    if (!last) return;
 
     const unattached = [];
     const batch = [];
     for await (const key of files.keys()) {
         if (signal.aborted) return;
-        if (key > first.id && batch.push(key) === KEYS_PER_QUERY)
+        if (key > first.id && key < last.id && batch.push(key) === KEYS_PER_QUERY)
             unattached.push(...(await notIn(db, 'attachments', 'id', batch.splice(0))));
     }
     unattached.push(...(await notIn(db, 'attachments', 'id', batch)));

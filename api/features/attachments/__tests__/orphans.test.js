@@ -3,7 +3,7 @@ import {existsSync} from 'node:fs';
 import {utimes, writeFile} from 'node:fs/promises';
 import {describe, it} from 'node:test';
 import {DAY} from '../../../../domain/time.js';
-import {signUpDirector} from '../../../../testing/academy.js';
+import {createAcademy, signUpDirector} from '../../../../testing/academy.js';
 import {backendFor} from '../../../../testing/backend.js';
 import {drawWorksheet} from '../../../../testing/pictures.js';
 import {newId} from '../../../db/queries.js';
@@ -25,7 +25,17 @@ describe('files without a row', () => {
     it('should go after a day, while those that any table names stay', async (t) => {
         const {url, jobs, services} = await backendFor(t);
         const {files, database} = services;
-        const photo = await (await signUpDirector(url)).upload('sheet.jpg', await drawWorksheet());
+        const {director, instructor} = await createAcademy(url);
+        const contract = await director.post('/contracts', {
+            membershipId: instructor.membership.id,
+            startDate: '2027-03-01',
+            payType: 'hourly',
+            payAmount: 15_000,
+            weeklyHours: 20,
+            duties: 'Teach',
+        });
+        const {pdfUrl} = await director.post(`/contracts/${contract.id}/pdf`);
+        const photo = await director.upload('sheet.jpg', await drawWorksheet());
         const scanId = await store(files, newId());
         await database.write([], async (db) => {
             await schemaTools(db, database.kind).table('scans', {id: 'text', scanId: 'text', pageId: 'int'});
@@ -34,21 +44,25 @@ describe('files without a row', () => {
         const orphans = [await store(files, newId()), await store(files, `${newId()}.thumbnail`)];
         await ageAll(files);
         const young = await store(files, newId());
+        await director.upload('later.txt', 'later');
 
         await jobs.runNow('orphan files');
         const isStored = (key) => existsSync(files.pathOf(key));
         assert.deepEqual(orphans.map(isStored), [false, false]);
         assert.deepEqual([photo.id, `${photo.id}.thumbnail`, scanId, young].map(isStored), [true, true, true, true]);
+        assert.equal((await director.send('GET', pdfUrl)).status, 200);
     });
 
-    it('should stay when the server is given a new database by mistake', async (t) => {
+    it('should stay when the server is given a new or an outdated database by mistake', async (t) => {
         const {url, jobs, services} = await backendFor(t);
-        const key = await store(services.files, newId());
+        const before = await store(services.files, newId());
         await ageAll(services.files);
+        await jobs.runNow('orphan files');
 
+        await (await signUpDirector(url)).upload('only.txt', 'only');
+        const after = await store(services.files, newId());
+        await ageAll(services.files);
         await jobs.runNow('orphan files');
-        await signUpDirector(url);
-        await jobs.runNow('orphan files');
-        assert.ok(existsSync(services.files.pathOf(key)));
+        for (const key of [before, after]) assert.ok(existsSync(services.files.pathOf(key)));
     });
 });
