@@ -3,10 +3,10 @@
  * is `{skips, settled, closures}`: the rule's skipped dates, its dates that already have an
  * outcome, and the academy's closed ranges.
  */
-import {UNREPORTED_STATUSES} from './tasks.js';
-import {addDays, dateOf, instantAt, toIso, weekdayOf} from './time.js';
+import {addDays, dateOf, instantAt, mondayOf, toIso, toMillis, weekdayOf} from './time.js';
 
 export const PREVIEW_DATES = 5;
+export const RECENT_WEEKS = 4;
 
 export const runsOn = (rule, date) => rule.frequency === 'daily' || rule.weekdays.includes(weekdayOf(date));
 
@@ -55,6 +55,25 @@ export const firstSlot = (rule, now, startToday) => (startToday ? slotFrom(rule,
 /** Today's stays due after an edit if it was still to come, even when its new time has passed. */
 export const firstSlotAfterEdit = (edited, nextRunAt, now) => firstSlot(edited, now, dateOf(nextRunAt) === dateOf(now));
 
+const later = (a, b) => (a > b ? a : b);
+const earlier = (a, b) => (a < b ? a : b);
+
+/**
+ * A rule's `{nextRunAt, rewoundFrom}` after any jump of the clock. Set back, the rule follows the
+ * clock, and `rewoundFrom` keeps how far it had come. If the clock returns there, the days in
+ * between were no outage, so a clock that briefly read the year 2000 leaves no backlog.
+ */
+export const followClock = (rule, now) => {
+    const {nextRunAt, settledAt, rewoundFrom} = rule;
+    if (settledAt > now) {
+        const reached = earlier(settledAt, toIso(toMillis(nextRunAt) - 1));
+        return {nextRunAt: earlier(slotAfter(rule, now).at, nextRunAt), rewoundFrom: later(rewoundFrom ?? '', reached)};
+    }
+    if (rewoundFrom && rewoundFrom <= now)
+        return {nextRunAt: later(slotAfter(rule, rewoundFrom).at, nextRunAt), rewoundFrom: null};
+    return {nextRunAt, rewoundFrom};
+};
+
 export const canStartToday = (schedule, closures, now) => {
     const today = dateOf(now);
     return runsOn(schedule, today) && !isClosedOn(closures, today) && slotAfter(schedule, now).date > today;
@@ -68,10 +87,13 @@ export const previewDates = ({schedule, stored, startToday, closures}, now) => {
     return comingSlots(rule, calendar, first).map((slot) => slot.date);
 };
 
+/** The Monday that starts this week and the three before it. */
+export const recentSince = (today) => addDays(mondayOf(today), -7 * (RECENT_WEEKS - 1));
+
 /** How one of a rule's dates went: missed, skipped, open, or its first report's `on_time` or `late`. */
 export const dayResult = (task, firstReport, now) => {
     if (!task) return 'skipped';
-    if (task.deletedAt)
-        return task.deletedAt > task.dueAt && UNREPORTED_STATUSES.includes(task.status) ? 'missed' : 'skipped';
-    return firstReport ?? (toIso(now) > task.dueAt ? 'missed' : 'open');
+    if (firstReport) return firstReport;
+    if ((task.deletedAt ?? toIso(now)) > task.dueAt) return 'missed';
+    return task.deletedAt ? 'skipped' : 'open';
 };

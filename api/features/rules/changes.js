@@ -41,6 +41,7 @@ export const createRule = async (ctx, {startToday, ...fields}) => {
         active: 1,
         needsReassignment: 0,
         lastGeneratedDate: null,
+        rewoundFrom: null,
         settledAt: now,
     });
     rule.nextRunAt = firstSlot(rule, now, startToday).at;
@@ -69,6 +70,7 @@ export const editRule = async (ctx, id, {active, resumeOn, template, ...fields})
         ...(isReassigned && {needsReassignment: 0}),
         template: {...before.template, ...template},
         settledAt: ctx.now,
+        rewoundFrom: before.rewoundFrom > ctx.now ? before.rewoundFrom : null,
     });
     if (!hasWeekdays(rule)) throw refusalAt('weekdays', 'choose_one');
     if (rule.needsReassignment && (active || resumeOn)) throw refusalAt('assigneeId', 'rule_needs_assignee');

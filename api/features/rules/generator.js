@@ -1,4 +1,4 @@
-import {setImmediate as nextTurn} from 'node:timers/promises';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {dateOf, MINUTE, toIso} from '../../../domain/time.js';
 import {groupBy} from '../../db/queries.js';
 import {changed, toDirectorsAnd} from '../../gateways/events.js';
@@ -7,7 +7,11 @@ import {toRule} from './queries.js';
 import {settleRules} from './settle.js';
 
 const BATCH = 250;
-const RETRY_FAILED_RULE_MS = MINUTE;
+// Long enough for several turns of the event loop, which a request on a new connection needs.
+const BETWEEN_BATCHES_MS = 3;
+// A failure may be the database's and pass at once, so the wait starts short and doubles.
+const FIRST_RETRY_MS = 1000;
+const LONGEST_RETRY_MS = MINUTE;
 
 const summaryOf = (tasks, now) => {
     const [task] = tasks;
@@ -41,16 +45,17 @@ const releaseHeldAlerts = async ({database, transact}) => {
  */
 export const createGenerator = (services) => {
     const {database, transact, clock, log} = services;
-    const failedAt = new Map();
+    const failures = new Map();
+    const isWaiting = ({id}) => failures.has(id) && !failures.get(id).isRetried;
 
     // Two index ranges; an OR would let either database scan every rule.
     const findDue = async () => {
         const rules = database.read
             .selectFrom('rules')
             .select(['id', 'academyId'])
-            .limit(BATCH + failedAt.size);
+            .limit(BATCH + failures.size);
         const now = toIso(clock());
-        const usable = (rows) => rows.filter((row) => !failedAt.has(row.id)).slice(0, BATCH);
+        const usable = (rows) => rows.filter((row) => !isWaiting(row)).slice(0, BATCH);
         const due = usable(await rules.where('nextRunAt', '<=', now).orderBy('nextRunAt').execute());
         return due.length ? due : usable(await rules.where('settledAt', '>', now).orderBy('settledAt').execute());
     };
@@ -76,20 +81,22 @@ export const createGenerator = (services) => {
     const settleOneByOne = async (due) => {
         for (const rule of due) {
             await settle([rule]).catch((err) => {
-                failedAt.set(rule.id, clock());
+                const wait = Math.min(2 * failures.get(rule.id)?.wait || FIRST_RETRY_MS, LONGEST_RETRY_MS);
+                failures.set(rule.id, {at: clock(), wait, isRetried: false});
                 log.error({err, ruleId: rule.id}, 'A rule could not be settled');
             });
         }
     };
 
     return async (signal) => {
-        for (const [id, at] of failedAt) if (Math.abs(clock() - at) >= RETRY_FAILED_RULE_MS) failedAt.delete(id);
+        for (const failure of failures.values()) failure.isRetried = Math.abs(clock() - failure.at) >= failure.wait;
 
         for (let due = await findDue(); due.length; due = await findDue()) {
             await settle(due).catch(() => settleOneByOne(due));
             if (signal.aborted) return;
-            await nextTurn();
+            await sleep(BETWEEN_BATCHES_MS);
         }
+        for (const [id, {isRetried}] of failures) if (isRetried) failures.delete(id);
         await releaseHeldAlerts(services);
     };
 };

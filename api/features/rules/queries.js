@@ -12,10 +12,10 @@ export const loadRule = async ({db, caller}, id) =>
 
 export const nextSlotOf = (rule) => slotFrom(rule, dateOf(rule.nextRunAt));
 
-/** Returns `calendarOf(rule)`: the skips, settled dates and closures from the rules' next slots on. */
-export const loadCalendars = async (db, rules) => {
+/** Returns `calendarOf(rule)`: the skips, settled dates and closures from today, or from a slot still due. */
+export const loadCalendars = async ({db, now}, rules) => {
     if (!rules.length) return null;
-    const since = dateOf(rules.map((rule) => rule.nextRunAt).sort()[0]);
+    const since = dateOf([now, ...rules.map((rule) => rule.nextRunAt)].sort()[0]);
     const datesIn = async (table) =>
         groupBy(
             await db
@@ -53,7 +53,7 @@ export const loadCalendars = async (db, rules) => {
 };
 
 export const presentRules = async ({db, now}, rules) => {
-    const calendarOf = await loadCalendars(db, rules);
+    const calendarOf = await loadCalendars({db, now}, rules);
     return rules.map((rule) => {
         const calendar = calendarOf(rule);
         const active = !isPausedOn(rule, dateOf(now));
@@ -71,7 +71,7 @@ export const presentRules = async ({db, now}, rules) => {
             lastGeneratedDate: rule.lastGeneratedDate,
             nextRunAt: rule.nextRunAt,
             nextDates: comingSlots(rule, calendar, nextSlotOf(rule)).map((slot) => slot.date),
-            skips: calendar.skips.filter((date) => date >= dateOf(rule.nextRunAt)),
+            skips: calendar.skips.filter((date) => date >= dateOf(now) && !calendar.settled.includes(date)),
         };
     });
 };

@@ -1,9 +1,7 @@
-import {dayResult} from '../../../domain/recurrence.js';
+import {dayResult, recentSince} from '../../../domain/recurrence.js';
 import {UNREPORTED_STATUSES} from '../../../domain/tasks.js';
-import {addDays, dateOf, mondayOf, startOfDay} from '../../../domain/time.js';
+import {dateOf, startOfDay} from '../../../domain/time.js';
 import {selectTasks} from '../tasks/store.js';
-
-const WEEKS_SHOWN = 4;
 
 /** A rule's tasks from earlier days that were never reported. */
 export const selectMissed = ({db, now}, rule) =>
@@ -38,7 +36,7 @@ export const loadRecentDays = async ({db, now}, rule) => {
                 .as('firstReport'),
         )
         .where('d.ruleId', '=', rule.id)
-        .where('d.date', '>=', addDays(mondayOf(dateOf(now)), -7 * (WEEKS_SHOWN - 1)))
+        .where('d.date', '>=', recentSince(dateOf(now)))
         .orderBy('d.date')
         .execute();
     return rows.map((row) => ({

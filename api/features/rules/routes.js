@@ -44,7 +44,7 @@ const listSlots = async ({db, now, caller}) => {
     const rules = (await selectRules(db, caller.academyId).where('assigneeId', '=', caller.userId).execute()).map(
         toRule,
     );
-    const calendarOf = await loadCalendars(db, rules);
+    const calendarOf = await loadCalendars({db, now}, rules);
     const slots = rules.flatMap((rule) =>
         comingSlots(rule, calendarOf(rule), nextSlotOf(rule), SLOTS_LISTED).map((slot) => ({
             ruleId: rule.id,

@@ -2,7 +2,7 @@
  * Turns due slots into outcomes. A rule's `nextRunAt` is its first slot without one, and
  * `settledAt` the time at which that was worked out.
  */
-import {outcomeOn, slotAfter, slotFollowing} from '../../../domain/recurrence.js';
+import {followClock, outcomeOn, slotFollowing} from '../../../domain/recurrence.js';
 import {endOfDay, MINUTE, toMillis} from '../../../domain/time.js';
 import {prepared} from '../../db/queries.js';
 import {alertAbout, notify} from '../notifications/notify.js';
@@ -22,7 +22,12 @@ const holdAlert = prepared((db, $) =>
 const updateCursor = prepared((db, $) =>
     db
         .updateTable('rules')
-        .set({nextRunAt: $.nextRunAt, settledAt: $.now, lastGeneratedDate: $.lastGeneratedDate})
+        .set({
+            nextRunAt: $.nextRunAt,
+            settledAt: $.now,
+            rewoundFrom: $.rewoundFrom,
+            lastGeneratedDate: $.lastGeneratedDate,
+        })
         .where('id', '=', $.id),
 );
 
@@ -31,7 +36,9 @@ const needsSettling = (now) => (eb) => eb.or([eb('nextRunAt', '<=', now), eb('se
 
 const createOccurrence = (tx, rule, date) =>
     createTask(tx, {
-        ...rule.template,
+        title: rule.template.title,
+        description: rule.template.description,
+        subItems: rule.template.subItems,
         academyId: rule.academyId,
         assigneeId: rule.assigneeId,
         creatorId: rule.creatorId,
@@ -40,19 +47,16 @@ const createOccurrence = (tx, rule, date) =>
         occurrenceDate: date,
     });
 
-const rewound = (rule, now) => {
-    const {at} = slotAfter(rule, now);
-    return rule.settledAt > now && at < rule.nextRunAt ? {...rule, nextRunAt: at} : rule;
-};
-
 /**
  * Settles the rules' due slots, at most `mostSlots` of them in all. Alerts for slots missed in an
  * outage are held for one summary, unless `alertAtOnce`.
  */
 export const settleRules = async (tx, given, {mostSlots = Infinity, alertAtOnce = false} = {}) => {
     const {db, now} = tx;
-    const rules = given.map((rule) => rewound(rule, now));
-    const calendarOf = await loadCalendars(db, rules);
+    const rules = given.map((rule) =>
+        rule.rewoundFrom || rule.settledAt > now ? {...rule, ...followClock(rule, now)} : rule,
+    );
+    const calendarOf = await loadCalendars(tx, rules);
     let budget = mostSlots;
 
     for (const rule of rules) {
@@ -71,7 +75,13 @@ export const settleRules = async (tx, given, {mostSlots = Infinity, alertAtOnce 
             await (isAfterOutage ? holdAlert(db, task) : notify(tx, [alertAbout(task, 'task:assigned')]));
             if (slot.date > (lastGeneratedDate ?? '')) lastGeneratedDate = slot.date;
         }
-        await updateCursor(db, {id: rule.id, nextRunAt: slot.at, now, lastGeneratedDate});
+        await updateCursor(db, {
+            id: rule.id,
+            nextRunAt: slot.at,
+            now,
+            rewoundFrom: rule.rewoundFrom,
+            lastGeneratedDate,
+        });
     }
 };
 
