@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {canStartToday, dayResult, followClock, previewDates, slotAfter} from '../recurrence.js';
 import {addDays, dateOf, datesFrom, DAY, endOfDay, instantAt, timeOf, toIso, toMillis, weekdayOf} from '../time.js';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import * as time from '../time.js';
 
 const holds = (...args) => fc.assert(fc.property(...args), {seed: 540, numRuns: 500});

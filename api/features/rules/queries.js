@@ -56,7 +56,7 @@ export const presentRules = async ({db, now}, rules) => {
     const calendarOf = await loadCalendars({db, now}, rules);
     return rules.map((rule) => {
         const calendar = calendarOf(rule);
-        const active = !isPausedOn(rule, dateOf(now));
+        const isPaused = isPausedOn({...rule, needsReassignment: false}, dateOf(now));
         return {
             id: rule.id,
             academyId: rule.academyId,
@@ -65,8 +65,9 @@ export const presentRules = async ({db, now}, rules) => {
             frequency: rule.frequency,
             weekdays: rule.weekdays,
             timeOfDay: rule.timeOfDay,
-            active,
-            resumeOn: active ? null : rule.resumeOn,
+            active: !isPaused && !rule.needsReassignment,
+            paused: isPaused,
+            resumeOn: isPaused ? rule.resumeOn : null,
             needsReassignment: rule.needsReassignment === 1,
             lastGeneratedDate: rule.lastGeneratedDate,
             nextRunAt: rule.nextRunAt,

@@ -55,7 +55,7 @@ test('should create the task on its own tick, with no request to prompt it', asy
 
 for (const zone of ['UTC', 'America/Los_Angeles', 'Pacific/Kiritimati']) {
     test(`should date a Monday 08:00 task Monday, due at its end, on a server in ${zone}`, async (t) => {
-        const {TZ} = process.env;
+        const TZ = process.env.TZ;
         t.after(() => (TZ === undefined ? delete process.env.TZ : (process.env.TZ = TZ)));
         process.env.TZ = zone;
         const schedule = {frequency: 'weekly', weekdays: [1], timeOfDay: '08:00'};

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {createAcademy, seoul} from '../../../../testing/academy.js';
 import {backendFor} from '../../../../testing/backend.js';
 import {dateOfDay, FIRST_DATE, RecurrenceModel} from '../../../../testing/recurrenceModel.js';
