@@ -9,6 +9,7 @@ import {tickClock, useClock} from './clock';
 import {setOnline, useConnection} from './connection';
 import {sendQueued} from './outboxSender';
 import {refresh, refreshSoon} from './queries';
+import {startReminders} from './reminders';
 import {checkAccount} from './session';
 
 const PROBE_MS = 2000;
@@ -55,6 +56,7 @@ const startLive = () => {
         else (TOPICS_OF[message.type] ?? (message.topic ? [message.topic] : [])).forEach(refreshSoon);
         // The director's Home lists the members too.
         if (message.topic === 'members') refreshSoon('tasks');
+        if (message.topic === 'rules') refreshSoon('slots');
     };
     return connectLive({onMessage, onRefused: checkAccount});
 };
@@ -86,6 +88,7 @@ export const startSync = (status) => {
         onForeground(resume),
         useConnection.subscribe(({isOnline}) => isOnline && resume()),
         useClock.subscribe(({today}, before) => today !== before.today && refresh()),
+        live && startReminders(),
         live?.close,
     ];
     return () => stops.filter(Boolean).forEach((stop) => stop());

@@ -12,6 +12,7 @@ jest.mock('@react-native-community/netinfo', () => require('@react-native-commun
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('expo-file-system', () => require('./fileSystem'));
+jest.mock('expo-notifications', () => require('./notifications'));
 jest.mock('expo-crypto', () => ({getRandomBytes: require('node:crypto').randomBytes}));
 jest.mock('expo-localization', () => ({getLocales: jest.fn(() => [{languageCode: 'en'}])}));
 jest.mock('expo-image-picker', () => ({
