@@ -1,4 +1,22 @@
-import {DIRECTOR} from '../roles';
+import {DIRECTOR, INSTRUCTOR} from '../roles';
+import Closures from './Closures';
+import Reminders from './Reminders';
 import RuleDetail from './RuleDetail';
 
-export default [{name: 'RuleDetail', path: 'rules/:ruleId', component: RuleDetail, roles: DIRECTOR}];
+export default [
+    {name: 'RuleDetail', path: 'rules/:ruleId', component: RuleDetail, roles: DIRECTOR},
+    {
+        name: 'Closures',
+        path: 'closed-days',
+        component: Closures,
+        roles: DIRECTOR,
+        menu: {icon: 'calendar-clear-outline', label: 'closures.title'},
+    },
+    {
+        name: 'Reminders',
+        path: 'reminders',
+        component: Reminders,
+        roles: INSTRUCTOR,
+        menu: {icon: 'alarm-outline', label: 'reminders.title'},
+    },
+];

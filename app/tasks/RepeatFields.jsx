@@ -2,16 +2,15 @@ import PropTypes from 'prop-types';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import Checkbox from '@/components/Checkbox';
-import ChoiceField from '@/components/ChoiceField';
 import FormField from '@/components/FormField';
 import Notice from '@/components/Notice';
 import PickerField from '@/components/PickerField';
 import {hasWeekdays} from '@/domain/inputs/rules';
 import {canStartToday, previewDates} from '@/domain/recurrence';
-import {WEEKDAYS_MONDAY_FIRST} from '@/domain/time';
-import {formatDay, formatWeekday} from '@/helpers/format';
+import {formatDay} from '@/helpers/format';
 import {useNow, useToday} from '@/stores/clock';
 import {useClosures} from '@/stores/rules';
+import WeekdayField from '../rules/WeekdayField';
 
 /** Weekdays and time, with the dates that they give. `rule` is the stored one, when it is being edited. */
 const RepeatFields = ({form, rule}) => {
@@ -19,26 +18,23 @@ const RepeatFields = ({form, rule}) => {
     const now = useNow();
     const today = useToday();
     const closures = useClosures().data ?? [];
-    const [frequency, weekdays, timeOfDay, startToday] = useWatch({
+    const [frequency, weekdays, timeOfDay, startToday, assigneeIds] = useWatch({
         control: form.control,
-        name: ['repeat', 'weekdays', 'timeOfDay', 'startToday'],
+        name: ['repeat', 'weekdays', 'timeOfDay', 'startToday', 'assigneeIds'],
     });
 
     const schedule = {frequency, weekdays, timeOfDay};
     const isComplete = hasWeekdays(schedule) && timeOfDay !== '';
-    const dates = isComplete ? previewDates({schedule, stored: rule, startToday, closures}, now) : [];
-    const options = WEEKDAYS_MONDAY_FIRST.map((value) => ({value, label: formatWeekday(value)}));
+    const stored =
+        rule?.needsReassignment && assigneeIds[0] !== rule.assigneeId
+            ? {...rule, needsReassignment: false, active: !rule.paused}
+            : rule;
+    const dates = isComplete ? previewDates({schedule, stored, startToday, closures}, now) : [];
 
     return (
         <>
             {frequency === 'weekly' && (
-                <FormField
-                    form={form}
-                    name="weekdays"
-                    as={ChoiceField}
-                    label={t('editor.weekdays')}
-                    options={options}
-                />
+                <FormField form={form} name="weekdays" as={WeekdayField} label={t('editor.weekdays')} />
             )}
             <FormField
                 form={form}

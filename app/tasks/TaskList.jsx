@@ -5,10 +5,12 @@ import EmptyState from '@/components/EmptyState';
 import IconButton from '@/components/IconButton';
 import PagedList from '@/components/PagedList';
 import Screen from '@/components/Screen';
+import Segmented from '@/components/Segmented';
 import TaskRow from '@/components/TaskRow';
 import {useNames} from '@/stores/members';
 import {useIsDirector} from '@/stores/session';
 import {useTaskList} from '@/stores/tasks';
+import RuleList from '../rules/RuleList';
 import TaskFilters from './TaskFilters';
 
 const NO_FILTERS = {status: undefined, assigneeId: undefined, date: undefined, ruleId: undefined};
@@ -17,13 +19,35 @@ const TaskList = ({navigation, route}) => {
     const {t} = useTranslation();
     const isDirector = useIsDirector();
     const nameOf = useNames();
-    const {status, assigneeId, date, ruleId} = route.params ?? {};
+    const {status, assigneeId, date, ruleId, view} = route.params ?? {};
+    const isRecurring = isDirector && view === 'recurring';
     const tasks = useTaskList({assigneeId, date, ruleId, ...(status === 'overdue' ? {overdue: true} : {status})});
     const renderTask = useCallback(
         (task) => <TaskRow task={task} assigneeName={isDirector ? nameOf(task.assigneeId) : undefined} />,
         [isDirector, nameOf],
     );
-    const create = () => navigation.navigate('TaskEditor');
+    const create = () => navigation.navigate('TaskEditor', isRecurring ? {repeat: 'daily'} : undefined);
+
+    const views = [
+        {value: undefined, label: t('rules.tasksTab')},
+        {value: 'recurring', label: t('rules.tab')},
+    ];
+    const band = (
+        <>
+            {isDirector && (
+                <Segmented
+                    isLabelHidden
+                    label={t('rules.view')}
+                    options={views}
+                    value={view}
+                    onChange={(value) => navigation.setParams({view: value})}
+                />
+            )}
+            {!isRecurring && (
+                <TaskFilters filters={{status, assigneeId, date, ruleId}} onChange={navigation.setParams} />
+            )}
+        </>
+    );
 
     const empty =
         status || assigneeId || date || ruleId ? (
@@ -48,9 +72,13 @@ const TaskList = ({navigation, route}) => {
             isScrolling={false}
             title={t('tasks.title')}
             actions={isDirector && <IconButton isFilled icon="add" label={t('tasks.new')} onPress={create} />}
-            band={<TaskFilters filters={{status, assigneeId, date, ruleId}} onChange={navigation.setParams} />}
+            band={band}
         >
-            <PagedList query={tasks} renderItem={renderTask} empty={empty} />
+            {isRecurring ? (
+                <RuleList onCreate={create} />
+            ) : (
+                <PagedList query={tasks} renderItem={renderTask} empty={empty} />
+            )}
         </Screen>
     );
 };

@@ -39,6 +39,9 @@ export const rulePatchInput = z
     })
     .partial();
 
+/** For the form, where a blank date is a slip and not a pause without end. */
+export const pauseInput = z.object({active: z.literal(false), resumeOn: date().nullable()});
+
 export const skipInput = z.object({date: date()});
 
 export const closureInput = z
