@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import TabBar from '@/components/TabBar';
 import {MenuContext} from '@/context/menu';
 import {useIsDirector} from '@/stores/session';
-import {useHome} from '@/stores/tasks';
+import {useHome, useTaskListKept} from '@/stores/tasks';
 
 const Tab = createBottomTabNavigator();
 
@@ -14,6 +14,7 @@ const drawBar = (props) => <TabBar {...props} />;
 const TabNavigator = ({tabs, menu}) => {
     const {t} = useTranslation();
     const {data: toReview} = useHome({enabled: useIsDirector(), select: countToReview});
+    useTaskListKept();
     return (
         <MenuContext value={menu}>
             <Tab.Navigator screenOptions={{headerShown: false}} tabBar={drawBar}>

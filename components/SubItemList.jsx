@@ -25,6 +25,7 @@ const SubItemInput = ({number, text, isNew, onChange, onNext, onMove, onRemove})
         <Row gap="none" style={styles.row}>
             <IconButton
                 icon="reorder-three"
+                dataSet={{handle: ''}}
                 tone="muted"
                 label={t('editor.move', {name})}
                 delayLongPress={HOLD_MS}
@@ -98,7 +99,7 @@ const SubItemList = ({header, newRow, value: rows, error, onChange}) => {
     );
 
     return (
-        <GestureHandlerRootView style={styles.fills}>
+        <GestureHandlerRootView dataSet={{reorderable: ''}} style={styles.fills}>
             <ReorderableList
                 data={rows}
                 keyExtractor={(row) => row.key}

@@ -17,8 +17,19 @@
                 overflow: hidden;
                 word-break: keep-all;
             }
+            #root div,
+            [role='dialog'] div {
+                overflow-wrap: anywhere;
+            }
             #root {
                 display: flex;
+            }
+            /* The gesture library turns off touch scrolling on a reorderable list. Only its handles need that. */
+            [data-reorderable] div {
+                touch-action: pan-y !important;
+            }
+            [data-reorderable] [data-handle] {
+                touch-action: none;
             }
         </style>
     </head>

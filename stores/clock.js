@@ -1,7 +1,11 @@
 import {create} from 'zustand';
 import {dateOf, MINUTE} from '@/domain/time';
+import {load, save} from '@/services/storage';
+
+const KEY = 'clock-offset';
 
 let offset = 0;
+let storedOffset = 0;
 
 /** The server's clock is the official one, so the device's is corrected by each reply. */
 export const serverNow = () => Date.now() + offset;
@@ -17,6 +21,15 @@ export const tickClock = () => {
 
 export const setServerTime = (instant) => {
     offset = Date.parse(instant) - Date.now();
+    tickClock();
+    if (Math.abs(offset - storedOffset) < MINUTE) return;
+    storedOffset = offset;
+    save(KEY, offset).catch(() => (storedOffset = 0));
+};
+
+/** A start without a connection uses the last correction. */
+export const restoreClock = async () => {
+    offset = storedOffset = (await load(KEY)) ?? 0;
     tickClock();
 };
 

@@ -23,8 +23,17 @@ export const queryClient = new QueryClient({
 
 export const useRead = (queryKey, fetch, options) => useQuery({queryKey, queryFn: () => fetch(), ...options});
 
+export const pagesOf = (queryKey, fetchPage) => ({
+    queryKey,
+    queryFn: ({pageParam}) => fetchPage({limit: PAGE_SIZE, cursor: pageParam ?? undefined}),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+});
+
 /** A paged list. `fetchPage({limit, cursor})` gives `{items, nextCursor}`; `data` is the items so far. */
 export const usePages = (queryKey, fetchPage, options) => {
+    // Refetching a long list takes a request a page, so a list that is out of sight waits.
+    const subscribed = useIsFocused();
     const {
         data: paged,
         error,
@@ -32,15 +41,7 @@ export const usePages = (queryKey, fetchPage, options) => {
         refetch,
         hasNextPage,
         fetchNextPage,
-    } = useInfiniteQuery({
-        queryKey,
-        queryFn: ({pageParam}) => fetchPage({limit: PAGE_SIZE, cursor: pageParam ?? undefined}),
-        initialPageParam: null,
-        // Refetching a long list takes a request a page, so a list that is out of sight waits.
-        subscribed: useIsFocused(),
-        getNextPageParam: (page) => page.nextCursor,
-        ...options,
-    });
+    } = useInfiniteQuery({...pagesOf(queryKey, fetchPage), subscribed, ...options});
     const data = useMemo(() => paged?.pages.flatMap((page) => page.items), [paged]);
     return {
         data,

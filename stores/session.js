@@ -6,7 +6,7 @@ import {forgetDownloads} from '@/services/remoteFiles';
 import {defaultAddress, IS_ADDRESS_EDITABLE} from '@/services/serverAddress';
 import {load, remove, save} from '@/services/storage';
 import {clearCache, openCache} from './cache';
-import {setServerTime} from './clock';
+import {restoreClock, setServerTime} from './clock';
 import {setOnline} from './connection';
 import {ask, clearFeedback} from './feedback';
 import {closeOutbox, openOutbox} from './outbox';
@@ -71,7 +71,12 @@ observeHttp({
 });
 
 export const restoreSession = async () => {
-    const [account, address] = await Promise.all([load('session'), load('address'), restorePreferences()]);
+    const [account, address] = await Promise.all([
+        load('session'),
+        load('address'),
+        restorePreferences(),
+        restoreClock(),
+    ]);
     useSession.setState({address: (IS_ADDRESS_EDITABLE && address) || defaultAddress()});
     if (account) await enter(account);
     useSession.setState({isReady: true});

@@ -1,14 +1,17 @@
 import {useEffect, useMemo} from 'react';
 import {groupHome} from '@/domain/home';
-import {startOfDay} from '@/domain/time';
+import {MINUTE, startOfDay} from '@/domain/time';
 import * as tasks from '@/services/tasks';
-import {useToday} from './clock';
+import {useClock, useToday} from './clock';
+import {useIsOnline} from './connection';
 import {rescueDrafts} from './drafts';
 import {confirmTask} from './outboxStore';
-import {queryClient, usePages, useRead, writing} from './queries';
+import {pagesOf, queryClient, usePages, useRead, writing} from './queries';
+import {useAccount} from './session';
 
 const HOME = ['tasks', 'home'];
 const TOPICS = ['tasks', 'rules'];
+const KEEP_LIST_EVERY_MS = 5 * MINUTE;
 const detailKey = (id) => ['tasks', 'detail', id];
 
 export const useHome = (options) => useRead(HOME, tasks.fetchHome, options);
@@ -28,8 +31,21 @@ export const useTodos = () => {
     return {data, error, isFetching, refetch};
 };
 
-export const useTaskList = (filters) =>
-    usePages(['tasks', 'list', filters], (page) => tasks.fetchTasks({...filters, ...page}));
+const listOf = (filters) => [['tasks', 'list', filters], (page) => tasks.fetchTasks({...filters, ...page})];
+
+export const useTaskList = (filters) => usePages(...listOf(filters));
+
+/** Keeps the first page of Task List in the cache, so that it opens offline even if it was never visited. */
+export const useTaskListKept = () => {
+    const isOnline = useIsOnline();
+    const isActive = useAccount()?.membership.status === 'active';
+    const period = useClock(({now}) => Math.floor(now / KEEP_LIST_EVERY_MS));
+    useEffect(() => {
+        const list = pagesOf(...listOf({}));
+        const isLong = queryClient.getQueryData(list.queryKey)?.pages.length > 1;
+        if (isActive && isOnline && !isLong) queryClient.prefetchInfiniteQuery(list);
+    }, [isActive, isOnline, period]);
+};
 
 const tasksIn = (data) => {
     if (data?.pages) return data.pages.flatMap((page) => page.items);

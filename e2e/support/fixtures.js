@@ -65,6 +65,17 @@ export const pickFiles = async (page, label, files) => {
     await (await chooser).setFiles(files);
 };
 
+/** Puts a finger down at `[x, y]`, holds it, and moves it down by `distance`. */
+export const swipe = async (page, [x, y], distance, {holdMs = 0} = {}) => {
+    const session = await page.context().newCDPSession(page);
+    const touch = (type, ...touchPoints) => session.send('Input.dispatchTouchEvent', {type, touchPoints});
+    await touch('touchStart', {x, y});
+    await page.waitForTimeout(holdMs);
+    for (let step = 1; step <= 12; step += 1) await touch('touchMove', {x, y: y + (distance * step) / 12});
+    await page.waitForTimeout(300);
+    await touch('touchEnd');
+};
+
 /** No serious fault by axe, and nothing that reaches past the screen's sides. */
 export const expectAccessible = async (page) => {
     const {violations} = await new AxeBuilder({page}).analyze();
