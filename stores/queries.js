@@ -56,7 +56,7 @@ export const usePages = (queryKey, fetchPage, options) => {
 /** A fetch that is under way may predate the change, so it is dropped too. */
 export const refresh = async (...topics) => {
     const filters = {predicate: ({queryKey}) => !topics.length || topics.includes(queryKey[0])};
-    await queryClient.cancelQueries(filters);
+    await queryClient.cancelQueries({...filters, type: 'active'});
     await queryClient.invalidateQueries(filters);
 };
 
