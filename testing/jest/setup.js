@@ -9,6 +9,13 @@ jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+// Android's dialogs are looked up at import.
+for (const dialog of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+    jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}Picker`, () => ({
+        open: jest.fn(async () => ({action: 'dismissedAction'})),
+        dismiss: jest.fn(async () => true),
+    }));
+}
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('expo-file-system', () => require('./fileSystem'));
