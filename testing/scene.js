@@ -1,3 +1,5 @@
+import {sql} from 'kysely';
+import {listTables} from '../api/db/tables.js';
 import {assignTask, createAcademy} from './academy.js';
 import {backendFor} from './backend.js';
 
@@ -8,15 +10,15 @@ export const sceneFor = async (t, options) => {
     return {backend, ...academy, task: await assignTask(academy.director, academy.instructor)};
 };
 
-/** Every row of every table, by table. */
+/** Every row as text, by table. The limiter's counts are left out, since a wrong guess is meant to change them. */
 export const readTables = async ({services: {database}}) => {
-    const listing =
-        database.kind === 'postgres'
-            ? database.read.selectFrom('pg_tables').select('tablename as name').where('schemaname', '=', 'public')
-            : database.read.selectFrom('sqlite_master').select('name').where('type', '=', 'table');
-    const entries = (await listing.execute()).map(async ({name}) => {
-        const rows = await database.read.selectFrom(name).selectAll().execute();
-        return [name, rows.map((row) => JSON.stringify(row)).sort()];
-    });
-    return Object.fromEntries(await Promise.all(entries));
+    const tables = (await listTables(database.read, database.kind)).filter(({name}) => name !== 'rate_limits');
+    const selects = tables.map(
+        ({name, columns}) =>
+            `select '${name}' as "table", concat_ws('|', "${columns.join('", "')}") as "row" from "${name}"`,
+    );
+    const {rows} = await sql.raw(`${selects.join(' union all ')} order by 1, 2`).execute(database.read);
+    const byTable = Object.fromEntries(tables.map(({name}) => [name, []]));
+    for (const {table, row} of rows) byTable[table].push(row);
+    return byTable;
 };

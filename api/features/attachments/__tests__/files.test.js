@@ -5,22 +5,19 @@ import {readdir} from 'node:fs/promises';
 import {request} from 'node:http';
 import {json} from 'node:stream/consumers';
 import {test} from 'node:test';
-import {setTimeout as pause} from 'node:timers/promises';
 import {assignTask, reportTask, seoul} from '../../../../testing/academy.js';
 import {fileForm} from '../../../../testing/client.js';
+import {eventually} from '../../../../testing/eventually.js';
 import {drawWorksheet} from '../../../../testing/pictures.js';
 import {readTables, sceneFor} from '../../../../testing/scene.js';
 
 const LIMIT = 20 * 1024 * 1024;
-const WAITS = {timeout: 60_000};
 
 const countFiles = async ({services}) =>
     (await readdir(services.files.root, {recursive: true, withFileTypes: true})).filter((entry) => entry.isFile())
         .length;
 
-const untilFiles = async (backend, count) => {
-    while ((await countFiles(backend)) !== count) await pause(10);
-};
+const untilFiles = (backend, count) => eventually(async () => assert.equal(await countFiles(backend), count));
 
 /** Sends the first `size` bytes of a file, and leaves the request open. */
 const startUpload = (person, size, headers) => {
@@ -92,7 +89,7 @@ test('should refuse a form without exactly one file that has content, and keep n
     assert.equal(await countFiles(backend), 0);
 });
 
-test('should take exactly 20 MiB, and name the limit at one byte more', WAITS, async (t) => {
+test('should take exactly 20 MiB, and name the limit at one byte more', async (t) => {
     const {backend, instructor} = await sceneFor(t);
     const bytes = Buffer.alloc(LIMIT + 1, 'a');
     const {blobUrl} = await instructor.upload('video.bin', bytes.subarray(1));
@@ -103,21 +100,21 @@ test('should take exactly 20 MiB, and name the limit at one byte more', WAITS, a
     await untilFiles(backend, 1);
 });
 
-test('should refuse a file that is too large without waiting for its end', WAITS, async (t) => {
+test('should refuse a file that is too large without waiting for its end', async (t) => {
     const {backend, instructor} = await sceneFor(t);
     for (const [size, headers] of [
         [1, {'content-length': 2 * LIMIT}],
         [LIMIT + 1, {}],
     ]) {
         const upload = startUpload(instructor, size, headers);
-        const [response] = await once(upload, 'response');
+        const [response] = await once(upload, 'response', {signal: AbortSignal.timeout(60_000)});
         assert.deepEqual([response.statusCode, (await json(response)).error.code], [413, 'file_too_large']);
         upload.destroy();
     }
     await untilFiles(backend, 0);
 });
 
-test('should keep nothing of an upload that is broken off', WAITS, async (t) => {
+test('should keep nothing of an upload that is broken off', async (t) => {
     const {backend, instructor} = await sceneFor(t);
     const upload = startUpload(instructor, 100_000, {'content-length': 1_000_000, 'Idempotency-Key': 'k1'});
     await untilFiles(backend, 1);
