@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import PropTypes from 'prop-types';
+import {memo} from 'react';
 import {useColors} from '@/context/theme';
 
 const Icon = ({name, size = 22, tone = 'text'}) => (
@@ -8,4 +9,4 @@ const Icon = ({name, size = 22, tone = 'text'}) => (
 
 Icon.propTypes = {name: PropTypes.string.isRequired, size: PropTypes.number, tone: PropTypes.string};
 
-export default Icon;
+export default memo(Icon);

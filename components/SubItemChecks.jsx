@@ -1,33 +1,46 @@
 import PropTypes from 'prop-types';
-import {useTranslation} from 'react-i18next';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {queueCheck} from '@/stores/outbox';
 import Checkbox from './Checkbox';
-import Icon from './Icon';
+import PendingMark from './PendingMark';
+
+const SubItem = ({taskId, title, id, text, checked, isPending, isEditable}) => (
+    <Checkbox
+        label={text}
+        value={checked}
+        isDisabled={!isEditable}
+        trailing={isPending && <PendingMark />}
+        onChange={(value) => queueCheck({id: taskId, title}, id, value)}
+    />
+);
+
+SubItem.propTypes = {
+    taskId: PropTypes.string.isRequired,
+    title: PropTypes.string.isRequired,
+    id: PropTypes.string.isRequired,
+    text: PropTypes.string.isRequired,
+    checked: PropTypes.bool.isRequired,
+    isPending: PropTypes.bool,
+    isEditable: PropTypes.bool.isRequired,
+};
+
+const KeptSubItem = memo(SubItem);
 
 /** `task` has the queue laid over it. */
-const SubItemChecks = ({task, isEditable, most = Infinity}) => {
-    const {t} = useTranslation();
-    const marker = (
-        <View role="img" aria-label={t('status.pending')}>
-            <Icon name="time-outline" size={18} tone="warning" />
-        </View>
-    );
-    return (
-        <View>
-            {task.subItems.slice(0, most).map((item) => (
-                <Checkbox
-                    key={item.id}
-                    label={item.text}
-                    value={item.checked}
-                    isDisabled={!isEditable}
-                    trailing={task.pendingIds?.includes(item.id) && marker}
-                    onChange={(checked) => queueCheck(task, item.id, checked)}
-                />
-            ))}
-        </View>
-    );
-};
+const SubItemChecks = ({task, isEditable, most = Infinity}) => (
+    <View>
+        {task.subItems.slice(0, most).map((item) => (
+            <KeptSubItem
+                key={item.id}
+                {...item}
+                title={task.title}
+                isPending={Boolean(task.pendingIds?.includes(item.id))}
+                isEditable={isEditable}
+            />
+        ))}
+    </View>
+);
 
 SubItemChecks.propTypes = {
     task: PropTypes.object.isRequired,

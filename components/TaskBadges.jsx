@@ -2,6 +2,7 @@ import PropTypes from 'prop-types';
 import {useTranslation} from 'react-i18next';
 import {isOverdue} from '@/domain/tasks';
 import {useClock} from '@/stores/clock';
+import {useConnection} from '@/stores/connection';
 import Badge from './Badge';
 import Row from './Row';
 
@@ -19,19 +20,20 @@ export const stripeOf = (task, isLate) =>
     isLate ? 'error' : task.status === 'todo' ? 'accent' : STATUS_LOOK[task.status].tone;
 
 /** A task's state in words. Queued work never reads as a status that the server gave. */
-const TaskBadges = ({task, isTodoHidden = false}) => {
+const TaskBadges = ({task}) => {
     const {t} = useTranslation();
     const isLate = useIsOverdue(task);
+    // Online, a check is answered at once, and a badge that came and went would move the page under the finger.
+    const isHeldBack = useConnection(({isOnline}) => Boolean(task.isPending) && !isOnline);
     const {status, queuedReport, missedCount, needsReassignment} = task;
     const hasFailed = queuedReport?.state === 'upload_failed';
 
     const badges = [
-        !queuedReport &&
-            !(isTodoHidden && status === 'todo') && {
-                ...STATUS_LOOK[status],
-                label: t(isLate && status === 'done' ? 'status.reportNeeded' : `status.${status}`),
-            },
-        (queuedReport || task.isPending) &&
+        !queuedReport && {
+            ...STATUS_LOOK[status],
+            label: t(isLate && status === 'done' ? 'status.reportNeeded' : `status.${status}`),
+        },
+        (queuedReport || isHeldBack) &&
             !hasFailed && {tone: 'warning', icon: 'time-outline', label: t('status.waiting')},
         hasFailed && {tone: 'error', icon: 'cloud-offline', label: t('status.uploadFailed')},
         isLate && {tone: 'error', icon: 'alert-circle', label: t('status.overdue')},
@@ -39,7 +41,6 @@ const TaskBadges = ({task, isTodoHidden = false}) => {
         needsReassignment && {tone: 'warning', icon: 'person-remove', label: t('status.needsReassignment')},
     ].filter(Boolean);
 
-    if (!badges.length) return null;
     return (
         <Row wraps gap="tiny">
             {badges.map((badge) => (
@@ -49,6 +50,6 @@ const TaskBadges = ({task, isTodoHidden = false}) => {
     );
 };
 
-TaskBadges.propTypes = {task: PropTypes.object.isRequired, isTodoHidden: PropTypes.bool};
+TaskBadges.propTypes = {task: PropTypes.object.isRequired};
 
 export default TaskBadges;

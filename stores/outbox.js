@@ -28,7 +28,8 @@ export const newItem = (task, fields) => ({
 
 const enqueue = (task, fields) => {
     putItem(newItem(task, fields)).catch((error) => showFailure(error, task.title));
-    sendQueued(task.id);
+    // The mark is drawn before any work goes into the request.
+    requestAnimationFrame(() => setTimeout(sendQueued, 0, task.id));
 };
 
 export const queueCheck = (task, subItemId, checked) => enqueue(task, {type: 'check', subItemId, checked});

@@ -7,7 +7,9 @@ import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import Card from '@/components/Card';
 import Checkbox from '@/components/Checkbox';
+import Column from '@/components/Column';
 import Notice from '@/components/Notice';
+import PendingMark from '@/components/PendingMark';
 import Row from '@/components/Row';
 import SubItemChecks from '@/components/SubItemChecks';
 import Tap from '@/components/Tap';
@@ -53,6 +55,7 @@ const TodoCard = ({task: stored}) => {
                             .join(' · ')}
                     </AppText>
                 </Tap>
+                {task.isPending && !task.pendingIds && <PendingMark />}
             </Row>
             {status === 'redo' && <Notice tone="warning" icon="chatbubble-ellipses" message={task.redoComment} />}
             {isWorkable && subItems.length > 0 && <SubItemChecks task={task} isEditable most={MOST_SUB_ITEMS} />}
@@ -64,15 +67,19 @@ const TodoCard = ({task: stored}) => {
                     onPress={open('TaskDetail')}
                 />
             )}
-            <TaskBadges task={task} isTodoHidden />
-            {isWorkable && (
-                <Button
-                    isCompact
-                    variant={status === 'todo' ? 'secondary' : 'primary'}
-                    label={t('report.title')}
-                    onPress={open('Report')}
-                />
-            )}
+            <Row>
+                <Column fills>
+                    <TaskBadges task={task} />
+                </Column>
+                {isWorkable && (
+                    <Button
+                        isCompact
+                        variant={status === 'todo' ? 'secondary' : 'primary'}
+                        label={t('report.title')}
+                        onPress={open('Report')}
+                    />
+                )}
+            </Row>
         </Card>
     );
 };
