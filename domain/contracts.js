@@ -6,7 +6,7 @@ const WORDING = {
     ko: {
         title: '근로계약서',
         opening: ({academyName, instructorName}) =>
-            `사업주 ${academyName} 및 근로자 ${instructorName} 양 당사자는 다음과 같이 근로계약을 체결한다.`,
+            `${academyName}(이하 “사업주”)과(와) ${instructorName}(이하 “근로자”)은(는) 다음과 같이 근로계약을 체결한다.`,
         headings: {
             period: '근로계약기간',
             pay: '임금',
@@ -69,13 +69,17 @@ export const unfilledTerms = ({terms}) => {
         .map((line) => line.slice(0, -1));
 };
 
+export const contractPeriod = ({startDate, endDate}, language) => {
+    const spell = (date) => date && WORDING[language].date(...date.split('-').map(Number));
+    return WORDING[language].period(spell(startDate), spell(endDate));
+};
+
 /** `{language, title, opening, clauses: [{heading, body}], closing, parties: [{label, name}]}`, all plain text. */
 export const describeContract = (contract) => {
-    const {language, startDate, endDate, payType, payAmount, weeklyHours, duties, terms} = contract;
+    const {language, payType, payAmount, weeklyHours, duties, terms} = contract;
     const wording = WORDING[language];
-    const spell = (date) => date && wording.date(...date.split('-').map(Number));
     const bodies = {
-        period: wording.period(spell(startDate), spell(endDate)),
+        period: contractPeriod(contract, language),
         pay: wording.pay[payType](payAmount.toLocaleString('en-US')),
         hours: wording.hours(weeklyHours),
         duties,

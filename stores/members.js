@@ -1,4 +1,5 @@
 import {useCallback} from 'react';
+import {Refusal} from '@/domain/errors';
 import * as members from '@/services/members';
 import {useRead, writing} from './queries';
 
@@ -6,6 +7,13 @@ const TOPICS = ['members', 'tasks', 'rules'];
 
 /** Live events keep it fresh, so the many rows that show a name do not each fetch it. */
 export const useMembers = () => useRead(['members'], members.fetchMembers, {staleTime: Infinity});
+
+/** One member of the roster, so that it opens offline too. */
+export const useMember = (id) => {
+    const {data: list, error, isFetching, refetch} = useMembers();
+    const data = list?.find((member) => member.id === id);
+    return {data, error: error ?? (list && !data ? new Refusal('not_found') : null), isFetching, refetch};
+};
 
 /** `nameOf(id)`, for a user's or a membership's id. */
 export const useNames = () => {

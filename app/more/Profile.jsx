@@ -6,11 +6,12 @@ import Screen from '@/components/Screen';
 import SettingRow from '@/components/SettingRow';
 import {profileInput} from '@/domain/inputs/accounts';
 import {updateProfile, useAccount} from '@/stores/session';
+import OwnPay from '../roster/OwnPay';
 import NameForm from './NameForm';
 
 const Profile = ({navigation}) => {
     const {t} = useTranslation();
-    const {user} = useAccount();
+    const {user, membership} = useAccount();
     return (
         <Screen title={t('more.profile')}>
             <Labelled label={t('common.email')}>
@@ -23,6 +24,7 @@ const Profile = ({navigation}) => {
                 schema={profileInput}
                 onSubmit={updateProfile}
             />
+            {membership.role === 'instructor' && <OwnPay membershipId={membership.id} />}
             <SettingRow icon="key-outline" label={t('more.password')} onPress={() => navigation.navigate('Password')} />
         </Screen>
     );

@@ -1,53 +1,31 @@
 import PropTypes from 'prop-types';
 import {useTranslation} from 'react-i18next';
-import AppText from '@/components/AppText';
-import Avatar from '@/components/Avatar';
-import Button from '@/components/Button';
-import Card from '@/components/Card';
-import Column from '@/components/Column';
 import EmptyState from '@/components/EmptyState';
 import IconButton from '@/components/IconButton';
 import PagedList from '@/components/PagedList';
-import Row from '@/components/Row';
 import Screen from '@/components/Screen';
-import {useAction} from '@/helpers/useAction';
-import {admitMember, useMembers} from '@/stores/members';
-import MemberBadge, {standingOf} from './MemberBadge';
+import {useMembers} from '@/stores/members';
+import {standingOf} from './MemberBadge';
+import RosterRow from './RosterRow';
 
 const ORDER = ['waiting', 'active', 'invited', 'inactive'];
 
+/** Withdrawn invites and declined requests leave no history, so they are left out. */
 const inRosterOrder = (members) =>
     members
-        ?.filter((member) => member.role === 'instructor' && (member.userId || member.status === 'invited'))
+        ?.filter((member) => member.role === 'instructor' && (member.joinedAt || member.status === 'invited'))
         .sort(
             (a, b) =>
                 ORDER.indexOf(standingOf(a)) - ORDER.indexOf(standingOf(b)) ||
                 a.displayName.localeCompare(b.displayName),
         );
 
+const renderMember = (member) => <RosterRow member={member} />;
+
 const Roster = ({navigation}) => {
     const {t} = useTranslation();
     const members = useMembers();
-    const [admit] = useAction(admitMember);
     const invite = () => navigation.navigate('Invite');
-
-    const renderMember = (member) => (
-        <Card role="group" aria-label={member.displayName}>
-            <Row gap="gap">
-                <Avatar name={member.displayName} />
-                <Column fills gap="none">
-                    <AppText variant="strong">{member.displayName}</AppText>
-                    <AppText variant="small" tone="muted" numberOfLines={1}>
-                        {member.inviteCode ?? member.email}
-                    </AppText>
-                </Column>
-                <MemberBadge member={member} />
-            </Row>
-            {standingOf(member) === 'waiting' && (
-                <Button isCompact label={t('roster.admit')} onPress={() => admit(member.id)} />
-            )}
-        </Card>
-    );
 
     return (
         <Screen

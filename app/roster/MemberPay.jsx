@@ -1,0 +1,36 @@
+import PropTypes from 'prop-types';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Button from '@/components/Button';
+import Card from '@/components/Card';
+import FieldPair from '@/components/FieldPair';
+import Section from '@/components/Section';
+import BankSheet from './BankSheet';
+import PayFacts from './PayFacts';
+import PaySheet from './PaySheet';
+
+const MemberPay = ({member}) => {
+    const {t} = useTranslation();
+    const [open, setOpen] = useState(null);
+    const close = () => setOpen(null);
+    const payLabel = t(member.payRates.length ? 'roster.changePay' : 'roster.setPay');
+    const bankLabel = t(member.bankMasked ? 'roster.changeBank' : 'roster.setBank');
+
+    return (
+        <Section title={t('roster.pay')}>
+            <Card>
+                <PayFacts member={member} />
+                <FieldPair leastWidth={130}>
+                    <Button isCompact variant="secondary" label={payLabel} onPress={() => setOpen('pay')} />
+                    <Button isCompact variant="secondary" label={bankLabel} onPress={() => setOpen('bank')} />
+                </FieldPair>
+            </Card>
+            {open === 'pay' && <PaySheet title={payLabel} member={member} onClose={close} />}
+            {open === 'bank' && <BankSheet title={bankLabel} member={member} onClose={close} />}
+        </Section>
+    );
+};
+
+MemberPay.propTypes = {member: PropTypes.object.isRequired};
+
+export default MemberPay;

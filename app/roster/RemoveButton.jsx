@@ -1,0 +1,29 @@
+import {useNavigation} from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import {useTranslation} from 'react-i18next';
+import Button from '@/components/Button';
+import {useAction} from '@/helpers/useAction';
+import {confirm} from '@/stores/feedback';
+import {removeMember} from '@/stores/members';
+import {standingOf} from './MemberBadge';
+
+const VERBS = {active: 'remove', waiting: 'decline', invited: 'withdraw'};
+
+/** Removes an instructor, whose page stays open for the handover, or declines or withdraws, which closes it. */
+const RemoveButton = ({member}) => {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    const verb = VERBS[standingOf(member)];
+    const label = t(`roster.${verb}`);
+    const [remove, isBusy] = useAction(async () => {
+        const title = t(`roster.${verb}Title`, {name: member.displayName});
+        if (!(await confirm({title, message: t(`roster.${verb}Note`), label}))) return;
+        await removeMember(member.id);
+        if (verb !== 'remove' && navigation.isFocused()) navigation.goBack();
+    });
+    return <Button variant="danger" label={label} isBusy={isBusy} onPress={remove} />;
+};
+
+RemoveButton.propTypes = {member: PropTypes.object.isRequired};
+
+export default RemoveButton;

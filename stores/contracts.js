@@ -1,0 +1,35 @@
+import {contractFileName} from '@/domain/contracts';
+import {storePdf} from '@/services/contractPdf';
+import * as contracts from '@/services/contracts';
+import {openFile} from './files';
+import {queryClient, usePages, useRead, writing} from './queries';
+
+const TOPICS = ['contracts'];
+const detailKey = (id) => ['contracts', 'detail', id];
+
+export const useContracts = (membershipId) =>
+    usePages(['contracts', 'list', membershipId], (page) => contracts.fetchContracts({membershipId, ...page}));
+
+export const useContract = (id) => useRead(detailKey(id), () => contracts.fetchContract(id), {enabled: Boolean(id)});
+
+/** The reply shows at once, so that a preview never draws the terms from before a save. */
+const changing = (action) =>
+    writing(TOPICS, async (...args) => {
+        const contract = await action(...args);
+        queryClient.setQueryData(detailKey(contract.id), contract);
+        return contract;
+    });
+
+export const saveContract = changing((id, input) => (id ? contracts.update(id, input) : contracts.create(input)));
+export const generatePdf = changing(storePdf);
+export const sendContract = changing(contracts.send);
+export const agreeToContract = changing(contracts.agree);
+
+/** The draft's own screen is closing, so its detail is not fetched again. */
+export const deleteContract = writing(TOPICS, async (id, onDeleted) => {
+    await contracts.remove(id);
+    onDeleted();
+    queryClient.removeQueries({queryKey: detailKey(id)});
+});
+
+export const openPdf = (contract) => openFile({blobUrl: contract.pdfUrl, name: contractFileName(contract)});
