@@ -11,15 +11,14 @@ import Amounts from './Amounts';
 const Breakdown = ({line}) => {
     const {t} = useTranslation();
     const {payType, payAmount, minutes, calculatedGross, adjustment, deductionsTyped, note} = line;
-    const hours = formatMinutes(minutes);
     return (
         <Column gap="tiny">
-            <Fact label={t('payroll.hours')} value={hours} />
+            <Fact label={t('payroll.hours')} value={formatMinutes(minutes)} />
             {payType === 'hourly' && (
-                <Fact
-                    label={t('payroll.hourlyFormula', {hours, rate: formatWon(payAmount)})}
-                    value={formatWon(calculatedGross)}
-                />
+                <>
+                    <Fact label={t('payroll.hourlyRate')} value={formatWon(payAmount)} />
+                    <Fact label={t('payroll.hourlyFormula')} value={formatWon(calculatedGross)} />
+                </>
             )}
             {payType === 'monthly' && <Fact label={t('payroll.monthlyPay')} value={formatWon(calculatedGross)} />}
             {adjustment !== 0 && (

@@ -29,7 +29,8 @@ const RunSummary = ({run}) => {
                     <Row>
                         <Button
                             isCompact
-                            variant="secondary"
+                            variant="plain"
+                            icon="checkmark-done-outline"
                             label={t('payroll.reviewRecords')}
                             onPress={() => navigation.navigate('Work', {view: 'approve'})}
                         />

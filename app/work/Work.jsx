@@ -23,18 +23,16 @@ const Work = ({navigation, route}) => {
     const view = views.includes(chosenView) ? chosenView : views[0];
     const mayWrite = isDirector || isInstructor;
 
-    const showSaved = (record) => {
-        setMonth(record.date.slice(0, 7));
-        if (view === 'shifts') navigation.setParams({view: 'records'});
-    };
-
     return (
         <Screen
             isRoot={isInstructor}
             isScrolling={false}
             title={t(isInstructor ? 'work.tab' : 'work.title')}
             actions={
-                mayWrite && <IconButton isFilled icon="add" label={t('work.add')} onPress={() => setIsAdding(true)} />
+                mayWrite &&
+                view !== 'shifts' && (
+                    <IconButton isFilled icon="add" label={t('work.add')} onPress={() => setIsAdding(true)} />
+                )
             }
             band={
                 mayWrite && (
@@ -60,7 +58,11 @@ const Work = ({navigation, route}) => {
             )}
             {view === 'shifts' && <Shifts />}
             {isAdding && (
-                <RecordSheet membershipId={membershipId} onSaved={showSaved} onClose={() => setIsAdding(false)} />
+                <RecordSheet
+                    membershipId={membershipId}
+                    onSaved={(record) => setMonth(record.date.slice(0, 7))}
+                    onClose={() => setIsAdding(false)}
+                />
             )}
         </Screen>
     );
