@@ -138,7 +138,7 @@ export default {
         empty: 'No alerts yet.',
         unread: 'New',
         readAll: 'Mark all read',
-        other: 'Something changed',
+        contract: {sent: 'A contract is waiting for you'},
         task: {
             assigned: 'New task',
             reported: 'A report came in',

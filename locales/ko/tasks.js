@@ -138,7 +138,7 @@ export default {
         empty: '아직 알림이 없습니다.',
         unread: '새 알림',
         readAll: '모두 읽음',
-        other: '새 소식이 있습니다',
+        contract: {sent: '동의할 계약서가 도착했습니다'},
         task: {
             assigned: '새 업무가 도착했습니다',
             reported: '완료 보고가 도착했습니다',
