@@ -18,7 +18,7 @@ const WORDS = {
         instructor: '선생님',
         about: (student) => `${student} 학생 안내`,
         invited: '강사 초대',
-        invitation: ({name, code, link}) => `${name} 선생님, 초대 코드 ${code}(으)로 가입해 주세요: ${link}`,
+        invitation: ({name, code, link}) => `${name} 선생님, 초대 코드 ${code}(으)로 참여해 주세요: ${link}`,
     },
 };
 

@@ -9,6 +9,7 @@ import {academyInput} from '@/domain/inputs/accounts';
 import {useAction} from '@/helpers/useAction';
 import {confirm} from '@/stores/feedback';
 import {renameAcademy, renewAcademyCode, useAccount} from '@/stores/session';
+import ChannelStatus from '../parents/ChannelStatus';
 import NameForm from './NameForm';
 
 const AcademySettings = () => {
@@ -44,6 +45,7 @@ const AcademySettings = () => {
                     />
                 </Card>
             </Section>
+            <ChannelStatus academyId={academy.id} />
         </Screen>
     );
 };

@@ -12,9 +12,10 @@ import {inviteInput} from '@/domain/inputs/accounts';
 import {useAppForm} from '@/helpers/useAppForm';
 import {useLeaveGuard} from '@/helpers/useLeaveGuard';
 import {inviteMember} from '@/stores/members';
+import InviteDeliveries from '../parents/InviteDeliveries';
 
 const Invite = ({navigation}) => {
-    const {t} = useTranslation();
+    const {t, i18n} = useTranslation();
     const [invite, setInvite] = useState(null);
     const handleDone = (result) => {
         setInvite(result);
@@ -23,7 +24,7 @@ const Invite = ({navigation}) => {
     const form = useAppForm({
         defaults: {name: '', phone: '', email: ''},
         schema: inviteInput,
-        onSubmit: (input) => inviteMember(input),
+        onSubmit: (input) => inviteMember({...input, language: i18n.language}),
         onDone: handleDone,
     });
     useLeaveGuard(form);
@@ -35,6 +36,7 @@ const Invite = ({navigation}) => {
                 <Card>
                     <InviteCode code={invite.code} />
                 </Card>
+                <InviteDeliveries membershipId={invite.membership.id} onRenewed={setInvite} />
             </Screen>
         );
     }
@@ -48,7 +50,7 @@ const Invite = ({navigation}) => {
                 kind="email"
                 autoComplete="off"
                 label={t('common.email')}
-                hint={t('roster.inviteHint')}
+                hint={t('channels.inviteHint')}
             />
         </Screen>
     );

@@ -13,7 +13,7 @@ import {createStaff} from './staff.js';
 import {addTasks} from './tasks.js';
 import {addWork} from './work.js';
 
-/** Each adds one area's sample data, and may return lines to print. */
+/** Each adds one area's sample data, and may return lines to print. `onClose` takes what stops its own servers. */
 const AREAS = [addSchedule, addContracts, addWork, addPayroll, addPostings, addParents, addTasks];
 
 /**
@@ -39,12 +39,15 @@ export const startDemo = async ({port, clock = Date.now}) => {
     await travel(75, '10:00');
     const staff = await createStaff(server.url);
     const notes = [];
-    for (const addArea of AREAS) notes.push(...((await addArea({...staff, server, today, travel})) ?? []));
+    const closers = [];
+    const onClose = (close) => closers.push(close);
+    for (const addArea of AREAS) notes.push(...((await addArea({...staff, server, today, travel, onClose})) ?? []));
     past = null;
     server.jobs.start();
 
     const close = async () => {
         await server.close();
+        await Promise.all(closers.map((closeOne) => closeOne()));
         await rm(dataDir, {recursive: true, force: true});
     };
     return {...staff, url: server.url, notes, close};

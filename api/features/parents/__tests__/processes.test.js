@@ -5,6 +5,7 @@ import {signUpDirector} from '../../../../testing/academy.js';
 import {createStorage, startBackend} from '../../../../testing/backend.js';
 import {exchangeMessages, startLocalChannels} from '../../../../testing/channels/index.js';
 import {createClient} from '../../../../testing/client.js';
+import {eventually} from '../../../../testing/eventually.js';
 import {addParent, PARENT, threadOf, writeTo} from '../../../../testing/parents.js';
 import {spawnServer} from '../../../../testing/serverProcess.js';
 import {stall} from './setUp.js';
@@ -49,10 +50,6 @@ const setUp = async (t) => {
 const statesOf = async ({director}, parent) =>
     (await threadOf(director, parent)).map(({status, failure}) => failure ?? status);
 
-const until = async (isMet) => {
-    while (!(await isMet())) await new Promise((resolve) => setTimeout(resolve, 100));
-};
-
 test('should send what was queued, and read each reply once, across restarts', async (t) => {
     const {start, parent, mail, phone} = await setUp(t);
     const before = await start();
@@ -81,7 +78,9 @@ test('should double nothing when three processes share the queue', {timeout: 120
         await mail.receive({from: PARENT.email, text: `Mail ${count}`});
     }
     const servers = await Promise.all([spawn(), spawn(), spawn()]);
-    await until(async () => (await statesOf(idle, parent)).filter((state) => state !== 'queued').length >= 60);
+    await eventually(async () =>
+        assert.ok((await statesOf(idle, parent)).filter((state) => state !== 'queued').length >= 60),
+    );
     await Promise.all(servers.map((server) => server.stop()));
 
     assert.deepEqual((await statesOf(idle, parent)).sort(), [...Array(30).fill('received'), ...Array(30).fill('sent')]);
@@ -97,7 +96,7 @@ test(
         phone.behaviour.onMessage = stall;
         const doomed = await spawn();
         for (const channel of ['sms', 'email']) await writeTo(doomed.director, parent, channel);
-        await until(() => mail.sent.length && phone.sent.length);
+        await eventually(() => assert.ok(mail.sent.length && phone.sent.length));
         await doomed.stop('SIGKILL');
         mail.hooks.onMail = null;
         phone.behaviour.onMessage = null;

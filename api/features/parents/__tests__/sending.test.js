@@ -209,7 +209,7 @@ test('should send an invite’s code by both channels, and a renewed one in the 
     const {code} = await director.post(`/members/${invite.membership.id}/invite-code`);
     await exchange();
     assert.deepEqual(await results(), ['sms sent', 'email sent']);
-    const text = `[Sample Academy] 최유나 선생님, 초대 코드 ${code}(으)로 가입해 주세요: ${backend.url}/app/`;
+    const text = `[Sample Academy] 최유나 선생님, 초대 코드 ${code}(으)로 참여해 주세요: ${backend.url}/app/`;
     assert.deepEqual([phone.sent[1].text, mail.sent[0].text.trim()], [text, text]);
     assert.equal((await joinWithCode(backend.url, code)).membership.status, 'active');
 });

@@ -1,0 +1,73 @@
+import PropTypes from 'prop-types';
+import {useTranslation} from 'react-i18next';
+import Button from '@/components/Button';
+import FormField from '@/components/FormField';
+import Sheet from '@/components/Sheet';
+import SubmitButton from '@/components/SubmitButton';
+import {contactInput} from '@/domain/inputs/parents';
+import {useAction} from '@/helpers/useAction';
+import {useAppForm} from '@/helpers/useAppForm';
+import {confirm} from '@/stores/feedback';
+import {createContact, deleteContact, updateContact} from '@/stores/parents';
+import {useAccount, useIsDirector} from '@/stores/session';
+import {addressesOf} from './addresses';
+
+/** Adds a parent, or edits `contact`. */
+const ContactSheet = ({contact, onSaved, onDeleted, onClose}) => {
+    const {t} = useTranslation();
+    const userId = useAccount()?.user.id;
+    const mayDelete = useIsDirector() || contact?.createdBy === userId;
+    const form = useAppForm({
+        defaults: {name: contact?.name ?? '', studentName: contact?.studentName ?? '', ...addressesOf(contact ?? {})},
+        schema: contactInput,
+        onSubmit: (input) => (contact ? updateContact(contact.id, input) : createContact(input)),
+        onDone: (saved) => {
+            onClose();
+            onSaved?.(saved);
+        },
+    });
+    const [remove, isRemoving] = useAction(() => deleteContact(contact.id, onDeleted));
+    const handleDelete = async () => {
+        const title = t('parents.deleteTitle', {name: contact.name});
+        if (await confirm({title, message: t('parents.deleteNote'), label: t('common.delete')})) await remove();
+    };
+
+    return (
+        <Sheet
+            title={t(contact ? 'parents.edit' : 'parents.add')}
+            form={form}
+            footer={<SubmitButton form={form} />}
+            onClose={onClose}
+        >
+            <FormField form={form} name="name" label={t('parents.name')} />
+            <FormField form={form} name="studentName" label={t('parents.studentName')} />
+            <FormField form={form} name="phone" kind="phone" label={t('common.phone')} />
+            <FormField
+                form={form}
+                name="email"
+                kind="email"
+                autoComplete="off"
+                label={t('common.email')}
+                hint={t('parents.addressHint')}
+            />
+            {contact && mayDelete && (
+                <Button
+                    variant="danger"
+                    isCompact
+                    label={t('parents.delete')}
+                    isBusy={isRemoving}
+                    onPress={handleDelete}
+                />
+            )}
+        </Sheet>
+    );
+};
+
+ContactSheet.propTypes = {
+    contact: PropTypes.object,
+    onSaved: PropTypes.func,
+    onDeleted: PropTypes.func,
+    onClose: PropTypes.func.isRequired,
+};
+
+export default ContactSheet;

@@ -1,0 +1,48 @@
+import PropTypes from 'prop-types';
+import {useTranslation} from 'react-i18next';
+import AppText from '@/components/AppText';
+import Button from '@/components/Button';
+import Card from '@/components/Card';
+import Loaded from '@/components/Loaded';
+import {useAction} from '@/helpers/useAction';
+import {renewInvite} from '@/stores/members';
+import {useInviteDeliveries} from '@/stores/parents';
+import DeliveryBadge from './DeliveryBadge';
+import StatusLine from './StatusLine';
+
+/** What became of sending an invite's code. `onRenewed` gets the invite with its new code. */
+const InviteDeliveries = ({membershipId, onRenewed}) => {
+    const {t} = useTranslation();
+    const query = useInviteDeliveries(membershipId);
+    const [renew, isRenewing] = useAction(async () => onRenewed(await renewInvite(membershipId)));
+
+    const draw = (deliveries) => {
+        const isAllFailed = deliveries.every(({status}) => status === 'failed');
+        const mayWorkNextTime = deliveries.some(({failure}) => !failure?.endsWith('not_set_up'));
+        return (
+            <Card>
+                {deliveries.map(({id, channel, status, failure}) => (
+                    <StatusLine key={id} label={t(`channels.${channel}`)} failure={failure}>
+                        <DeliveryBadge status={status} />
+                    </StatusLine>
+                ))}
+                {isAllFailed && <AppText variant="small">{t('channels.inviteByHand')}</AppText>}
+                {isAllFailed && mayWorkNextTime && (
+                    <Button
+                        variant="plain"
+                        isCompact
+                        label={t('channels.inviteAgain')}
+                        isBusy={isRenewing}
+                        onPress={renew}
+                    />
+                )}
+            </Card>
+        );
+    };
+
+    return <Loaded query={query}>{(deliveries) => deliveries.length > 0 && draw(deliveries)}</Loaded>;
+};
+
+InviteDeliveries.propTypes = {membershipId: PropTypes.string.isRequired, onRenewed: PropTypes.func.isRequired};
+
+export default InviteDeliveries;

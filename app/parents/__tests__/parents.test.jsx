@@ -1,0 +1,110 @@
+import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
+import {navigationRef} from '@/app/RootNavigator';
+import {goTo, launch, press, setUpApp, type} from '@/testing/jest/app';
+import {addParent, threadOf, writeTo} from '@/testing/parents';
+
+const world = setUpApp();
+
+const expectScreen = (name) => waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe(name));
+const expectGone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+
+it('should add a parent, write to them under the sender’s name, and say why that failed', async () => {
+    await launch(world.instructor);
+    await goTo('Tabs', {screen: 'Parents'});
+    await screen.findByText('No parents yet. Add one to write to them.');
+    await type('Search by name or number', 'x');
+    await screen.findByText('No parent matches this search.');
+    const [add] = screen.getAllByRole('button', {name: 'Add parent'});
+    fireEvent.press(add);
+    await type('Parent’s name', '한지우');
+    await type('Student’s name', '한도윤');
+    await type('Phone', '010-12');
+    await press('Save');
+    await screen.findByText('Enter a phone number like 010-1234-5678.');
+    await type('Phone', '010 1234 5678');
+    await press('Save');
+
+    await type('Message', '내일 뵙겠습니다.');
+    await press('Send');
+    expect(await screen.findByText('SMS is not set up for this academy.')).toBeOnTheScreen();
+    expect(screen.getByText('Teacher Lee teacher')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue(''));
+    await press('Resend');
+    const [parent] = await world.director.all('/parents');
+    expect(await threadOf(world.director, parent)).toMatchObject([{body: '내일 뵙겠습니다.', status: 'failed'}]);
+});
+
+it('should go to the Parents list on Android’s back button, wherever a conversation was opened', async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    const pressBack = () => act(async () => listen.mock.calls.findLast(([name]) => name === 'hardwareBackPress')[1]());
+    const parent = await addParent(world.director);
+    await launch(world.director);
+
+    for (const tab of ['Home', 'Tasks', 'Parents']) {
+        await goTo('Tabs', {screen: tab});
+        await expectScreen(tab);
+        await goTo('Conversation', {contactId: parent.id});
+        await screen.findByLabelText('Message');
+        await pressBack();
+        await expectScreen('Parents');
+    }
+    listen.mockRestore();
+});
+
+it('should ask before a typed message is lost', async () => {
+    const parent = await addParent(world.director);
+    await launch(world.director);
+    await goTo('Conversation', {contactId: parent.id});
+    await type('Message', '쓰는 중');
+    await press('Back');
+    await press('Keep editing');
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('쓰는 중');
+    await press('Back');
+    await press('Discard');
+    await expectScreen('Parents');
+});
+
+it('should show a colleague’s message live, folded when it is long', async () => {
+    const parent = await addParent(world.director);
+    await launch(world.instructor);
+    await goTo('Conversation', {contactId: parent.id});
+    await screen.findByText(/^No messages yet/);
+    await writeTo(world.director, parent, 'email', `${'안내\n'.repeat(12)}마지막 줄`);
+
+    await screen.findByText('Director Kim director');
+    expect(screen.queryByText(/마지막 줄/)).toBeNull();
+    await press('Show all');
+    expect(screen.getByText(/마지막 줄/)).toBeOnTheScreen();
+});
+
+it('should ask for an address before writing, and delete a parent after a question', async () => {
+    const parent = await addParent(world.instructor, {phone: null, email: null});
+    await launch(world.instructor);
+    await goTo('Conversation', {contactId: parent.id});
+    await press('Add phone or e-mail');
+    await type('E-mail', 'Mom@Example.com');
+    await press('Save');
+    await screen.findByPlaceholderText('Write an e-mail…');
+
+    await press('Edit parent');
+    await press('Delete parent');
+    await press(/^Delete$/);
+    await expectScreen('Parents');
+    await expectGone('한지우');
+    expect(await world.director.all('/parents')).toEqual([]);
+});
+
+it('should show the director that no channel is set up, in settings and on an invite', async () => {
+    await launch(world.director);
+    await goTo('AcademySettings');
+    expect(await screen.findAllByText('Not set up')).toHaveLength(3);
+    expect(screen.getByText(world.director.academy.id)).toBeOnTheScreen();
+
+    await goTo('Invite');
+    await type('Name', '최유나');
+    await type('Phone', '01055556666');
+    await press(/^Invite$/);
+    await screen.findByText('Copy or share the code instead.');
+    expect(within(screen.getByLabelText('SMS')).getByText('SMS is not set up for this academy.')).toBeOnTheScreen();
+});

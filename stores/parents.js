@@ -1,0 +1,37 @@
+import {keepPreviousData} from '@tanstack/react-query';
+import * as parents from '@/services/parents';
+import {queryClient, usePages, useRead, writing} from './queries';
+
+const TOPICS = ['parents'];
+const contactKey = (id) => ['parents', 'contact', id];
+
+export const useContacts = (search) =>
+    usePages(['parents', 'list', search], (page) => parents.fetchContacts({search: search || undefined, ...page}), {
+        placeholderData: keepPreviousData,
+        // Each letter typed is a query of its own.
+        ...(search && {gcTime: 0}),
+    });
+
+export const useContact = (id) => useRead(contactKey(id), () => parents.fetchContact(id));
+
+/** Newest first. */
+export const useThread = (id) => usePages([...contactKey(id), 'thread'], (page) => parents.fetchMessages(id, page));
+
+export const createContact = writing(TOPICS, parents.create);
+export const updateContact = writing(TOPICS, parents.update);
+
+/** The conversation is closing, so it is not fetched again. */
+export const deleteContact = writing(TOPICS, async (id, onDeleted) => {
+    await parents.remove(id);
+    onDeleted();
+    queryClient.removeQueries({queryKey: contactKey(id)});
+});
+
+export const sendMessage = writing(TOPICS, parents.send);
+export const resendMessage = writing(TOPICS, parents.resend);
+
+/** Each fetch signs in to the channels, so messages do not refresh it. */
+export const useChannels = () => useRead(['channels'], parents.fetchChannels);
+
+export const useInviteDeliveries = (membershipId) =>
+    useRead(['parents', 'invite', membershipId], () => parents.fetchInviteDeliveries(membershipId));
