@@ -1,4 +1,4 @@
-import {setTimeout as sleep} from 'node:timers/promises';
+import {setImmediate as nextTurn, setTimeout as sleep} from 'node:timers/promises';
 import {dateOf, MINUTE, toIso} from '../../../domain/time.js';
 import {groupBy} from '../../db/queries.js';
 import {changed, toDirectorsAnd} from '../../gateways/events.js';
@@ -7,11 +7,23 @@ import {toRule} from './queries.js';
 import {settleRules} from './settle.js';
 
 const BATCH = 250;
-// Long enough for several turns of the event loop, which a request on a new connection needs.
-const BETWEEN_BATCHES_MS = 3;
+const BETWEEN_BATCHES = {turns: 100, mostMs: 50};
+const SLOT_IS_NEAR_MS = 600;
 // A failure may be the database's and pass at once, so the wait starts short and doubles.
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = MINUTE;
+
+/** Node accepts one new connection a turn, so a single turn between batches would let them pile up. */
+const serveRequests = async () => {
+    const end = performance.now() + BETWEEN_BATCHES.mostMs;
+    for (let turn = 0; turn < BETWEEN_BATCHES.turns && performance.now() < end; turn += 1) await nextTurn();
+};
+
+/** Slots fall on whole minutes. The last tick before one waits for it, so that its tasks arrive on the dot. */
+const awaitNearSlot = async (now) => {
+    const wait = MINUTE - (now % MINUTE);
+    if (wait <= SLOT_IS_NEAR_MS) await sleep(wait + 1);
+};
 
 const summaryOf = (tasks, now) => {
     const [task] = tasks;
@@ -89,12 +101,13 @@ export const createGenerator = (services) => {
     };
 
     return async (signal) => {
+        await awaitNearSlot(clock());
         for (const failure of failures.values()) failure.isRetried = Math.abs(clock() - failure.at) >= failure.wait;
 
         for (let due = await findDue(); due.length; due = await findDue()) {
             await settle(due).catch(() => settleOneByOne(due));
             if (signal.aborted) return;
-            await sleep(BETWEEN_BATCHES_MS);
+            await serveRequests();
         }
         for (const [id, {isRetried}] of failures) if (isRetried) failures.delete(id);
         await releaseHeldAlerts(services);
