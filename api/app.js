@@ -2,10 +2,11 @@ import express from 'express';
 import {Refusal} from '../domain/errors/index.js';
 import {ROUTES} from './features/index.js';
 import {answerErrors} from './http/errors.js';
+import {declareFields} from './http/messageFields.js';
 import {mountRoutes} from './http/router.js';
 import {webApp} from './http/webApp.js';
 
-/** The Express app over its services: database, transact, clock, log, settings and the gateways. */
+/** The request listener: an Express app over its services: database, transact, clock, log, settings and the gateways. */
 export const createApp = (services) => {
     const app = express();
     app.disable('x-powered-by').disable('etag');
@@ -21,5 +22,8 @@ export const createApp = (services) => {
     app.use('/app', webApp());
     app.use((_req, _res, next) => next(new Refusal('not_found')));
     app.use(answerErrors(services.log));
-    return app;
+    return (req, res) => {
+        declareFields(req, res);
+        app(req, res);
+    };
 };
