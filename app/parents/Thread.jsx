@@ -9,7 +9,11 @@ import {SPACE} from '@/constants/tokens';
 import {useAccount} from '@/stores/session';
 import Bubble from './Bubble';
 
-const renderMessage = (message) => <Bubble message={message} />;
+const renderMessage = (message) => (
+    <View style={styles.cell}>
+        <Bubble message={message} />
+    </View>
+);
 
 /** The newest message is at the bottom. The list is drawn upside down, so its empty state stays outside. */
 const Thread = ({messages}) => {
@@ -24,7 +28,17 @@ const Thread = ({messages}) => {
 
     const empty = <EmptyState icon="chatbubble-outline" message={t('parents.noMessages')} />;
     if (newest)
-        return <PagedList ref={list} inverted tabIndex={0} query={messages} renderItem={renderMessage} empty={empty} />;
+        return (
+            <PagedList
+                ref={list}
+                inverted
+                tabIndex={0}
+                contentContainerStyle={styles.list}
+                query={messages}
+                renderItem={renderMessage}
+                empty={empty}
+            />
+        );
     return (
         <View style={styles.page}>
             <Loaded query={messages}>{() => empty}</Loaded>
@@ -34,6 +48,11 @@ const Thread = ({messages}) => {
 
 Thread.propTypes = {messages: PropTypes.object.isRequired};
 
-const styles = StyleSheet.create({page: {padding: SPACE.gutter}});
+const styles = StyleSheet.create({
+    page: {padding: SPACE.gutter},
+    // No `gap`: on the web, a mouse wheel scrolls an inverted list only as far as its cells' total height.
+    list: {paddingVertical: SPACE.small},
+    cell: {paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.small},
+});
 
 export default Thread;
