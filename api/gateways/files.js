@@ -1,4 +1,4 @@
-import {mkdir, open, opendir, readdir, rename, rm, stat} from 'node:fs/promises';
+import {mkdir, open, opendir, readdir, rename, rm, stat, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {v4 as randomName} from 'uuid';
 
@@ -26,12 +26,27 @@ export const openFiles = async (dataDir) => {
 
     // A key starts with a time-ordered uuid, whose first digits change about every 50 days.
     const pathOf = (key) => path.join(root, key.slice(0, 4), key);
+    const scratchPath = () => path.join(scratchDir, randomName());
+
+    // Ages go by the disk's clock. By a machine's that runs ahead of it, an upload under way would look abandoned.
+    const olderThan = async (ms, candidates) => {
+        if (!candidates.length) return [];
+        const probe = scratchPath();
+        await writeFile(probe, '');
+        const {mtimeMs: now} = await stat(probe).finally(() => rm(probe, {force: true}));
+        const old = [];
+        for (const file of candidates) {
+            const info = await stat(file).catch(() => null);
+            if (info && now - info.mtimeMs > ms) old.push(file);
+        }
+        return old;
+    };
 
     return {
         root,
         scratchDir,
         pathOf,
-        scratchPath: () => path.join(scratchDir, randomName()),
+        scratchPath,
         /** Moves a scratch file into the store. */
         async keep(scratchFile, key) {
             const folder = path.dirname(pathOf(key));
@@ -51,11 +66,9 @@ export const openFiles = async (dataDir) => {
         },
         /** Removes what interrupted uploads left behind. */
         async clearScratch(olderThanMs) {
-            for (const name of await readdir(scratchDir)) {
-                const file = path.join(scratchDir, name);
-                const info = await stat(file).catch(() => null);
-                if (info && Date.now() - info.mtimeMs > olderThanMs) await rm(file, {force: true});
-            }
+            const scratch = (await readdir(scratchDir)).map((name) => path.join(scratchDir, name));
+            for (const file of await olderThan(olderThanMs, scratch)) await rm(file, {force: true});
         },
+        keysOlderThan: async (ms, keys) => (await olderThan(ms, keys.map(pathOf))).map((file) => path.basename(file)),
     };
 };

@@ -1,4 +1,3 @@
-import {stat} from 'node:fs/promises';
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import {DAY, toIso} from '../../../domain/time.js';
 import {listTables} from '../../db/tables.js';
@@ -64,11 +63,7 @@ export const removeOrphanFiles = async ({database: {read: db, kind}, files, log}
     unattached.push(...(await notIn(db, 'attachments', 'id', batch)));
 
     // A young file's row may be on its way.
-    let orphans = [];
-    for (const key of unattached) {
-        const info = await stat(files.pathOf(key)).catch(() => null);
-        if (info && Date.now() - info.mtimeMs > DAY) orphans.push(key);
-    }
+    let orphans = await files.keysOlderThan(DAY, unattached);
     for (const {name, columns} of await listTables(db, kind)) {
         for (const column of columns.filter((named) => /^id$|Id$/.test(named))) {
             if (signal.aborted) return;

@@ -53,6 +53,22 @@ describe('files without a row', () => {
         assert.equal((await director.send('GET', pdfUrl)).status, 200);
     });
 
+    it('should stay while they are arriving, on a machine whose clock is ahead of the disk’s', async (t) => {
+        const {url, jobs, services} = await backendFor(t);
+        const {files} = services;
+        const director = await signUpDirector(url);
+        const awaitingRow = await store(files, newId());
+        const arriving = files.scratchPath();
+        await writeFile(arriving, 'the first half');
+        await director.upload('later.txt', 'later');
+
+        const ahead = Date.now() + 2 * DAY;
+        t.mock.method(Date, 'now', () => ahead);
+        await jobs.runNow('orphan files');
+        await jobs.runNow('unused uploads');
+        assert.deepEqual([files.pathOf(awaitingRow), arriving].map(existsSync), [true, true]);
+    });
+
     it('should stay when the server is given a new or an outdated database by mistake', async (t) => {
         const {url, jobs, services} = await backendFor(t);
         const before = await store(services.files, newId());
