@@ -5,6 +5,8 @@ import {Refusal} from '../../domain/errors/index.js';
 import {LIMITS} from '../../domain/limits.js';
 
 const THUMBNAIL_SIDE = 320;
+// Optimised coding would hold the whole picture once more, for a slightly smaller file.
+const PHOTO_JPEG = {quality: 85, optimiseCoding: false};
 const HEIC_TYPES = ['image/heic', 'image/heif', 'image/heic-sequence', 'image/heif-sequence'];
 const SHARP_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/avif', 'image/gif', 'image/tiff'];
 
@@ -43,7 +45,7 @@ const render = async (file, mime) => {
         if (!image) return null;
         image.autoOrient().resize(LIMITS.imageSide, LIMITS.imageSide, {fit: 'inside', withoutEnlargement: true});
         const isPng = mime === 'image/png';
-        const photo = await (isPng ? image.png() : image.flatten({background: 'white'}).jpeg({quality: 85})).toBuffer();
+        const photo = await (isPng ? image.png() : image.flatten({background: 'white'}).jpeg(PHOTO_JPEG)).toBuffer();
         const thumbnail = await sharp(photo)
             .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, {withoutEnlargement: true})
             .flatten({background: 'white'})
