@@ -51,3 +51,35 @@ export const busyHours = (spans) => {
         (hour) => isBusy(hour) || (isBusy(hour - 1) && isBusy(hour + 1)),
     );
 };
+
+const LEAST_BOX_MINUTES = 30;
+
+const isLong = ({event}) => toMillis(event.end) - toMillis(event.start) >= DAY;
+
+const planColumn = ({date, slots}, mostLanes) => {
+    const groups = arrange(
+        slots.filter((slot) => !isLong(slot)),
+        LEAST_BOX_MINUTES,
+    );
+    const placed = groups.flatMap((group) =>
+        group.slots.map((slot) => ({...slot, lanes: Math.min(group.lanes, mostLanes)})),
+    );
+    const boxes = placed.filter(({lane}) => lane < mostLanes);
+    return {date, boxes, lanes: Math.max(0, ...boxes.map(({lanes}) => lanes)), hidden: placed.length - boxes.length};
+};
+
+/**
+ * A timetable for days of `{date, slots}`. A column draws `mostLanes` side by side and counts the
+ * rest as `hidden`. Events of a day or more would fill the grid, so they are listed once, in `long`.
+ */
+export const planTimetable = (days, mostLanes) => {
+    const columns = days.map((day) => planColumn(day, mostLanes));
+    const boxes = columns.flatMap((column) => column.boxes);
+    const long = new Map(days.flatMap(({slots}) => slots.filter(isLong)).map(({event}) => [event.id, event]));
+    return {
+        columns,
+        hours: busyHours(boxes),
+        shortest: Math.min(DAY_MINUTES, ...boxes.map(({from, to}) => to - from)),
+        long: [...long.values()].map((event) => ({event, from: 0, to: DAY_MINUTES})),
+    };
+};

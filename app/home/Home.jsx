@@ -9,6 +9,7 @@ import {formatDate} from '@/helpers/format';
 import {useToday} from '@/stores/clock';
 import {useNotifications} from '@/stores/notifications';
 import {useIsDirector} from '@/stores/session';
+import ScheduleBlock from '../schedule/ScheduleBlock';
 import DirectorBlocks from './DirectorBlocks';
 import InstructorBlocks from './InstructorBlocks';
 
@@ -53,6 +54,7 @@ const Home = ({navigation}) => {
     return (
         <Screen isRoot heading={heading} actions={actions}>
             {isDirector ? <DirectorBlocks /> : <InstructorBlocks />}
+            <ScheduleBlock />
         </Screen>
     );
 };

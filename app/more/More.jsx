@@ -16,6 +16,7 @@ import {confirm} from '@/stores/feedback';
 import {countUnsent, useUnsentReports} from '@/stores/outbox';
 import {setPreferences, usePreferences} from '@/stores/preferences';
 import {signOut, useAccount} from '@/stores/session';
+import PolishSwitch from '../postings/PolishSwitch';
 
 const More = ({navigation}) => {
     const {t} = useTranslation();
@@ -88,6 +89,7 @@ const More = ({navigation}) => {
                     />
                 </Column>
             </Section>
+            {membership.role === 'director' && <PolishSwitch />}
             <SettingRow icon="log-out-outline" tone="error" label={t('more.signOut')} onPress={handleSignOut} />
         </Screen>
     );

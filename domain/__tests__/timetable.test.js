@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import * as fc from 'fast-check';
 import {datesFrom, instantAt, MINUTE, startOfDay, toIso, toMillis} from '../time.js';
-import {arrange, busyHours, DAY_MINUTES, slotsOn} from '../timetable.js';
+import {arrange, busyHours, DAY_MINUTES, planTimetable, slotsOn} from '../timetable.js';
 
 const DATE = '2027-03-01';
 const check = (...property) => fc.assert(fc.property(...property), {seed: 1, numRuns: 300});
@@ -82,5 +82,27 @@ test('should leave out long stretches of empty hours', () => {
             {from: 1020, to: 1081},
         ]),
         [0, 14, 15, 16, 17, 18],
+    );
+});
+
+test('should count the events that get no lane, and list a long one once', () => {
+    const retreat = {id: 'retreat', start: after(600), end: after(600 + 2 * DAY_MINUTES)};
+    const events = [retreat, ...Array.from({length: 6}, () => ({start: after(960), end: after(1050)}))];
+    const {columns, hours, long} = planTimetable(
+        datesFrom(DATE, 2).map((date) => ({date, slots: slotsOn(events, date)})),
+        4,
+    );
+
+    assert.deepEqual(
+        columns.map(({boxes, lanes, hidden}) => [boxes.length, lanes, hidden]),
+        [
+            [4, 4, 2],
+            [0, 0, 0],
+        ],
+    );
+    assert.deepEqual(hours, [16, 17]);
+    assert.deepEqual(
+        long.map(({event}) => event),
+        [retreat],
     );
 });

@@ -1,1 +1,52 @@
-export default {};
+export default {
+    postings: {
+        title: 'Job postings',
+        new: 'New posting',
+        edit: 'Edit posting',
+        delete: 'Delete this posting?',
+        empty: 'No job postings yet.',
+        write: 'Write a posting',
+        edited: 'Edited: {{when}}',
+        subject: 'Subject',
+        hours: 'Hours',
+        pay: 'Pay',
+        body: 'Body',
+        examples: {
+            subject: 'e.g. Middle-school maths',
+            hours: 'e.g. Mon, Wed, Fri 16:00–22:00',
+            pay: 'e.g. 25,000 won an hour',
+        },
+        export: 'Export as text',
+        notCopied: 'The text could not be copied. Export it instead.',
+    },
+    polish: {
+        action: 'Polish text',
+        empty: 'Write the body first.',
+        consentTitle: 'Send the text for polishing?',
+        consentNote:
+            'The posting’s body goes to your academy’s server, and to a language model if its operator has set one up. Nothing changes unless you accept the suggestion. You can withdraw this in More.',
+        agree: 'Agree',
+        decline: 'Decline',
+        declined: 'Polish text is hidden. You can switch it on in More.',
+        original: 'Original',
+        suggestion: 'Suggestion',
+        accept: 'Accept',
+        unchanged: 'There was nothing to change.',
+        engines: {basic: 'Basic tidy-up', model: 'Language model'},
+        engineNotes: {
+            basic: 'Spacing, punctuation, bullets and amounts. The wording stays yours.',
+            model: 'A model can get things wrong. Read it before you accept.',
+        },
+        fallbacks: {
+            no_answer: 'The language model gave no usable answer, so this is the basic tidy-up.',
+            changed_number: 'The language model changed a number, so this is the basic tidy-up.',
+        },
+        privacy: 'Privacy',
+        setting: 'Text polishing',
+        states: {
+            asks: 'For job postings. Asks for your consent before any text is sent.',
+            agreed: 'You have agreed. Switching off withdraws your consent.',
+            off: 'Off. No text is sent for polishing.',
+        },
+    },
+};

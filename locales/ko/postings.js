@@ -1,1 +1,48 @@
-export default {};
+export default {
+    postings: {
+        title: '채용 공고',
+        new: '새 공고',
+        edit: '공고 수정',
+        delete: '이 공고를 삭제할까요?',
+        empty: '아직 채용 공고가 없습니다.',
+        write: '공고 쓰기',
+        edited: '{{when}} 수정',
+        subject: '과목',
+        hours: '근무 시간',
+        pay: '급여',
+        body: '본문',
+        examples: {subject: '예: 중등 수학', hours: '예: 월·수·금 16:00~22:00', pay: '예: 시급 25,000원'},
+        export: '내보내기',
+        notCopied: '복사하지 못했습니다. 내보내기를 이용해 주세요.',
+    },
+    polish: {
+        action: '문장 다듬기',
+        empty: '본문을 먼저 써 주세요.',
+        consentTitle: '본문을 보내 다듬을까요?',
+        consentNote:
+            '공고 본문이 학원 서버로 전송되며, 서버 관리자가 언어 모델을 연결했다면 그 모델에도 전달됩니다. 제안을 적용하기 전에는 아무것도 바뀌지 않습니다. 동의는 더보기에서 철회할 수 있습니다.',
+        agree: '동의',
+        decline: '동의 안 함',
+        declined: '문장 다듬기를 숨겼습니다. 더보기에서 다시 켤 수 있습니다.',
+        original: '원문',
+        suggestion: '제안',
+        accept: '적용',
+        unchanged: '고칠 곳을 찾지 못했습니다.',
+        engines: {basic: '기본 정리', model: '언어 모델'},
+        engineNotes: {
+            basic: '공백, 문장 부호, 글머리표, 금액 표기만 정리합니다. 표현은 그대로 둡니다.',
+            model: '모델이 틀릴 수 있으니 읽어 본 뒤 적용해 주세요.',
+        },
+        fallbacks: {
+            no_answer: '언어 모델의 답을 받지 못해 기본 정리로 대신했습니다.',
+            changed_number: '언어 모델이 숫자를 바꿔서 기본 정리로 대신했습니다.',
+        },
+        privacy: '개인정보',
+        setting: '공고 문장 다듬기',
+        states: {
+            asks: '글을 보내기 전에 먼저 동의를 받습니다.',
+            agreed: '동의하셨습니다. 끄면 동의가 철회됩니다.',
+            off: '꺼져 있습니다. 다듬기용으로 글을 보내지 않습니다.',
+        },
+    },
+};

@@ -1,0 +1,132 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo, useDeferredValue, useEffect, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import Badge from '@/components/Badge';
+import Button from '@/components/Button';
+import Checkbox from '@/components/Checkbox';
+import Column from '@/components/Column';
+import FieldPair from '@/components/FieldPair';
+import IconButton from '@/components/IconButton';
+import Loaded from '@/components/Loaded';
+import Row from '@/components/Row';
+import Section from '@/components/Section';
+import Segmented from '@/components/Segmented';
+import Stepper from '@/components/Stepper';
+import {addDays, datesFrom, mondayOf} from '@/domain/time';
+import {slotsOn} from '@/domain/timetable';
+import {formatDate} from '@/helpers/format';
+import {useToday} from '@/stores/clock';
+import {showDate, useScheduleView, useShownDate, useWeek} from '@/stores/schedule';
+import {useIsDirector} from '@/stores/session';
+import DayStrip from './DayStrip';
+import ScheduleBody from './ScheduleBody';
+
+const isClass = ({event}) => event.type === 'class';
+
+const countOthers = (days) => new Set(days.flatMap(({others}) => others.map(({event}) => event.id))).size;
+
+/** The schedule at the bottom of Home. */
+const ScheduleBlock = () => {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    const isDirector = useIsDirector();
+    const today = useToday();
+    const date = useShownDate() ?? today;
+    const monday = mondayOf(date);
+    const [{span, layout, showsAll}, changeView] = useScheduleView();
+    const query = useWeek(monday);
+    useEffect(() => () => showDate(null), []);
+
+    // The to-dos above are drawn first, however many events there are.
+    const events = useDeferredValue(query.data !== undefined, false) ? query.data : undefined;
+    const week = useMemo(
+        () =>
+            datesFrom(monday, 7).map((day) => {
+                const slots = slotsOn(events ?? [], day);
+                return {
+                    date: day,
+                    slots: showsAll ? slots : slots.filter(isClass),
+                    others: slots.filter((slot) => !isClass(slot)),
+                };
+            }),
+        [events, monday, showsAll],
+    );
+    const days = useMemo(() => week.filter((day) => span === 'week' || day.date === date), [week, span, date]);
+    const others = countOthers(days);
+
+    const choose = (day) => showDate(day === today ? null : day);
+    const optionsOf = (...values) => values.map((value) => ({value, label: t(`schedule.${value}`)}));
+    const handleOpenDay = (day) => {
+        choose(day);
+        changeView({span: 'day', ...(span === 'day' && {layout: 'list'})});
+    };
+
+    const actions = (
+        <Row>
+            {(span === 'day' ? date !== today : monday !== mondayOf(today)) && (
+                <Button variant="plain" isCompact label={t('common.today')} onPress={() => choose(today)} />
+            )}
+            {isDirector && (
+                <IconButton
+                    icon="add-circle-outline"
+                    tone="accent"
+                    label={t('schedule.new')}
+                    onPress={() => navigation.navigate('ScheduleEditor')}
+                />
+            )}
+        </Row>
+    );
+
+    return (
+        <Section title={t(isDirector ? 'schedule.title' : 'schedule.mine')} action={actions}>
+            <FieldPair leastWidth={130}>
+                <Segmented
+                    isLabelHidden
+                    label={t('schedule.span')}
+                    options={optionsOf('day', 'week')}
+                    value={span}
+                    onChange={(value) => changeView({span: value})}
+                />
+                <Segmented
+                    isLabelHidden
+                    label={t('schedule.layout')}
+                    options={optionsOf('list', 'timetable')}
+                    value={layout}
+                    onChange={(value) => changeView({layout: value})}
+                />
+            </FieldPair>
+            <Stepper
+                label={`${formatDate(monday, 'shortDate')} – ${formatDate(addDays(monday, 6), 'shortDate')}`}
+                onStep={(step) => choose(addDays(date, 7 * step))}
+            />
+            {span === 'day' && <DayStrip days={week} value={date} onChange={choose} />}
+            <Checkbox
+                label={t('schedule.showAll')}
+                value={showsAll}
+                trailing={
+                    !showsAll && others > 0 && <Badge tone="warning" label={t('schedule.hidden', {count: others})} />
+                }
+                onChange={(value) => changeView({showsAll: value})}
+            />
+            <Column style={styles.body}>
+                <Loaded query={{...query, data: events}}>
+                    {() => (
+                        <ScheduleBody
+                            key={`${span} ${date}`}
+                            days={days}
+                            layout={layout}
+                            showsAll={showsAll}
+                            onOpenDay={handleOpenDay}
+                        />
+                    )}
+                </Loaded>
+            </Column>
+        </Section>
+    );
+};
+
+// The block ends the page, so a quiet day would otherwise pull the controls from under the thumb.
+const styles = StyleSheet.create({body: {minHeight: 280}});
+
+export default memo(ScheduleBlock);

@@ -1,0 +1,126 @@
+import {useNavigation} from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import {useTranslation} from 'react-i18next';
+import ChoiceField from '@/components/ChoiceField';
+import DeleteButton from '@/components/DeleteButton';
+import FormField from '@/components/FormField';
+import Loaded from '@/components/Loaded';
+import LoadingScreen from '@/components/LoadingScreen';
+import Screen from '@/components/Screen';
+import Segmented from '@/components/Segmented';
+import SubmitButton from '@/components/SubmitButton';
+import {eventInput} from '@/domain/inputs/schedule';
+import {EVENT_TYPES} from '@/domain/schedule';
+import {dateOf} from '@/domain/time';
+import {useAppForm} from '@/helpers/useAppForm';
+import {useLeaveGuard} from '@/helpers/useLeaveGuard';
+import {useToday} from '@/stores/clock';
+import {showBanner} from '@/stores/feedback';
+import {useMembers} from '@/stores/members';
+import {
+    createEvent,
+    deleteEvent,
+    showDate,
+    updateEvent,
+    useEvent,
+    useScheduleView,
+    useShownDate,
+} from '@/stores/schedule';
+import {formatSpan} from './describe';
+import {blankEvent, fieldOf, inputOf, valuesOf} from './eventForm';
+import WhenFields from './WhenFields';
+
+const EventForm = ({event}) => {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    const today = useToday();
+    const shownDate = useShownDate() ?? today;
+    const members = useMembers();
+    const [, changeView] = useScheduleView();
+
+    // Home then shows what was saved, whatever its date and type.
+    const showSaved = ({type, start, copies}) => {
+        showDate(dateOf(start) === today ? null : dateOf(start));
+        if (type !== 'class') changeView({showsAll: true});
+        showBanner({title: copies ? t('schedule.savedWeeks', {weeks: copies + 1}) : t('common.saved')});
+        navigation.goBack();
+    };
+    const form = useAppForm({
+        defaults: valuesOf(event ?? blankEvent(shownDate)),
+        schema: eventInput,
+        toInput: inputOf,
+        fieldOf,
+        onSubmit: (input) => (event ? updateEvent(event.id, input) : createEvent(input)),
+        onDone: showSaved,
+    });
+    useLeaveGuard(form);
+
+    // The director may teach too, and someone who has left stays until they are taken off.
+    const optionsOf = (list) =>
+        list
+            .filter(({status, userId}) => status === 'active' || event?.instructorIds.includes(userId))
+            .map(({userId, displayName}) => ({value: userId, label: displayName}));
+
+    return (
+        <Screen
+            title={t(event ? 'schedule.edit' : 'schedule.new')}
+            actions={
+                event && (
+                    <DeleteButton
+                        form={form}
+                        title={t('schedule.delete')}
+                        message={`${event.title}\n${formatSpan(event)}`}
+                        onDelete={() => deleteEvent(event.id)}
+                    />
+                )
+            }
+            footer={<SubmitButton form={form} />}
+        >
+            <FormField
+                form={form}
+                name="type"
+                as={Segmented}
+                label={t('schedule.type')}
+                options={EVENT_TYPES.map((value) => ({value, label: t(`schedule.types.${value}`)}))}
+            />
+            <FormField form={form} name="title" label={t('editor.title')} />
+            <WhenFields form={form} canRepeat={!event} />
+            <Loaded query={members}>
+                {(list) => (
+                    <FormField
+                        form={form}
+                        name="instructorIds"
+                        as={ChoiceField}
+                        label={t('schedule.instructors')}
+                        hint={t('schedule.instructorsHint')}
+                        options={optionsOf(list)}
+                    />
+                )}
+            </Loaded>
+            <FormField form={form} name="room" label={t('schedule.room')} />
+        </Screen>
+    );
+};
+
+EventForm.propTypes = {event: PropTypes.object};
+
+const StoredEvent = ({id}) => {
+    const {t} = useTranslation();
+    return (
+        <LoadingScreen title={t('schedule.edit')} query={useEvent(id)}>
+            {(event) => <EventForm event={event} />}
+        </LoadingScreen>
+    );
+};
+
+StoredEvent.propTypes = {id: PropTypes.string.isRequired};
+
+/** Edits `eventId`, or creates an event on the date that Home shows. */
+const ScheduleEditor = ({route}) => {
+    const id = route.params?.eventId;
+    return id ? <StoredEvent key={id} id={id} /> : <EventForm />;
+};
+
+ScheduleEditor.propTypes = {route: PropTypes.object.isRequired};
+
+export default ScheduleEditor;

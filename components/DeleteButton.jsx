@@ -1,0 +1,36 @@
+import {useNavigation} from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAction} from '@/helpers/useAction';
+import {confirm} from '@/stores/feedback';
+import IconButton from './IconButton';
+
+/** An editor's Delete. It asks first, then leaves without a second question about the form's edits. */
+const DeleteButton = ({form, title, message, onDelete}) => {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    const [isDeleted, setIsDeleted] = useState(false);
+    const canLeave = isDeleted && !form.isDirty;
+    useEffect(() => {
+        if (canLeave) navigation.goBack();
+    }, [canLeave, navigation]);
+
+    const [remove] = useAction(async () => {
+        await onDelete();
+        form.reset();
+        setIsDeleted(true);
+    });
+    const handlePress = async () => (await confirm({title, message, label: t('common.delete')})) && remove();
+
+    return <IconButton icon="trash-outline" label={t('common.delete')} onPress={handlePress} />;
+};
+
+DeleteButton.propTypes = {
+    form: PropTypes.object.isRequired,
+    title: PropTypes.string.isRequired,
+    message: PropTypes.string.isRequired,
+    onDelete: PropTypes.func.isRequired,
+};
+
+export default DeleteButton;

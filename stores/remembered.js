@@ -1,0 +1,20 @@
+import {load, save} from '@/services/storage';
+import {showFailure} from './feedback';
+import {queryClient, useRead} from './queries';
+import {useAccount} from './session';
+
+/**
+ * A choice that this device keeps for the signed-in user, with no request. Returns
+ * `[value, setValue]`; the value is undefined while it loads, and null when none was saved.
+ */
+export const useRemembered = (name) => {
+    const key = `${name}:${useAccount()?.user.id}`;
+    const queryKey = ['remembered', key];
+    const {data} = useRead(queryKey, () => load(key).catch(() => null), {staleTime: Infinity});
+    const setValue = (value) => {
+        queryClient.cancelQueries({queryKey}, {revert: false});
+        queryClient.setQueryData(queryKey, value);
+        save(key, value).catch(showFailure);
+    };
+    return [data, setValue];
+};

@@ -1,0 +1,29 @@
+import {create} from 'zustand';
+import {addDays} from '@/domain/time';
+import * as schedule from '@/services/schedule';
+import {useRead, writing} from './queries';
+import {useRemembered} from './remembered';
+
+const TOPICS = ['events'];
+const FIRST_VIEW = {span: 'day', layout: 'list', showsAll: false};
+
+/** A whole week at a time, so that each day of a cached week opens without a connection. */
+export const useWeek = (monday) => useRead(['events', monday], () => schedule.fetchEvents(monday, addDays(monday, 6)));
+
+/** For the editor, which must not start from a cached copy. */
+export const useEvent = (id) => useRead(['event', id], () => schedule.fetchEvent(id), {gcTime: 0});
+
+/** The date that Home's schedule shows. With null it follows today. */
+export const useShownDate = create(() => null);
+export const showDate = (date) => useShownDate.setState(date, true);
+
+/** Returns `[{span, layout, showsAll}, change]`. */
+export const useScheduleView = () => {
+    const [saved, save] = useRemembered('scheduleView');
+    const view = saved ?? FIRST_VIEW;
+    return [view, (changes) => save({...view, ...changes})];
+};
+
+export const createEvent = writing(TOPICS, schedule.create);
+export const updateEvent = writing(TOPICS, schedule.update);
+export const deleteEvent = writing(TOPICS, schedule.remove);
