@@ -71,7 +71,7 @@ test('should write, polish, copy, export and delete a posting', async ({academy:
     const exported = `Maths teacher\n\nSubject: 수학\nHours: 주3회\n\n${TIDY}`;
     await button(page, 'Copy').click();
     await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(exported);
-    const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export as text').click()]);
+    const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export').click()]);
     expect(download.suggestedFilename()).toBe('Maths teacher.txt');
     expect(await readFile(await download.path(), 'utf8')).toBe(exported);
 

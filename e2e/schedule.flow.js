@@ -89,7 +89,7 @@ test('should open any day of an instructor’s cached week without the server', 
     // With no reply to correct it, the app goes by the device's clock.
     await page.clock.setFixedTime(seoul(START));
     await page.route(
-        (url) => !url.pathname.startsWith('/app/'),
+        (url) => !url.pathname.startsWith('/app'),
         (route) => route.abort('internetdisconnected'),
     );
     await page.reload();

@@ -6,7 +6,6 @@ import Badge from '@/components/Badge';
 import Button from '@/components/Button';
 import Checkbox from '@/components/Checkbox';
 import Column from '@/components/Column';
-import FieldPair from '@/components/FieldPair';
 import IconButton from '@/components/IconButton';
 import Loaded from '@/components/Loaded';
 import Row from '@/components/Row';
@@ -80,22 +79,26 @@ const ScheduleBlock = () => {
 
     return (
         <Section title={t(isDirector ? 'schedule.title' : 'schedule.mine')} action={actions}>
-            <FieldPair leastWidth={130}>
-                <Segmented
-                    isLabelHidden
-                    label={t('schedule.span')}
-                    options={optionsOf('day', 'week')}
-                    value={span}
-                    onChange={(value) => changeView({span: value})}
-                />
-                <Segmented
-                    isLabelHidden
-                    label={t('schedule.layout')}
-                    options={optionsOf('list', 'timetable')}
-                    value={layout}
-                    onChange={(value) => changeView({layout: value})}
-                />
-            </FieldPair>
+            <Row wraps>
+                <Column style={styles.toggle}>
+                    <Segmented
+                        isLabelHidden
+                        label={t('schedule.span')}
+                        options={optionsOf('day', 'week')}
+                        value={span}
+                        onChange={(value) => changeView({span: value})}
+                    />
+                </Column>
+                <Column style={styles.toggle}>
+                    <Segmented
+                        isLabelHidden
+                        label={t('schedule.layout')}
+                        options={optionsOf('list', 'timetable')}
+                        value={layout}
+                        onChange={(value) => changeView({layout: value})}
+                    />
+                </Column>
+            </Row>
             <Stepper
                 label={`${formatDate(monday, 'shortDate')} – ${formatDate(addDays(monday, 6), 'shortDate')}`}
                 onStep={(step) => choose(addDays(date, 7 * step))}
@@ -126,7 +129,10 @@ const ScheduleBlock = () => {
     );
 };
 
-// The block ends the page, so a quiet day would otherwise pull the controls from under the thumb.
-const styles = StyleSheet.create({body: {minHeight: 280}});
+const styles = StyleSheet.create({
+    toggle: {flexGrow: 1},
+    // The block ends the page, so a quiet day would otherwise pull the controls from under the thumb.
+    body: {minHeight: 280},
+});
 
 export default memo(ScheduleBlock);

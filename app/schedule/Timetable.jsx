@@ -44,7 +44,9 @@ const Timetable = ({days, onOpen, onOpenDay}) => {
         width: `${100 / lanes}%`,
     });
 
-    const scrollToToday = ({nativeEvent}) => scroller.current?.scrollTo({x: nativeEvent.layout.x, animated: false});
+    // A sliver of yesterday shows that the week scrolls back too.
+    const scrollToToday = ({nativeEvent}) =>
+        scroller.current?.scrollTo({x: Math.max(nativeEvent.layout.x - SPACE.gutter, 0), animated: false});
 
     const drawColumn = ({date, boxes, lanes, hidden}) => (
         <View

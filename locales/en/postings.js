@@ -16,7 +16,7 @@ export default {
             hours: 'e.g. Mon, Wed, Fri 16:00–22:00',
             pay: 'e.g. 25,000 won an hour',
         },
-        export: 'Export as text',
+        export: 'Export',
         notCopied: 'The text could not be copied. Export it instead.',
     },
     polish: {

@@ -27,7 +27,7 @@ it('should write a posting, and copy and export it as text', async () => {
     await type('Pay', 'Negotiable');
     await type('Body', 'Join us.');
     await press('Copy');
-    await press('Export as text');
+    await press('Export');
     await press('Save');
 
     expect(await screen.findByText('Maths teacher')).toBeOnTheScreen();

@@ -83,7 +83,8 @@ it('should edit an event, then delete it from an edited form with one question',
     await press('Edit');
     await type('Room', '305');
     await press('Save');
-    await press(/^Algebra 305/);
+    await screen.findByText('305');
+    await press(/^Algebra/);
     await press('Edit');
     expect(await screen.findByLabelText('Room')).toHaveDisplayValue('305');
 
