@@ -1,4 +1,3 @@
-import {seoul, START} from '../testing/academy.js';
 import {addEvent, between} from '../testing/schedule.js';
 import {
     button,
@@ -86,8 +85,6 @@ test('should open any day of an instructor’s cached week without the server', 
     });
     const page = await open(academy.instructor, {expectedErrors: /ERR_INTERNET_DISCONNECTED|WebSocket/});
     await page.waitForFunction(() => localStorage.getItem('cache')?.includes('Mock exam'));
-    // With no reply to correct it, the app goes by the device's clock.
-    await page.clock.setFixedTime(seoul(START));
     await page.route(
         (url) => !url.pathname.startsWith('/app'),
         (route) => route.abort('internetdisconnected'),

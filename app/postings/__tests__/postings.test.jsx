@@ -61,7 +61,7 @@ it('should hide the button after a refusal, and ask again once it is switched on
     await startPosting();
     await press('Polish text');
     await press('Decline');
-    await waitFor(() => expect(screen.queryByRole('button', {name: 'Polish text'})).toBeNull());
+    await waitFor(() => expect(screen.queryByRole('button', {name: 'Polish text'})).not.toBeOnTheScreen());
 
     await setPolishing(true);
     await startPosting();

@@ -92,7 +92,7 @@ it('should edit an event, then delete it from an edited form with one question',
     await press('Delete');
     await screen.findByText('Delete this event?');
     fireEvent.press(screen.getByText('Delete'));
-    await waitFor(() => expect(screen.queryByText('Edit event')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Edit event')).not.toBeOnTheScreen());
     expect(await screen.findByText('No classes on this day.')).toBeOnTheScreen();
     expect(await director.all('/events')).toEqual([]);
 });
