@@ -53,27 +53,32 @@ export const usePages = (queryKey, fetchPage, options) => {
     };
 };
 
-/** A fetch that is under way may predate the change, so it is dropped too. */
-export const refresh = async (...topics) => {
-    const filters = {predicate: ({queryKey}) => !topics.length || topics.includes(queryKey[0])};
-    await queryClient.cancelQueries({...filters, type: 'active'});
-    await queryClient.invalidateQueries(filters);
-};
+const queriesOf = (topics) =>
+    queryClient.getQueryCache().findAll({predicate: ({queryKey}) => !topics.length || topics.includes(queryKey[0])});
+
+const invalidate = (query, cancelRefetch) =>
+    queryClient.invalidateQueries({predicate: (other) => other === query}, {cancelRefetch});
 
 const outdated = new Set();
 
+const invalidateAfterFetch = async (query) => {
+    if (outdated.has(query)) return;
+    outdated.add(query);
+    await query.promise?.catch(() => {});
+    outdated.delete(query);
+    await invalidate(query, false);
+};
+
+/** Fetches these topics, or all, again. A fetch under way may predate the change, so it is dropped, unless it is the first. */
+export const refresh = (...topics) =>
+    Promise.all(
+        queriesOf(topics).map((query) =>
+            query.state.data === undefined ? invalidateAfterFetch(query) : invalidate(query, true),
+        ),
+    );
+
 /** For events, which come in bursts: each query finishes its fetch, and then one more covers them all. */
-export const refreshSoon = (topic) =>
-    queryClient
-        .getQueryCache()
-        .findAll({queryKey: [topic]})
-        .forEach(async (query) => {
-            if (outdated.has(query)) return;
-            outdated.add(query);
-            await query.promise?.catch(() => {});
-            outdated.delete(query);
-            queryClient.invalidateQueries({predicate: (other) => other === query}, {cancelRefetch: false});
-        });
+export const refreshSoon = (topic) => queriesOf([topic]).forEach(invalidateAfterFetch);
 
 /** Wraps a write so that its topics are fetched again, also after a refusal, which often means stale data. */
 export const writing =
