@@ -3,8 +3,7 @@ import {StatusBar} from 'expo-status-bar';
 import {useEffect} from 'react';
 import {StyleSheet, useColorScheme, View} from 'react-native';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
-import BannerHost from '@/components/BannerHost';
-import DialogHost from '@/components/DialogHost';
+import FeedbackHost from '@/components/FeedbackHost';
 import {SIZE} from '@/constants/tokens';
 import {PaletteContext, paletteFor} from '@/context/theme';
 import {usePreferences} from '@/stores/preferences';
@@ -29,8 +28,7 @@ const App = () => {
                     <StatusBar style={colors.scheme === 'dark' ? 'light' : 'dark'} />
                     <View style={[styles.column, {backgroundColor: colors.page}]}>
                         <CrashGuard>{isReady && <RootNavigator />}</CrashGuard>
-                        <BannerHost />
-                        <DialogHost />
+                        <FeedbackHost />
                     </View>
                 </QueryClientProvider>
             </PaletteContext>

@@ -6,7 +6,7 @@ import Row from './Row';
 /** A label with its value at the right. */
 const Fact = ({label, value, isStrong = false, tone}) => (
     <Row isSpread gap="gap">
-        <AppText variant="small" tone="muted">
+        <AppText variant="small" tone="muted" style={styles.label}>
             {label}
         </AppText>
         <AppText selectable variant={isStrong ? 'heading' : 'body'} tone={tone} style={styles.value}>
@@ -22,6 +22,6 @@ Fact.propTypes = {
     tone: PropTypes.string,
 };
 
-const styles = StyleSheet.create({value: {flexShrink: 1, textAlign: 'right'}});
+const styles = StyleSheet.create({label: {flexShrink: 1}, value: {flexShrink: 1, textAlign: 'right'}});
 
 export default Fact;

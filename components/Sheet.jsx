@@ -7,7 +7,7 @@ import {RADIUS, SIZE, SPACE} from '@/constants/tokens';
 import {useStyles} from '@/context/theme';
 import {confirmDiscard} from '@/stores/feedback';
 import AppText from './AppText';
-import DialogHost from './DialogHost';
+import FeedbackHost from './FeedbackHost';
 import IconButton from './IconButton';
 
 /** Slides up over the screen for as long as it is mounted. With a `form`, it asks before edits are lost. */
@@ -53,7 +53,7 @@ const Sheet = ({title, form, footer, onClose, children}) => {
                     {footer && <View style={styles.content}>{footer}</View>}
                 </Animated.View>
             </KeyboardAvoidingView>
-            <DialogHost />
+            <FeedbackHost />
         </Modal>
     );
 };

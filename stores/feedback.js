@@ -5,11 +5,11 @@ import i18n from '@/locales';
 const BANNER_MS = 5000;
 const MOST_BANNERS = 2;
 
-/** `hosts` are the mounted DialogHosts; only the last, which is in the top sheet, shows the dialog. */
+/** `hosts` are the mounted FeedbackHosts, the topmost last. */
 export const useFeedback = create(() => ({dialog: null, hosts: [], banners: []}));
 
 /** Returns the function that takes the host off again. */
-export const registerDialogHost = (id) => {
+export const registerHost = (id) => {
     useFeedback.setState(({hosts}) => ({hosts: [...hosts, id]}));
     return () => useFeedback.setState(({hosts}) => ({hosts: hosts.filter((host) => host !== id)}));
 };

@@ -12,7 +12,7 @@ import Tap from './Tap';
 
 const ICONS = {success: 'checkmark-circle', error: 'alert-circle', accent: 'notifications'};
 
-const BannerHost = () => {
+const Banners = () => {
     const {t} = useTranslation();
     const styles = useStyles(makeStyles);
     const {top} = useSafeAreaInsets();
@@ -72,4 +72,4 @@ const makeStyles = (colors) =>
         },
     });
 
-export default BannerHost;
+export default Banners;

@@ -1,19 +1,15 @@
-import {useEffect, useId} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Modal, ScrollView, StyleSheet, View} from 'react-native';
 import {RADIUS, SPACE} from '@/constants/tokens';
 import {useStyles} from '@/context/theme';
-import {answerDialog, registerDialogHost, useFeedback} from '@/stores/feedback';
+import {answerDialog, useFeedback} from '@/stores/feedback';
 import AppText from './AppText';
 import Button from './Button';
 
-/** Shows the open question. iOS presents a modal only from the topmost one, so each Sheet has a host too. */
-const DialogHost = () => {
+const Dialog = () => {
     const {t} = useTranslation();
     const styles = useStyles(makeStyles);
-    const id = useId();
-    useEffect(() => registerDialogHost(id), [id]);
-    const dialog = useFeedback((state) => (state.hosts.at(-1) === id ? state.dialog : null));
+    const dialog = useFeedback((state) => state.dialog);
     if (!dialog) return null;
 
     const cancel = () => answerDialog(undefined);
@@ -60,4 +56,4 @@ const makeStyles = (colors) =>
         content: {padding: SPACE.gutter, paddingBottom: SPACE.gap, gap: SPACE.gap},
     });
 
-export default DialogHost;
+export default Dialog;
