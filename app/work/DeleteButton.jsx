@@ -7,9 +7,10 @@ import {confirm} from '@/stores/feedback';
 /** Asks, then deletes. */
 const DeleteButton = ({question, onDelete}) => {
     const {t} = useTranslation();
-    const [remove, isBusy] = useAction(onDelete);
-    const handlePress = async () => (await confirm({title: question, label: t('common.delete')})) && remove();
-    return <Button isCompact variant="danger" label={t('common.delete')} isBusy={isBusy} onPress={handlePress} />;
+    const [remove, isBusy] = useAction(async () => {
+        if (await confirm({title: question, label: t('common.delete')})) await onDelete();
+    });
+    return <Button isCompact variant="danger" label={t('common.delete')} isBusy={isBusy} onPress={remove} />;
 };
 
 DeleteButton.propTypes = {question: PropTypes.string.isRequired, onDelete: PropTypes.func.isRequired};

@@ -12,7 +12,7 @@ import {clearFeedback} from '../feedback';
 import {closeOutbox, queueCheck, queueComplete} from '../outbox';
 import {sendQueued} from '../outboxSender';
 import {useOutbox, whenStored} from '../outboxStore';
-import {logIn, restoreSession, signOut, useSession} from '../session';
+import {checkAccount, logIn, restoreSession, signOut, useSession} from '../session';
 
 const HISTORIES = 200;
 const TASKS_EACH = 2;
@@ -154,6 +154,7 @@ const play = async (steps, faults) => {
                 headers: {authorization: `Bearer ${useSession.getState().account.token}`},
             });
             await reconnect();
+            while (useSession.getState().account) await checkAccount();
             await signInAs(people[user]);
         },
     };
