@@ -58,7 +58,10 @@ const render = async (file, mime) => {
             isConverted: !isPng && mime !== 'image/jpeg',
         };
     } catch (error) {
-        throw error instanceof Refusal ? error : new Refusal('image_unreadable');
+        if (error instanceof Refusal) throw error;
+        // Any text that starts with these three letters is taken for a GIF.
+        if (mime === 'image/gif') return null;
+        throw new Refusal('image_unreadable');
     }
 };
 

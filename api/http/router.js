@@ -41,7 +41,9 @@ const handlerOf = (route, services) => async (req, res) => {
 
     const ctx = {db, now, caller, params: req.params, query, body, req, res, services};
     const write = (work) =>
-        services.transact([caller.academyId], (transaction) => {
+        services.transact([caller.academyId], async (transaction) => {
+            // A sign-out or a removal may have come while the body was arriving.
+            await authorize(route, req, transaction.db);
             const inside = {...ctx, ...transaction};
             return oncePerKey(inside, () => work(inside));
         });

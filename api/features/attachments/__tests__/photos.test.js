@@ -130,3 +130,9 @@ test('should refuse a photo that is cut short, and take the next one', async (t)
     }
     assert.equal((await instructor.upload('sheet.jpg', photo)).kind, 'image');
 });
+
+test('should keep a text that happens to start with GIF as a file', async (t) => {
+    const {instructor} = await sceneFor(t);
+    const {kind, blobUrl} = await instructor.upload('gifts.csv', 'GIFT,amount\npen,3');
+    assert.deepEqual([kind, String(await instructor.get(blobUrl))], ['file', 'GIFT,amount\npen,3']);
+});

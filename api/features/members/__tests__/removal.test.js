@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import {once} from 'node:events';
+import {request} from 'node:http';
 import {test} from 'node:test';
 import {assignTask, joinWithCode, reportTask, setRule} from '../../../../testing/academy.js';
 import {sceneFor} from '../../../../testing/scene.js';
@@ -131,4 +133,22 @@ test('should give a removed instructor’s history to nobody else who takes the 
     const namesake = await joinWithCode(backend.url, code);
     assert.deepEqual(await namesake.all('/tasks'), []);
     assert.equal(await instructor.refusal('GET', '/home'), '403 removed');
+});
+
+test('should refuse a write whose body was still arriving at the removal', async (t) => {
+    const {director, instructor, task} = await sceneFor(t);
+    const write = request(`${instructor.url}/tasks/${task.id}`, {
+        method: 'PATCH',
+        headers: {
+            authorization: `Bearer ${instructor.token}`,
+            'content-type': 'application/json',
+            expect: '100-continue',
+        },
+    });
+    await once(write, 'continue');
+    await director.delete(pathOf(instructor));
+
+    const [reply] = await once(write.end('{"status": "done"}'), 'response');
+    assert.equal(reply.resume().statusCode, 403);
+    assert.equal((await director.get(`/tasks/${task.id}`)).status, 'todo');
 });

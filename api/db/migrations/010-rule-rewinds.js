@@ -1,1 +1,0 @@
-export const up = (_tools, db) => db.schema.alterTable('rules').addColumn('rewoundFrom', 'text').execute();
