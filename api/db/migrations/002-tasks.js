@@ -14,6 +14,7 @@ export const up = async ({table, index}) => {
         lastGeneratedDate: 'text?',
         nextRunAt: 'text?',
         settledAt: 'text?',
+        rewoundFrom: 'text?',
         deletedAt: 'text?',
     });
     await index('rules', ['academyId', 'id']);
