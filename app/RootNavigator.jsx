@@ -6,9 +6,10 @@ import {Platform} from 'react-native';
 import {useColors} from '@/context/theme';
 import {showBanner} from '@/stores/feedback';
 import {onAlert} from '@/stores/notifications';
+import {onReminderTapped} from '@/stores/reminders';
 import {useAccount} from '@/stores/session';
 import {startSync} from '@/stores/sync';
-import {describeAlert, openAlert} from './home/alerts';
+import {describeAlert, openAlert, openHome} from './home/alerts';
 import {roleOf, screensFor} from './screens';
 import TabNavigator from './TabNavigator';
 
@@ -46,6 +47,7 @@ const RootNavigator = () => {
         [colors],
     );
 
+    useEffect(() => onReminderTapped(() => navigationRef.isReady() && openHome(navigationRef)), []);
     useEffect(() => (membershipId ? startSync(status) : undefined), [membershipId, status]);
     useEffect(
         () =>

@@ -7,9 +7,11 @@ export const describeAlert = ({type, title, count}) => ({
     message: title ?? undefined,
 });
 
+export const openHome = (navigation) => navigation.navigate('Tabs', {screen: 'Home'}, {pop: true});
+
 export const openAlert = (navigation, alert) => {
     if (!alert.readAt) markNotificationsRead([alert.id]).catch(showFailure);
     if (alert.taskId) navigation.navigate('TaskDetail', {taskId: alert.taskId});
     else if (alert.type === 'contract:sent') navigation.navigate('Contracts');
-    else navigation.navigate('Tabs', {screen: 'Home'}, {pop: true});
+    else openHome(navigation);
 };

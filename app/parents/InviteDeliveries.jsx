@@ -10,7 +10,7 @@ import {useInviteDeliveries} from '@/stores/parents';
 import DeliveryBadge from './DeliveryBadge';
 import StatusLine from './StatusLine';
 
-/** What became of sending an invite's code. `onRenewed` gets the invite with its new code. */
+/** What became of sending an invite's code. With `onRenewed`, it offers to send a new one. */
 const InviteDeliveries = ({membershipId, onRenewed}) => {
     const {t} = useTranslation();
     const query = useInviteDeliveries(membershipId);
@@ -27,7 +27,7 @@ const InviteDeliveries = ({membershipId, onRenewed}) => {
                     </StatusLine>
                 ))}
                 {isAllFailed && <AppText variant="small">{t('channels.inviteByHand')}</AppText>}
-                {isAllFailed && mayWorkNextTime && (
+                {onRenewed && isAllFailed && mayWorkNextTime && (
                     <Button
                         variant="plain"
                         isCompact
@@ -43,6 +43,6 @@ const InviteDeliveries = ({membershipId, onRenewed}) => {
     return <Loaded query={query}>{(deliveries) => deliveries.length > 0 && draw(deliveries)}</Loaded>;
 };
 
-InviteDeliveries.propTypes = {membershipId: PropTypes.string.isRequired, onRenewed: PropTypes.func.isRequired};
+InviteDeliveries.propTypes = {membershipId: PropTypes.string.isRequired, onRenewed: PropTypes.func};
 
 export default InviteDeliveries;

@@ -11,6 +11,7 @@ import {useAction} from '@/helpers/useAction';
 import {useToday} from '@/stores/clock';
 import {confirm} from '@/stores/feedback';
 import {renewInvite} from '@/stores/members';
+import InviteDeliveries from '../parents/InviteDeliveries';
 import {useIsExpired} from './MemberBadge';
 
 const OpenInvite = ({member}) => {
@@ -37,6 +38,7 @@ const OpenInvite = ({member}) => {
                     </AppText>
                 </Card>
             )}
+            <InviteDeliveries membershipId={member.id} />
         </Section>
     );
 };

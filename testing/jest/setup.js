@@ -1,4 +1,5 @@
 /** Stand-ins for native modules, and Node's network in place of the phone's. */
+import {setMaxListeners} from 'node:events';
 import {readFileSync} from 'node:fs';
 import {runInThisContext} from 'node:vm';
 import {configure} from '@testing-library/react-native';
@@ -53,5 +54,8 @@ class PhoneSocket extends WebSocket {
 for (const [name, value] of Object.entries({...node, FormData: PhoneFormData, WebSocket: PhoneSocket})) {
     Object.defineProperty(globalThis, name, {value, configurable: true, writable: true});
 }
+
+// A session's requests share one abort signal, which only Node warns of.
+setMaxListeners(0);
 
 configure({asyncUtilTimeout: 30_000});

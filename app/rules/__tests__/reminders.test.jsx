@@ -3,7 +3,6 @@ import {Linking} from 'react-native';
 import {serverNow} from '@/stores/clock';
 import {setOnline} from '@/stores/connection';
 import {refresh} from '@/stores/queries';
-import {onReminderTapped} from '@/stores/reminders';
 import {signOut} from '@/stores/session';
 import {seoul, setRule} from '@/testing/academy';
 import {goTo, launch, press, setUpApp} from '@/testing/jest/app';
@@ -137,12 +136,11 @@ it('should stay silent in the foreground unless the app is offline', async () =>
     expect(await phone.handler.handleNotification()).toMatchObject({shouldShowBanner: true, shouldPlaySound: true});
 });
 
-it('should report a tap until told to stop', () => {
-    const handler = jest.fn();
-    const tap = () => phone.tapListeners.forEach((listener) => listener({}));
-    const stop = onReminderTapped(handler);
-    tap();
-    stop();
-    tap();
-    expect(handler).toHaveBeenCalledTimes(1);
+it('should open Home when a reminder is tapped', async () => {
+    await launch(world.instructor);
+    await goTo('Profile');
+    await screen.findByLabelText('Your name');
+    act(() => phone.tapListeners.forEach((listener) => listener({})));
+    expect(await screen.findByRole('tab', {name: 'Home', selected: true})).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Your name')).not.toBeOnTheScreen();
 });
