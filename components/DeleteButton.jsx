@@ -13,7 +13,8 @@ const DeleteButton = ({form, title, message, onDelete}) => {
     const [isDeleted, setIsDeleted] = useState(false);
     const canLeave = isDeleted && !form.isDirty;
     useEffect(() => {
-        if (canLeave) navigation.goBack();
+        // The leave guard is in a parent, whose effects run after this one.
+        if (canLeave) queueMicrotask(navigation.goBack);
     }, [canLeave, navigation]);
 
     const [remove] = useAction(async () => {
