@@ -2,7 +2,7 @@ import {once} from 'node:events';
 import {mkdir} from 'node:fs/promises';
 import {createServer} from 'node:http';
 import {DAY} from '../domain/time.js';
-import {createApp} from './app.js';
+import {createApp, messageClassesOf} from './app.js';
 import {openDatabase} from './db/index.js';
 import {removeOrphanFiles} from './features/attachments/cleanup.js';
 import {JOBS} from './features/index.js';
@@ -61,9 +61,10 @@ export const openServices = async (settings, given = {}) => {
 /** Starts the backend. With `settings.manualJobs`, background jobs run only through `jobs.runNow`. */
 export const startServer = async (settings, given) => {
     const services = await openServices(settings, given);
+    const app = createApp(services);
     const server = createServer(
-        {requestTimeout: 0, headersTimeout: 60_000, keepAliveTimeout: KEEP_ALIVE_MS},
-        createApp(services),
+        {...messageClassesOf(app), requestTimeout: 0, headersTimeout: 60_000, keepAliveTimeout: KEEP_ALIVE_MS},
+        app,
     );
     server.setTimeout(STALL_MS);
     const drain = drainable(server);
