@@ -50,5 +50,5 @@ export const startDemo = async ({port, clock = Date.now}) => {
         await Promise.all(closers.map((closeOne) => closeOne()));
         await rm(dataDir, {recursive: true, force: true});
     };
-    return {...staff, url: server.url, notes, close};
+    return {...staff, url: server.url, server, notes, close};
 };
