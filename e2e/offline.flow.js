@@ -12,8 +12,9 @@ const keptForOffline = async (page, content) => {
 
 const restart = async (page) => {
     const reopened = await page.context().newPage();
+    const address = page.url();
     await page.close();
-    await reopened.goto('');
+    await reopened.goto(address);
     return reopened;
 };
 

@@ -11,6 +11,9 @@ const MOST_CHARACTERS = 600_000;
 
 const firstPageOnly = (data) => (data.pages ? {pages: data.pages.slice(0, 1), pageParams: [null]} : data);
 
+const isEssential = ({queryKey: [topic, part]}) => topic === 'members' || part === 'home';
+
+/** Home and the roster go in first, and then the newest of the rest for as long as there is room. */
 const snapshot = () => {
     const {queries} = dehydrate(queryClient, {
         shouldDehydrateQuery: ({queryKey, state}) =>
@@ -19,7 +22,7 @@ const snapshot = () => {
     });
     let room = MOST_CHARACTERS;
     return queries
-        .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+        .sort((a, b) => isEssential(b) - isEssential(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
         .map(({queryKey, queryHash, queryType, state}) => ({
             queryKey,
             queryHash,

@@ -49,16 +49,20 @@ export const withRetryPrompt = async (action) => {
     }
 };
 
-export const dismissBanner = (banner) =>
+export const dismissBanner = (banner) => {
+    clearTimeout(banner.timer);
     useFeedback.setState(({banners}) => ({banners: banners.filter((other) => other !== banner)}));
+};
 
 /** A passing message: `{title, message?, tone?, onPress?}`. A failure stays twice as long. */
 export const showBanner = (fields) => {
     const banner = {tone: 'success', ...fields, key: `${fields.title}${fields.message}`};
-    useFeedback.setState(({banners}) => ({
-        banners: [...banners.filter(({key}) => key !== banner.key), banner].slice(-MOST_BANNERS),
-    }));
-    setTimeout(dismissBanner, BANNER_MS * (banner.tone === 'error' ? 2 : 1), banner);
+    banner.timer = setTimeout(dismissBanner, BANNER_MS * (banner.tone === 'error' ? 2 : 1), banner);
+    useFeedback
+        .getState()
+        .banners.filter(({key}, index, {length}) => key === banner.key || index <= length - MOST_BANNERS)
+        .forEach(dismissBanner);
+    useFeedback.setState(({banners}) => ({banners: [...banners, banner]}));
 };
 
 export const showFailure = (error, about) => {
@@ -68,5 +72,5 @@ export const showFailure = (error, about) => {
 
 export const clearFeedback = () => {
     answerDialog(undefined);
-    useFeedback.setState({banners: []});
+    useFeedback.getState().banners.forEach(dismissBanner);
 };

@@ -29,7 +29,11 @@ export const webApp = () => {
     const page = path.join(WEB_DIR, 'index.html');
     const setHeaders = (res, file) =>
         res.setHeader('Cache-Control', hasContentHash(file) ? 'public, max-age=31536000, immutable' : 'no-cache');
-    const router = express.Router().use(pageHeaders);
+    // Home's address is /app, without the slash, which lies above the service worker's own folder.
+    const router = express.Router().use(pageHeaders, (_req, res, next) => {
+        res.setHeader('Service-Worker-Allowed', '/app');
+        next();
+    });
     if (!existsSync(page))
         return router.use((_req, res) => res.status(404).type('text').send('The web app is not built. Run: npm start'));
 

@@ -11,7 +11,7 @@ import {useAppForm} from '@/helpers/useAppForm';
 import {useToday} from '@/stores/clock';
 import {useIsDirector} from '@/stores/session';
 import {removeRecord, saveRecord} from '@/stores/work';
-import DeleteButton from './DeleteButton';
+import SheetDelete from './SheetDelete';
 import InstructorField from './InstructorField';
 import MemberName from './MemberName';
 import {recordDefaults, toRecordInput} from './recordForm';
@@ -51,7 +51,7 @@ const RecordSheet = ({record, membershipId, onSaved, onClose}) => {
                 <FormField form={form} name="approved" as={Checkbox} label={t('work.states.approved')} />
             )}
             {record && (
-                <DeleteButton question={t('work.deleteTitle')} onDelete={() => removeRecord(record.id).then(onClose)} />
+                <SheetDelete question={t('work.deleteTitle')} onDelete={() => removeRecord(record.id).then(onClose)} />
             )}
         </Sheet>
     );

@@ -11,7 +11,7 @@ import {WEEKDAYS_MONDAY_FIRST} from '@/domain/time';
 import {formatWeekday} from '@/helpers/format';
 import {useAppForm} from '@/helpers/useAppForm';
 import {removeShift, saveShift} from '@/stores/work';
-import DeleteButton from './DeleteButton';
+import SheetDelete from './SheetDelete';
 import MemberName from './MemberName';
 
 /** A `shift` without an id is a new one. */
@@ -40,7 +40,7 @@ const ShiftSheet = ({shift, onClose}) => {
                 <FormField form={form} name="end" as={PickerField} mode="time" label={t('work.shifts.end')} />
             </FieldPair>
             {Boolean(id) && (
-                <DeleteButton question={t('work.shifts.deleteTitle')} onDelete={() => removeShift(id).then(onClose)} />
+                <SheetDelete question={t('work.shifts.deleteTitle')} onDelete={() => removeShift(id).then(onClose)} />
             )}
         </Sheet>
     );

@@ -175,7 +175,7 @@ const posting = ({director}) => director.post('/postings', POSTING);
 
 const schedule = {
     'GET /events': [OWN_LIST, listing(event, {from: DAY, to: '2027-03-07'})],
-    'GET /events/:id': [{...OWN_RECORD, colleague: 404}, on(event)],
+    'GET /events/:id': [OWN_RECORD, on(event)],
     'POST /events': [ASSIGNING, plain((cast) => ({...eventFields(cast), repeatUntil: '2027-03-08'}))],
     'PATCH /events/:id': [DIRECTORS_RECORD, on(event, eventFields)],
     'DELETE /events/:id': [DIRECTORS_RECORD, on(event)],

@@ -1,7 +1,8 @@
+import {Refusal} from '../../../domain/errors/index.js';
 import {eventInput, eventListQuery, eventPatchInput} from '../../../domain/inputs/schedule.js';
 import {MOST_EVENT_DAYS, repeatWeekly, requireSpan} from '../../../domain/schedule.js';
 import {addDays, endOfDay, startOfDay} from '../../../domain/time.js';
-import {each, found, insertRows, newId, paginate, updateRow} from '../../db/queries.js';
+import {each, insertRows, loadRow, newId, paginate, updateRow} from '../../db/queries.js';
 import {changed, toStaff} from '../../gateways/events.js';
 import {isDirector} from '../../http/access.js';
 import {requireAssignable} from '../members/queries.js';
@@ -21,8 +22,12 @@ const selectEvents = ({db, caller}) =>
             own.where((eb) => eb('instructorIds', '=', '[]').or('instructorIds', 'like', `%"${caller.userId}"%`)),
         );
 
-const loadEvent = async (ctx) =>
-    toEvent(found(await selectEvents(ctx).where('id', '=', ctx.params.id).executeTakeFirst()));
+const loadEvent = async (ctx) => {
+    const row = await selectEvents(ctx).where('id', '=', ctx.params.id).executeTakeFirst();
+    if (row) return toEvent(row);
+    await loadRow(ctx, 'events', ctx.params.id);
+    throw new Refusal('forbidden');
+};
 
 const listEvents = (ctx) => {
     const {from, to, cursor} = ctx.query;

@@ -56,7 +56,7 @@ test('should show an instructor their own and the whole academy’s events, and 
     const {id} = await addEvent(director, {title: 'Theirs', instructorIds: [colleague.id]});
 
     assert.deepEqual(await titles(instructor), ['Shared', 'Everyone']);
-    assert.equal(await instructor.refusal('GET', `/events/${id}`), '404 not_found');
+    assert.equal(await instructor.refusal('GET', `/events/${id}`), '403 forbidden');
     assert.equal(await colleague.refusal('POST', '/events', eventBody()), '403 forbidden');
 
     const stranger = await signUpDirector(director.url);

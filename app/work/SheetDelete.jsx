@@ -5,7 +5,7 @@ import {useAction} from '@/helpers/useAction';
 import {confirm} from '@/stores/feedback';
 
 /** Asks, then deletes. */
-const DeleteButton = ({question, onDelete}) => {
+const SheetDelete = ({question, onDelete}) => {
     const {t} = useTranslation();
     const [remove, isBusy] = useAction(async () => {
         if (await confirm({title: question, label: t('common.delete')})) await onDelete();
@@ -13,6 +13,6 @@ const DeleteButton = ({question, onDelete}) => {
     return <Button isCompact variant="danger" label={t('common.delete')} isBusy={isBusy} onPress={remove} />;
 };
 
-DeleteButton.propTypes = {question: PropTypes.string.isRequired, onDelete: PropTypes.func.isRequired};
+SheetDelete.propTypes = {question: PropTypes.string.isRequired, onDelete: PropTypes.func.isRequired};
 
-export default DeleteButton;
+export default SheetDelete;
