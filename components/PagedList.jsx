@@ -14,11 +14,12 @@ const PagedList = ({query, renderItem, empty, header, ...rest}) => {
         <FlatList
             data={hasData(query) ? query.data : []}
             renderItem={drawItem}
+            dataSet={{list: ''}}
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
             initialNumToRender={8}
-            maxToRenderPerBatch={3}
-            windowSize={5}
+            maxToRenderPerBatch={2}
+            windowSize={4}
             onEndReached={query.loadMore}
             onEndReachedThreshold={2}
             ListHeaderComponent={header}

@@ -6,7 +6,7 @@ import Column from './Column';
 import Row from './Row';
 
 const Section = ({title, count, tone = 'text', action, children}) => (
-    <Column role="region" aria-label={title}>
+    <Column role="region" aria-label={title} dataSet={{stack: ''}}>
         <Row isSpread wraps>
             <Row style={styles.title}>
                 <AppText role="heading" aria-level={2} variant="heading" tone={tone} style={styles.title}>

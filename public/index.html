@@ -24,6 +24,16 @@
             #root {
                 display: flex;
             }
+            /* Flex lays out every card again when one changes, so long stacks are blocks, with the same gap. */
+            [data-stack][data-stack],
+            [data-list] > div {
+                display: block;
+            }
+            [data-stack][data-stack] > * + *,
+            [data-list] > div > * + * {
+                width: 100%;
+                margin-top: 12px;
+            }
             /* The gesture library turns off touch scrolling on a reorderable list. Only its handles need that. */
             [data-reorderable] div {
                 touch-action: pan-y !important;

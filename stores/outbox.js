@@ -41,17 +41,12 @@ const applyItem = (task, item) => {
     if (item.type === 'report') return {...task, queuedReport: item};
     if (item.type === 'complete') return task.status === 'redo' ? task : {...task, ...complete(task), isPending: true};
     if (!task.subItems.some(({id}) => id === item.subItemId)) return task;
-    return {
-        ...task,
-        ...checkSubItem(task, item.subItemId, item.checked),
-        isPending: true,
-        pendingIds: [...(task.pendingIds ?? []), item.subItemId],
-    };
+    return {...task, ...checkSubItem(task, item.subItemId, item.checked), isPending: true};
 };
 
 /**
  * The server's newest copy of a task with its queued items laid over it, so that no refresh undoes
- * a check. It gains `isPending`, `pendingIds` (of sub-items) and `queuedReport`.
+ * a check. It gains `isPending` and `queuedReport`.
  */
 export const overlay = (task, confirmed, items) =>
     items.reduce(applyItem, confirmed?.version > task.version ? {...task, ...confirmed} : task);
@@ -63,6 +58,15 @@ export const useLiveTask = (task) => {
     );
     return useMemo(() => overlay(task, confirmed, items), [task, confirmed, items]);
 };
+
+/** The value that is queued for a sub-item, or with no `subItemId` for Complete; otherwise undefined. */
+export const useQueuedMark = (taskId, subItemId) =>
+    useOutbox(({items}) => {
+        const mark = items.findLast(
+            (item) => item.taskId === taskId && item.type !== 'report' && item.subItemId === subItemId,
+        );
+        return mark && (mark.checked ?? true);
+    });
 
 export const useUploadProgress = (fileId) => useOutbox((state) => state.progress[fileId]);
 

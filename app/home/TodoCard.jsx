@@ -1,33 +1,30 @@
 import {useNavigation} from '@react-navigation/native';
 import PropTypes from 'prop-types';
-import {memo} from 'react';
+import {memo, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import Card from '@/components/Card';
-import Checkbox from '@/components/Checkbox';
 import Column from '@/components/Column';
 import Notice from '@/components/Notice';
-import PendingMark from '@/components/PendingMark';
 import Row from '@/components/Row';
 import SubItemChecks from '@/components/SubItemChecks';
 import Tap from '@/components/Tap';
 import TaskBadges, {stripeOf, useIsOverdue} from '@/components/TaskBadges';
+import TaskMark from '@/components/TaskMark';
 import {describeProgress} from '@/components/TaskRow';
 import {isOpen, PROGRESS_STATUSES} from '@/domain/tasks';
 import {formatInstant} from '@/helpers/format';
 import {useToday} from '@/stores/clock';
-import {queueComplete, useLiveTask} from '@/stores/outbox';
+import {useLiveTask} from '@/stores/outbox';
 
 const MOST_SUB_ITEMS = 8;
 
-/** A to-do that can be checked off and reported without leaving Home. */
-const TodoCard = ({task: stored}) => {
+const Todo = ({task}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const today = useToday();
-    const task = useLiveTask(stored);
     const isLate = useIsOverdue(task);
     const {title, status, subItems} = task;
     const isWorkable = isOpen(task) && !task.queuedReport;
@@ -37,12 +34,12 @@ const TodoCard = ({task: stored}) => {
         <Card role="group" aria-label={title} stripe={stripeOf(task, isLate)}>
             <Row gap="none">
                 {status !== 'redo' && (
-                    <Checkbox
-                        isLabelHidden
+                    <TaskMark
+                        taskId={task.id}
+                        title={title}
                         label={t('tasks.completeNamed', {title})}
-                        value={PROGRESS_STATUSES.includes(status)}
-                        isDisabled={status !== 'todo'}
-                        onChange={() => queueComplete(task)}
+                        checked={PROGRESS_STATUSES.includes(status)}
+                        isEditable={status === 'todo'}
                     />
                 )}
                 <Tap aria-label={title} onPress={open('TaskDetail')} style={styles.title}>
@@ -55,7 +52,6 @@ const TodoCard = ({task: stored}) => {
                             .join(' · ')}
                     </AppText>
                 </Tap>
-                {task.isPending && !task.pendingIds && <PendingMark />}
             </Row>
             {status === 'redo' && <Notice tone="warning" icon="chatbubble-ellipses" message={task.redoComment} />}
             {isWorkable && subItems.length > 0 && <SubItemChecks task={task} isEditable most={MOST_SUB_ITEMS} />}
@@ -83,6 +79,13 @@ const TodoCard = ({task: stored}) => {
         </Card>
     );
 };
+
+Todo.propTypes = {task: PropTypes.object.isRequired};
+
+const KeptTodo = memo(Todo);
+
+/** A to-do that can be checked off and reported without leaving Home. A mark shows first, and the rest of the card follows. */
+const TodoCard = ({task}) => <KeptTodo task={useDeferredValue(useLiveTask(task))} />;
 
 TodoCard.propTypes = {task: PropTypes.object.isRequired};
 

@@ -1,31 +1,22 @@
 import PropTypes from 'prop-types';
-import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import EmptyState from '@/components/EmptyState';
 import IconButton from '@/components/IconButton';
-import PagedList from '@/components/PagedList';
 import Screen from '@/components/Screen';
 import Segmented from '@/components/Segmented';
-import TaskRow from '@/components/TaskRow';
-import {useNames} from '@/stores/members';
 import {useIsDirector} from '@/stores/session';
-import {useTaskList} from '@/stores/tasks';
 import RuleList from '../rules/RuleList';
 import TaskFilters from './TaskFilters';
+import TaskRows from './TaskRows';
 
 const NO_FILTERS = {status: undefined, assigneeId: undefined, date: undefined, ruleId: undefined};
 
 const TaskList = ({navigation, route}) => {
     const {t} = useTranslation();
     const isDirector = useIsDirector();
-    const nameOf = useNames();
     const {status, assigneeId, date, ruleId, view} = route.params ?? {};
     const isRecurring = isDirector && view === 'recurring';
-    const tasks = useTaskList({assigneeId, date, ruleId, ...(status === 'overdue' ? {overdue: true} : {status})});
-    const renderTask = useCallback(
-        (task) => <TaskRow task={task} assigneeName={isDirector ? nameOf(task.assigneeId) : undefined} />,
-        [isDirector, nameOf],
-    );
+    const filters = {assigneeId, date, ruleId, ...(status === 'overdue' ? {overdue: true} : {status})};
     const create = () => navigation.navigate('TaskEditor', isRecurring ? {repeat: 'daily'} : undefined);
 
     const views = [
@@ -74,11 +65,7 @@ const TaskList = ({navigation, route}) => {
             actions={isDirector && <IconButton isFilled icon="add" label={t('tasks.new')} onPress={create} />}
             band={band}
         >
-            {isRecurring ? (
-                <RuleList onCreate={create} />
-            ) : (
-                <PagedList query={tasks} renderItem={renderTask} empty={empty} />
-            )}
+            {isRecurring ? <RuleList onCreate={create} /> : <TaskRows filters={filters} empty={empty} />}
         </Screen>
     );
 };
