@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {SPACE} from '@/constants/tokens';
 import Button from './Button';
 import Loaded, {hasData} from './Loaded';
@@ -9,7 +9,7 @@ import Loaded, {hasData} from './Loaded';
 /** A long list, for a Screen with `isScrolling={false}`. `query` comes from `usePages` or `useRead`. */
 const PagedList = ({query, renderItem, empty, header, ...rest}) => {
     const {t} = useTranslation();
-    const drawItem = useCallback(({item}) => renderItem(item), [renderItem]);
+    const drawItem = useCallback(({item}) => <View style={styles.row}>{renderItem(item)}</View>, [renderItem]);
     return (
         <FlatList
             data={hasData(query) ? query.data : []}
@@ -23,6 +23,7 @@ const PagedList = ({query, renderItem, empty, header, ...rest}) => {
             onEndReached={query.loadMore}
             onEndReachedThreshold={2}
             ListHeaderComponent={header}
+            ListHeaderComponentStyle={styles.row}
             ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
             ListFooterComponent={
                 query.hasMore ? (
@@ -46,6 +47,10 @@ PagedList.propTypes = {
     header: PropTypes.element,
 };
 
-const styles = StyleSheet.create({content: {padding: SPACE.gutter, gap: SPACE.gap}});
+const styles = StyleSheet.create({
+    content: {padding: SPACE.gutter},
+    // Not a gap: when a window's edge falls between two rows, FlatList finds neither and draws the whole list.
+    row: {paddingBottom: SPACE.gap},
+});
 
 export default PagedList;

@@ -104,3 +104,23 @@ test('should scroll the editor by touch', async ({academy: {director}, open}) =>
     await swipe(page, [10, 400], -300);
     await expect(field(page, 'Title')).not.toBeInViewport();
 });
+
+test('should draw only the rows near the screen, wherever a long list is scrolled to', async ({
+    academy: {director, instructor},
+    open,
+}) => {
+    await Promise.all(Array.from({length: 100}, () => assignTask(director, instructor)));
+    const page = await open(director, {path: 'tasks'});
+    await expect(text(page, 'Mark the vocabulary test').first()).toBeVisible();
+    const mostRows = await page.evaluate(async () => {
+        const list = document.querySelector('[data-list]');
+        let most = 0;
+        for (let step = 0; step < 60; step += 1) {
+            list.scrollTop += 103;
+            await new Promise((resolve) => setTimeout(resolve, 100));
+            most = Math.max(most, list.querySelectorAll('button').length);
+        }
+        return most;
+    });
+    expect(mostRows).toBeLessThan(40);
+});

@@ -29,8 +29,7 @@
             [data-list] > div {
                 display: block;
             }
-            [data-stack][data-stack] > * + *,
-            [data-list] > div > * + * {
+            [data-stack][data-stack] > * + * {
                 width: 100%;
                 margin-top: 12px;
             }

@@ -27,6 +27,7 @@ try {
     for (const [name, [account, options]] of Object.entries(shots)) {
         const page = await openPhone(browser, account, {deviceScaleFactor: 1.5, ...options});
         await page.waitForLoadState('networkidle');
+        await page.waitForTimeout(600);
         await sharp(await page.screenshot())
             .png({palette: true})
             .toFile(path.join(FOLDER, `${name}.png`));

@@ -50,9 +50,8 @@ Thread.propTypes = {messages: PropTypes.object.isRequired};
 
 const styles = StyleSheet.create({
     page: {padding: SPACE.gutter},
-    // No `gap`: on the web, a mouse wheel scrolls an inverted list only as far as its cells' total height.
     list: {paddingVertical: SPACE.small},
-    cell: {paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.small},
+    cell: {paddingHorizontal: SPACE.gutter},
 });
 
 export default Thread;

@@ -28,7 +28,7 @@ const Shifts = () => {
         <PagedList
             query={{...members, data: shown}}
             tabIndex={0}
-            contentContainerStyle={{paddingHorizontal: gutter, paddingVertical: SPACE.gutter, gap: SPACE.gap}}
+            contentContainerStyle={{paddingHorizontal: gutter, paddingVertical: SPACE.gutter}}
             header={
                 <AppText variant="small" tone="muted">
                     {t(isDirector ? 'work.shifts.directorNote' : 'work.shifts.instructorNote')}
