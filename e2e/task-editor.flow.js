@@ -44,7 +44,7 @@ test('should assign a one-off task whose sub-items were added, reordered and del
     await expect(field(page, 'Sub-item 3')).toHaveValue('A');
     await button(page, 'Save').click();
 
-    await expect(region(page, 'Sub-items').getByRole('checkbox')).toHaveText([/D/, /C/, /A/]);
+    await expect(region(page, 'Sub-items').locator('label')).toHaveText([/D/, /C/, /A/]);
     await expect(text(page, 'Teacher Lee · Due Today 19:30')).toBeVisible();
     expect((await director.all('/tasks'))[0].dueAt).toBe(seoulIso('2027-03-01 19:30'));
 

@@ -33,6 +33,32 @@
                 width: 100%;
                 margin-top: 12px;
             }
+            /* A check changes only colours, so the browser draws it without script or layout. */
+            [data-box] {
+                appearance: none;
+                position: relative;
+                cursor: inherit;
+            }
+            [data-box]::after {
+                content: '';
+                position: absolute;
+                inset: 2% 30% 20%;
+                border: solid;
+                border-width: 0 2px 2px 0;
+                rotate: 45deg;
+            }
+            [data-box]:checked {
+                border-color: transparent;
+            }
+            [data-box]:not(:checked) {
+                background-color: transparent;
+            }
+            [data-box]:not(:checked)::after {
+                visibility: hidden;
+            }
+            [data-pressable='true']:active {
+                opacity: 0.6;
+            }
             /* The gesture library turns off touch scrolling on a reorderable list. Only its handles need that. */
             [data-reorderable] div {
                 touch-action: pan-y !important;

@@ -27,6 +27,8 @@ export const newItem = (task, fields) => ({
 });
 
 const enqueue = (task, fields) => {
+    // A browser reports a tap one frame late, and the session may have ended in that frame.
+    if (!useOutbox.getState().owner) return;
     putItem(newItem(task, fields)).catch((error) => showFailure(error, task.title));
     // The mark is drawn before any work goes into the request.
     requestAnimationFrame(() => setTimeout(sendQueued, 0, task.id));

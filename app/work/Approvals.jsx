@@ -38,7 +38,7 @@ const Approvals = () => {
                 isLabelHidden
                 label={`${nameOf(membershipId)}, ${formatDate(date)} ${timeOf(clockIn)}`}
                 value={chosen.includes(id)}
-                onChange={(isOn) => setTicked(isOn ? [...chosen, id] : chosen.filter((other) => other !== id))}
+                onChange={(isOn) => setTicked((ids) => (isOn ? [...ids, id] : ids.filter((other) => other !== id)))}
             />
         );
         return <RecordRow isNamed record={record} trailing={tick} onEdit={setEditing} />;
