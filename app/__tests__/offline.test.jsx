@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, cleanup, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {startHttpSession} from '@/services/http';
-import {closeOutbox} from '@/stores/outbox';
+import {closeOutbox, queueCheck} from '@/stores/outbox';
 import {useOutbox, whenStored} from '@/stores/outboxStore';
 import {queryClient, refresh} from '@/stores/queries';
 import {useSession} from '@/stores/session';
@@ -182,4 +182,12 @@ it('should return to Sign in on a 401, and keep the queue for the next sign-in',
     restoreRequests();
     await signInAs(world.instructor);
     await waitFor(async () => expect((await stored()).subItems[0].checked).toBe(true));
+});
+
+it('should drop a tap that is reported after the session ended', async () => {
+    await world.instructor.post('/auth/logout');
+    await screen.findByRole('button', {name: 'Sign in'});
+
+    queueCheck(task, task.subItems[0].id, true);
+    expect(useOutbox.getState().items).toEqual([]);
 });
