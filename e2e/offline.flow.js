@@ -1,8 +1,21 @@
 import {assignTask} from '../testing/academy.js';
 import {drawWorksheet} from '../testing/pictures.js';
-import {button, checkbox, expect, field, group, pickFiles, region, tab, test, text} from './support/fixtures.js';
+import {
+    button,
+    checkbox,
+    expect,
+    field,
+    group,
+    NETWORK_ERRORS,
+    openTab,
+    pickFiles,
+    queueKeys,
+    region,
+    tab,
+    test,
+    text,
+} from './support/fixtures.js';
 
-const NETWORK_ERRORS = /ERR_INTERNET_DISCONNECTED|ERR_FAILED|WebSocket connection/;
 const OFFLINE = /^Offline/;
 
 const keptForOffline = async (page, content) => {
@@ -11,11 +24,8 @@ const keptForOffline = async (page, content) => {
 };
 
 const restart = async (page) => {
-    const reopened = await page.context().newPage();
-    const address = page.url();
     await page.close();
-    await reopened.goto(address);
-    return reopened;
+    return openTab(page);
 };
 
 test('check 11: should mark an offline check as pending, and sync it after reconnecting', async ({
@@ -116,9 +126,7 @@ test('should send one report when its reply is lost, and go on with the queue', 
     // Three taps from Home.
     for (const name of ['Report completion', 'All done.', 'Submit report']) await button(page, name).click();
     await expect(text(page, 'Submitted')).toBeVisible();
-    await expect
-        .poll(() => page.evaluate(() => Object.keys(localStorage).filter((key) => key.startsWith('outbox'))))
-        .toEqual([]);
+    await expect.poll(() => queueKeys(page)).toEqual([]);
     expect((await director.get(`/tasks/${task.id}`)).reports).toHaveLength(1);
 });
 
@@ -134,4 +142,36 @@ test('should catch up on what happened while its socket was down', async ({
 
     await expect(group(page, 'While away')).toBeVisible();
     await expect(button(page, 'Alerts, 1')).toBeVisible();
+});
+
+test('should keep a quiet socket, and replace one that died without closing', async ({
+    academy: {director, instructor},
+    open,
+}) => {
+    const page = await open(instructor);
+    const lines = [];
+    await page.clock.install();
+    await page.routeWebSocket('**/ws', (socket) => {
+        const line = {isCut: false, heard: []};
+        lines.push(line);
+        socket.connectToServer().onMessage((message) => {
+            if (!line.isCut) socket.send(message);
+            line.heard.push(JSON.parse(message).type);
+        });
+    });
+    await page.reload();
+    await expect.poll(() => lines[0]?.heard).toContain('ready');
+    await page.waitForLoadState('networkidle');
+    await page.clock.fastForward(20_000);
+    await expect.poll(() => lines[0].heard).toContain('pong');
+    await page.clock.fastForward(15_000);
+    await assignTask(director, instructor, {title: 'While quiet'});
+    await expect(group(page, 'While quiet')).toBeVisible();
+    expect(lines).toHaveLength(1);
+
+    lines[0].isCut = true;
+    await assignTask(director, instructor, {title: 'While cut off'});
+    await page.clock.runFor(35_000);
+    await expect(group(page, 'While cut off')).toBeVisible();
+    expect(lines).toHaveLength(2);
 });

@@ -12,14 +12,15 @@ const SERVER_ERROR = 1011;
 const isFor = (event, caller) =>
     event.staff || (event.directors && caller.role === 'director') || event.userIds?.includes(caller.userId);
 
-const tokenIn = (data) => {
+const messageIn = (data) => {
     try {
-        const {type, token} = JSON.parse(data);
-        return type === 'auth' && typeof token === 'string' ? token : null;
+        return JSON.parse(data) ?? {};
     } catch {
-        return null;
+        return {};
     }
 };
+
+const send = (socket, text) => (socket.bufferedAmount > MOST_BUFFERED_BYTES ? socket.terminate() : socket.send(text));
 
 const statusesOf = async (db, sessionIds) => {
     const rows = await db
@@ -38,8 +39,8 @@ export const serveSockets = ({server, bus, database, log}) => {
     const silent = new WeakSet();
 
     const admit = async (socket, data) => {
-        const token = tokenIn(data);
-        const caller = token && (await findCaller(database.read, token));
+        const {type, token} = messageIn(data);
+        const caller = type === 'auth' && typeof token === 'string' && (await findCaller(database.read, token));
         if (!caller) return socket.close(SIGNED_OUT);
         if (caller.status !== 'active') return socket.close(NOT_ALLOWED);
         if (socket.readyState !== socket.OPEN) return;
@@ -52,6 +53,8 @@ export const serveSockets = ({server, bus, database, log}) => {
         });
         // A removal may have been announced between the look-up and the line above.
         if ((await findCaller(database.read, token))?.status !== 'active') return socket.close(NOT_ALLOWED);
+        // Browsers and React Native do not show the protocol's own pings to an app.
+        socket.on('message', (next) => messageIn(next).type === 'ping' && send(socket, '{"type":"pong"}'));
         socket.send('{"type":"ready"}');
     };
 
@@ -77,8 +80,7 @@ export const serveSockets = ({server, bus, database, log}) => {
             if (event.disconnect) {
                 if (event.disconnect.membershipId === caller.membershipId) socket.close(NOT_ALLOWED);
                 else if (event.disconnect.sessionIds?.includes(caller.sessionId)) socket.close(SIGNED_OUT);
-            } else if (socket.bufferedAmount > MOST_BUFFERED_BYTES) socket.terminate();
-            else if (isFor(event, caller)) socket.send((text ??= JSON.stringify(event.message)));
+            } else if (isFor(event, caller)) send(socket, (text ??= JSON.stringify(event.message)));
         }
     };
     bus.subscribe((events) => events.forEach(deliver));

@@ -6,6 +6,8 @@ import {openPhone} from '../../testing/browser.js';
 
 export {expect};
 
+export const NETWORK_ERRORS = /ERR_INTERNET_DISCONNECTED|ERR_FAILED|WebSocket connection/;
+
 /**
  * - `backend`: the real one, with a clock that the flow sets; `backendOptions` go to it.
  * - `academy`: API clients for its `director`, `instructor` and `colleague`.
@@ -57,6 +59,17 @@ export const text = (scope, content) =>
 export const fillIn = async (scope, values) => {
     for (const [label, value] of Object.entries(values)) await field(scope, label).fill(value);
 };
+
+/** Another tab of the same browser. */
+export const openTab = async (page, address = page.url()) => {
+    const other = await page.context().newPage();
+    await other.goto(address);
+    return other;
+};
+
+/** The names of the queue's stored records. */
+export const queueKeys = (page) =>
+    page.evaluate(() => Object.keys(localStorage).filter((key) => key.startsWith('outbox')));
 
 /** Presses a picker's button and chooses files, each `{name, mimeType, buffer}`. */
 export const pickFiles = async (page, label, files) => {
