@@ -59,8 +59,12 @@ export const openCache = async (membershipId) => {
     };
 };
 
-export const clearCache = () => {
+export const closeCache = () => {
     stopSaving();
     queryClient.clear();
+};
+
+export const clearCache = () => {
+    closeCache();
     return remove(KEY);
 };

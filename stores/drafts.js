@@ -1,4 +1,4 @@
-/** A report from its first letter until it is queued. A draft is an outbox item, so submitting is one write. */
+/** A report from its first letter until it is queued. A draft is an outbox item that is not sent. */
 import {Refusal} from '@/domain/errors';
 import {checkInput} from '@/domain/inputs/check';
 import {reportInput} from '@/domain/inputs/tasks';
@@ -11,7 +11,7 @@ import {fetchTask} from '@/services/tasks';
 import {showFailure} from './feedback';
 import {newItem, queueComplete} from './outbox';
 import {sendQueued} from './outboxSender';
-import {discardFiles, dropItem, findItem, nextSeq, putItem, useOutbox} from './outboxStore';
+import {discardFiles, dropItem, findItem, nextSeq, putItem, replaceItem, useOutbox} from './outboxStore';
 
 export {openDeviceSettings} from '@/services/device';
 export {dropItem as discardReport};
@@ -63,8 +63,10 @@ export const submitDraft = async (task) => {
     const draft = draftOf(task);
     checkInput(reportInput, {taskId: task.id, memo: draft.memo, attachmentIds: draft.files.map((file) => file.id)});
     if (task.status === 'todo') queueComplete(task);
+    // Its id is its Idempotency-Key. A copy of the draft may have been sent before, and the server would ignore a repeat.
+    const report = newItem(task, {type: 'report', memo: draft.memo, files: draft.files});
     // The report is queued in memory even when the device cannot store it.
-    await putItem({...draft, state: 'waiting', seq: nextSeq()}).finally(() => void sendQueued(task.id));
+    await replaceItem(draft, report).finally(() => void sendQueued(task.id));
 };
 
 export const retryUpload = async ({id}) => {

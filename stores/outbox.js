@@ -3,9 +3,18 @@ import {useMemo} from 'react';
 import {useShallow} from 'zustand/react/shallow';
 import {checkSubItem, complete, isOpen} from '@/domain/tasks';
 import {newId} from '@/services/ids';
+import {onStoredByOtherTab} from '@/services/otherTabs';
 import {showFailure} from './feedback';
 import {sendQueued, stopSending} from './outboxSender';
-import {isQueued, loadItems, nextSeq, putItem, unloadItems, useOutbox} from './outboxStore';
+import {isQueued, loadItems, nextSeq, putItem, reloadItem, unloadItems, useOutbox} from './outboxStore';
+
+const TAKE_OVER_MS = 30_000;
+
+onStoredByOtherTab(async (key) => {
+    const item = await reloadItem(key);
+    // That tab sends it, unless it is closed first.
+    if (item?.state === 'waiting') setTimeout(sendQueued, TAKE_OVER_MS, item.taskId);
+});
 
 export const openOutbox = async (membershipId) => {
     await loadItems(membershipId);

@@ -4,7 +4,17 @@ import {isServerReachable} from '@/services/http';
 import {check, complete, report, uploadFile} from '@/services/tasks';
 import {useConnection} from './connection';
 import {showFailure} from './feedback';
-import {confirmTask, dropItem, isQueued, isStored, putItem, setProgress, useOutbox, whenStored} from './outboxStore';
+import {
+    confirmTask,
+    dropItem,
+    findItem,
+    isQueued,
+    isStored,
+    putItem,
+    setProgress,
+    useOutbox,
+    whenStored,
+} from './outboxStore';
 import {refreshSoon} from './queries';
 
 const SENDERS = {check, complete, report};
@@ -17,10 +27,10 @@ let lanes = new Map();
 
 const headOf = (taskId) => useOutbox.getState().items.find((item) => item.taskId === taskId && isQueued(item));
 
-const uploadNext = async (item, file, isOpen) => {
+const uploadNext = async (item, file, isWaiting) => {
     try {
-        const attachment = await uploadFile(file, (fraction) => isOpen() && setProgress(file.id, fraction));
-        if (isOpen())
+        const attachment = await uploadFile(file, (fraction) => isWaiting() && setProgress(file.id, fraction));
+        if (isWaiting())
             await putItem({
                 ...item,
                 files: item.files.map((other) => (other === file ? {...file, attachment} : other)),
@@ -30,9 +40,9 @@ const uploadNext = async (item, file, isOpen) => {
     }
 };
 
-const deliver = async (item, isOpen) => {
+const deliver = async (item, isWaiting) => {
     const reply = await SENDERS[item.type](item);
-    if (!isOpen()) return;
+    if (!isWaiting()) return;
     confirmTask(reply.task ?? reply);
     refreshSoon('tasks');
     await dropItem(item);
@@ -47,16 +57,16 @@ const refuse = (item, error) => {
 };
 
 /** Takes the item one step on. Returns false when the lane should wait before the next try. */
-const advance = async (item, lane, isOpen) => {
+const advance = async (item, lane, isWaiting) => {
     const file = item.files?.find((candidate) => !candidate.attachment);
     try {
-        await (file ? uploadNext(item, file, isOpen) : deliver(item, isOpen));
+        await (file ? uploadNext(item, file, isWaiting) : deliver(item, isWaiting));
         Object.assign(lane, {failures: 0, failedUploads: 0});
         return true;
     } catch (error) {
-        const isFailedUpload = file && isOpen() && (!isUnreachable(error) || (await isServerReachable()));
-        const wasSentElsewhere = error.code === 'file_lost' && isOpen() && !(await isStored(item));
-        if (!isOpen()) return true;
+        const isFailedUpload = file && isWaiting() && (!isUnreachable(error) || (await isServerReachable()));
+        const wasSentElsewhere = error.code === 'file_lost' && isWaiting() && !(await isStored(item));
+        if (!isWaiting()) return true;
         if (wasSentElsewhere) await dropItem(item);
         else if (isRefusal(error) || error.code === 'file_lost') await refuse(item, error);
         else if (isFailedUpload && (lane.failedUploads += 1) > UPLOAD_RETRIES)
@@ -73,7 +83,9 @@ const drain = async (taskId, lane) => {
         await whenStored();
         const item = headOf(taskId);
         if (!isOpen() || item?.state !== 'waiting' || !useConnection.getState().isOnline) return true;
-        if (!(await advance(item, lane, isOpen))) return false;
+        // Another browser tab may finish the item while this one's request is under way.
+        const isWaiting = () => isOpen() && findItem(item.id)?.state === 'waiting';
+        if (!(await advance(item, lane, isWaiting))) return false;
     }
 };
 

@@ -40,7 +40,18 @@ export const loadItems = async (membershipId) => {
     useOutbox.setState({...EMPTY, owner: {membershipId}, items: inOrder(items)});
 };
 
-/** False once another browser tab has sent the item. */
+/** Takes over what another browser tab stored or removed under this key. Gives the item, if it is one of this person's. */
+export const reloadItem = async (key) => {
+    const {owner} = useOutbox.getState();
+    const id = key.split('/').at(-1);
+    if (!owner || key !== keyOf({id})) return null;
+    const item = await inTurn(() => load(key));
+    if (useOutbox.getState().owner !== owner) return null;
+    useOutbox.setState({items: inOrder(others({id}).concat(item ?? []))});
+    return item;
+};
+
+/** False once another browser tab has sent the item, also when this one slept through that. */
 export const isStored = async (item) => Boolean(await load(keyOf(item)));
 
 export const unloadItems = () => useOutbox.setState(EMPTY);
@@ -53,6 +64,13 @@ export const putItem = (item) => {
     const key = keyOf(item);
     useOutbox.setState({items: inOrder([...others(item), item])});
     return inTurn(() => save(key, item));
+};
+
+/** Gives an item's place and files to another. The old record goes only once the new one is stored. */
+export const replaceItem = (old, item) => {
+    const [oldKey, key] = [old, item].map(keyOf);
+    useOutbox.setState({items: inOrder([...others(old), item])});
+    return inTurn(() => save(key, item).then(() => remove(oldKey)));
 };
 
 export const discardFiles = (files) =>

@@ -2,10 +2,11 @@ import {create} from 'zustand';
 import * as accounts from '@/services/accounts';
 import {keepAppOffline} from '@/services/appShell';
 import {observeHttp, startHttpSession} from '@/services/http';
+import {onStoredByOtherTab} from '@/services/otherTabs';
 import {forgetDownloads} from '@/services/remoteFiles';
 import {defaultAddress, IS_ADDRESS_EDITABLE} from '@/services/serverAddress';
 import {load, remove, save} from '@/services/storage';
-import {clearCache, openCache} from './cache';
+import {clearCache, closeCache, openCache} from './cache';
 import {restoreClock, setServerTime} from './clock';
 import {setOnline} from './connection';
 import {ask, clearFeedback} from './feedback';
@@ -26,15 +27,29 @@ const enter = async (account) => {
     useSession.setState({account});
 };
 
-/** The queue stays on the device, for this person's next sign-in. */
-const leave = async () => {
+const unload = () => {
     startHttpSession(useSession.getState().address);
     useSession.setState({account: null});
     closeOutbox();
+    closeCache();
     clearFeedback();
     forgetDownloads();
+};
+
+/** The queue stays on the device, for this person's next sign-in. */
+const leave = async () => {
+    unload();
     await Promise.all([remove('session'), clearCache()]);
 };
+
+// A browser's tabs sign in and out together.
+onStoredByOtherTab(async (key) => {
+    if (key !== 'session') return;
+    const account = await load(key);
+    if (account?.token === useSession.getState().account?.token) return;
+    unload();
+    if (account) await enter(account);
+});
 
 // A token that cannot be revoked now is gone from the device all the same.
 const revoke = (token) => accounts.revoke(useSession.getState().address, token).catch(() => {});
