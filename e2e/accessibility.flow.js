@@ -1,9 +1,24 @@
 import {assignTask, hire, reportTask, seoulIso} from '../testing/academy.js';
 import {drawWorksheet} from '../testing/pictures.js';
-import {button, expect, expectAccessible, heading, radio, tab, test, text} from './support/fixtures.js';
+import {
+    button,
+    checkbox,
+    expect,
+    expectAccessible,
+    group,
+    heading,
+    NETWORK_ERRORS,
+    pickFiles,
+    radio,
+    tab,
+    test,
+    text,
+} from './support/fixtures.js';
 
 const LONG =
     '중학교 2학년 심화반 기말고사 대비 서술형 문항 채점과 오답 노트 확인 후 학부모님께 결과 안내하기 띄어쓰기없이아주길게이어지는업무제목도있습니다';
+
+const OFFLINE_OR_REFUSED = new RegExp(`${NETWORK_ERRORS.source}|status of 404`);
 
 const PALETTES = {
     light: {isDark: false, isColourBlind: false},
@@ -28,7 +43,7 @@ const fillAcademy = async (director) => {
     for (const fields of [{}, yesterday, {dueAt: seoulIso('2027-03-20 18:00')}]) await assign(fields);
     await director.post(`/reports/${(await report(redo)).id}/review`, {result: 'redo', comment: LONG});
     await report(submitted);
-    return instructor;
+    return {instructor, redo};
 };
 
 for (const [name, palette] of Object.entries(PALETTES)) {
@@ -38,7 +53,7 @@ for (const [name, palette] of Object.entries(PALETTES)) {
         open,
     }, {outputDir}) => {
         test.slow();
-        const instructor = await fillAcademy(director);
+        const {instructor, redo} = await fillAcademy(director);
         const options = {language: 'ko', preferences: palette, viewport: {width: 320, height: 640}};
         let shots = 0;
         const check = async (page, shown) => {
@@ -55,10 +70,24 @@ for (const [name, palette] of Object.entries(PALETTES)) {
         await check(guest, button(guest, '로그인'));
         await visit(guest, button(guest, '코드로 참여'), heading(guest, '가입'));
 
-        const mine = await open(instructor, options);
+        const mine = await open(instructor, {...options, expectedErrors: OFFLINE_OR_REFUSED});
         await check(mine, heading(mine, '다가오는 업무'));
         await visit(mine, button(mine, LONG), heading(mine, '진행 기록'));
         await visit(mine, button(mine, '완료 보고'), text(mine, '2/10'));
+
+        await mine.context().setOffline(true);
+        await pickFiles(mine, '파일', [{name: `${LONG}.txt`, mimeType: 'text/plain', buffer: Buffer.from('text')}]);
+        await check(mine, text(mine, '3/10'));
+        await visit(mine, button(mine, '보고 보내기'), group(mine, /^보내지 못한 보고/));
+        await button(mine, '뒤로').click();
+        await visit(mine, checkbox(mine, LONG), mine.getByRole('img', {name: '전송 전'}));
+        await mine.route('**/attachments', (route) => route.abort());
+        await mine.context().setOffline(false);
+        await check(mine, button(mine, '확인하기'));
+        await visit(mine, button(mine, '확인하기'), button(mine, /^업로드 실패/));
+        await director.delete(`/tasks/${redo.id}`);
+        await mine.unrouteAll();
+        await visit(mine, button(mine, /^업로드 실패/), group(mine, /^보내지 못한 보고/).getByRole('alert'));
         await mine.goto('alerts');
         await check(mine, text(mine, LONG));
 
