@@ -4,7 +4,8 @@ import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {useColors} from '@/context/theme';
-import {showBanner} from '@/stores/feedback';
+import {resumeAttaching} from '@/stores/drafts';
+import {showBanner, showFailure} from '@/stores/feedback';
 import {onAlert} from '@/stores/notifications';
 import {onReminderTapped} from '@/stores/reminders';
 import {useAccount} from '@/stores/session';
@@ -29,6 +30,8 @@ const linkingFor = ({tabs, stack}) => ({
         screens: {...(tabs.length && {Tabs: {screens: pathsOf(tabs)}}), ...pathsOf(stack)},
     },
 });
+
+const handleReady = () => resumeAttaching((taskId) => navigationRef.navigate('Report', {taskId})).catch(showFailure);
 
 const RootNavigator = () => {
     const {t} = useTranslation();
@@ -63,6 +66,7 @@ const RootNavigator = () => {
             ref={navigationRef}
             linking={linking}
             theme={theme}
+            onReady={handleReady}
             documentTitle={{formatter: () => t('common.appName')}}
         >
             <Stack.Navigator screenOptions={{headerShown: false}}>

@@ -60,6 +60,7 @@ test('should keep a report with two photos through a kill and a cold start offli
     await page.context().setOffline(true);
     await button(page, 'Report completion').click();
     await field(page, 'Memo').fill('From the basement');
+    await page.evaluate(() => void (navigator.storage.persist = async () => (window.hasAskedToPersist = true)));
     const large = {width: 3000, height: 2000};
     await pickFiles(
         page,
@@ -73,6 +74,7 @@ test('should keep a report with two photos through a kill and a cold start offli
         ),
     );
     await expect(text(page, '2/10')).toBeVisible();
+    expect(await page.evaluate(() => window.hasAskedToPersist)).toBe(true);
     await button(page, 'Submit report').click();
     await expect(text(page, 'Waiting to send')).toBeVisible();
 

@@ -10,8 +10,12 @@ const blobOf = async (id) => (await get(id)) ?? Promise.reject(new Failure('file
 
 export const sizeOf = async (uri) => (await blobAt(uri)).size;
 
-// The bytes are copied, because a picked file's own blob dies when the original is moved.
-export const keep = async (id, uri) => set(id, new Blob([await (await blobAt(uri)).arrayBuffer()]));
+export const keep = async (id, uri) => {
+    // A browser that runs short of space clears sites that did not ask. It can be asked on HTTPS and on localhost.
+    navigator.storage?.persist();
+    // The bytes are copied, because a picked file's own blob dies when the original is moved.
+    await set(id, new Blob([await (await blobAt(uri)).arrayBuffer()]));
+};
 
 export const uriOf = async (id) => {
     if (!objectUrls.has(id)) objectUrls.set(id, URL.createObjectURL(await blobOf(id)));

@@ -1,6 +1,11 @@
 import {getDocumentAsync} from 'expo-document-picker';
 import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
-import {launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync} from 'expo-image-picker';
+import {
+    getPendingResultAsync,
+    launchCameraAsync,
+    launchImageLibraryAsync,
+    requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 import {Refusal} from '@/domain/errors';
 import {LIMITS} from '@/domain/limits';
 import {Failure} from './failure';
@@ -26,6 +31,9 @@ export const pick = async (source, room) => {
         throw new Failure(/permission/i.test(cause.code) ? 'permission_denied' : 'pick_failed', {cause});
     }
 };
+
+/** What the camera or the library gave after Android had closed the app behind it. It can be taken once. */
+export const takeStranded = async () => (await getPendingResultAsync())?.assets ?? [];
 
 const compress = async ({uri, width, height}) => {
     const context = ImageManipulator.manipulate(uri);

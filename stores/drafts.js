@@ -6,7 +6,7 @@ import {LIMITS} from '@/domain/limits';
 import {isOpen} from '@/domain/tasks';
 import {isRefusal} from '@/services/failure';
 import {newId} from '@/services/ids';
-import {keepPicked, pick} from '@/services/picker';
+import {keepPicked, pick, takeStranded} from '@/services/picker';
 import {fetchTask} from '@/services/tasks';
 import {showFailure} from './feedback';
 import {newItem, queueComplete} from './outbox';
@@ -39,14 +39,15 @@ export const removeFile = async (task, file) => {
     await discardFiles([file]);
 };
 
-/** Keeps every picked file that it can, and then throws why the first of the others failed. */
-export const attachFrom = async (task, source) => {
+const roomIn = (task) => LIMITS.attachments - draftOf(task).files.length;
+
+/** Keeps every file of the promised `picked` that it can, and then throws why the first of the others failed. */
+const attach = async (task, picked) => {
     const {owner} = useOutbox.getState();
-    const room = () => LIMITS.attachments - draftOf(task).files.length;
     const failures = [];
-    for (const asset of await pick(source, room())) {
+    for (const asset of await picked) {
         try {
-            if (room() <= 0) throw new Refusal('too_many_files', {max: LIMITS.attachments});
+            if (roomIn(task) <= 0) throw new Refusal('too_many_files', {max: LIMITS.attachments});
             const file = await keepPicked(asset);
             if (useOutbox.getState().owner !== owner) return discardFiles([file]);
             const draft = draftOf(task);
@@ -56,6 +57,20 @@ export const attachFrom = async (task, source) => {
         }
     }
     if (failures.length) throw failures[0];
+};
+
+export const attachFrom = (task, source) => {
+    // It becomes the newest draft, which is the one that `resumeAttaching` takes.
+    putItem({...draftOf(task), seq: nextSeq()}).catch(showFailure);
+    return attach(task, pick(source, roomIn(task)));
+};
+
+/** Android may close the app to make room for the camera. This attaches the photo after the restart, and calls `onFound(taskId)`. */
+export const resumeAttaching = async (onFound) => {
+    const draft = useOutbox.getState().items.findLast((item) => item.state === 'draft');
+    const assets = await takeStranded();
+    if (!assets.length || !draft) return;
+    await attach({id: draft.taskId, title: draft.title}, assets).finally(() => onFound(draft.taskId));
 };
 
 /** `task` has the queue laid over it. A todo task is completed first. */

@@ -48,11 +48,15 @@ const deliver = async (item, isWaiting) => {
     await dropItem(item);
 };
 
-const refuse = (item, error) => {
+const refuse = (item, error, file) => {
     showFailure(error, item.title);
     refreshSoon('tasks');
     return item.type === 'report'
-        ? putItem({...item, state: 'refused', error: {code: error.code, details: error.details}})
+        ? putItem({
+              ...item,
+              state: 'refused',
+              error: {code: error.code, details: {...error.details, fileName: file?.name}},
+          })
         : dropItem(item);
 };
 
@@ -68,7 +72,7 @@ const advance = async (item, lane, isWaiting) => {
         const wasSentElsewhere = error.code === 'file_lost' && isWaiting() && !(await isStored(item));
         if (!isWaiting()) return true;
         if (wasSentElsewhere) await dropItem(item);
-        else if (isRefusal(error) || error.code === 'file_lost') await refuse(item, error);
+        else if (isRefusal(error) || error.code === 'file_lost') await refuse(item, error, file);
         else if (isFailedUpload && (lane.failedUploads += 1) > UPLOAD_RETRIES)
             await putItem({...item, state: 'upload_failed'});
         else return false;

@@ -1,11 +1,11 @@
 import {readFileSync} from 'node:fs';
 import {screen, waitFor} from '@testing-library/react-native';
-import {requestCameraPermissionsAsync} from 'expo-image-picker';
+import {getPendingResultAsync, launchCameraAsync, requestCameraPermissionsAsync} from 'expo-image-picker';
 import {shareAsync} from 'expo-sharing';
 import {Linking} from 'react-native';
 import {LIMITS} from '@/domain/limits';
 import {assignTask, reportTask} from '@/testing/academy';
-import {goTo, launch, press, setUpApp, type} from '@/testing/jest/app';
+import {goTo, killAndReopen, launch, press, setUpApp, type} from '@/testing/jest/app';
 import {pathOf} from '@/testing/jest/fileSystem';
 import {interceptRequests, restoreRequests} from '@/testing/jest/network';
 import {willPickFiles, willPickPhoto} from '@/testing/jest/pickers';
@@ -49,6 +49,58 @@ it('should say when a photo cannot be compressed, and keep the draft', async () 
     await press('Photos');
     expect(await screen.findByText(/^broken.heic could not be compressed/)).toBeOnTheScreen();
     expectMemoKept();
+});
+
+it('should attach a photo to its own draft after Android closed the app behind the camera', async () => {
+    const task = await openForm();
+    await press('Back');
+    const other = await assignTask(world.director, world.instructor, {title: 'Another'});
+    await goTo('Report', {taskId: other.id});
+    await type('Memo', 'A later draft');
+    await press('Back');
+
+    await goTo('Report', {taskId: task.id});
+    requestCameraPermissionsAsync.mockResolvedValueOnce({granted: true});
+    launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
+    await press('Camera');
+    willPickPhoto({picker: getPendingResultAsync, fileName: 'board.jpg', width: 800, height: 600, content: PICTURE});
+    await killAndReopen(world.instructor);
+
+    await screen.findByText('board.jpg');
+    await press('Submit report');
+    await screen.findByText('Submitted');
+    expect((await world.director.get(`/tasks/${task.id}`)).reports).toMatchObject([
+        {memo: 'Kept', attachments: [{name: 'board.jpg'}]},
+    ]);
+});
+
+it('should neither submit nor pick again while a photo is being compressed', async () => {
+    await openForm();
+    willPickPhoto({width: 100, height: 100, render: () => new Promise(() => {})});
+    await press('Photos');
+    for (const name of ['Camera', 'Files', 'Submit report']) expect(screen.getByRole('button', {name})).toBeDisabled();
+});
+
+it('should name the file that the server refused, and send the report without it', async () => {
+    const task = await openForm();
+    willPickFiles([
+        {name: 'whole.png', content: PICTURE},
+        {name: 'cut.png', content: PICTURE.subarray(0, 200)},
+    ]);
+    await press('Files');
+    await screen.findByText('2/10');
+    await press('Submit report');
+    await press('Open Unsent');
+    expect(await screen.findByLabelText(/^Unsent report/)).toHaveTextContent(/cut\.png\s*This photo is damaged/);
+
+    await press('Edit and resend');
+    await press('Remove cut.png');
+    await press('Submit report');
+    await waitFor(async () =>
+        expect((await world.director.get(`/tasks/${task.id}`)).reports).toMatchObject([
+            {memo: 'Kept', attachments: [{name: 'whole.png'}]},
+        ]),
+    );
 });
 
 it('should refuse a file one byte over the limit without a request, and keep the others', async () => {

@@ -1,12 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {act, cleanup, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {startHttpSession} from '@/services/http';
-import {closeOutbox, queueCheck} from '@/stores/outbox';
-import {useOutbox, whenStored} from '@/stores/outboxStore';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {queueCheck} from '@/stores/outbox';
+import {useOutbox} from '@/stores/outboxStore';
 import {queryClient, refresh} from '@/stores/queries';
-import {useSession} from '@/stores/session';
 import {assignTask, PASSWORD} from '@/testing/academy';
-import {goTo, launch, press, setUpApp, type} from '@/testing/jest/app';
+import {goTo, killAndReopen, launch, press, setUpApp, type} from '@/testing/jest/app';
 import {interceptRequests, restoreRequests} from '@/testing/jest/network';
 import {willPickFiles} from '@/testing/jest/pickers';
 
@@ -22,16 +20,6 @@ afterEach(restoreRequests);
 
 const goOffline = () => interceptRequests(() => 'droppedRequest');
 const stored = () => world.director.get(`/tasks/${task.id}`);
-
-const killAndReopen = async () => {
-    await whenStored();
-    cleanup();
-    closeOutbox();
-    startHttpSession('');
-    queryClient.clear();
-    useSession.setState({isReady: false, account: null});
-    await launch(world.instructor);
-};
 
 const report = async (memo, files = []) => {
     await press('Report completion');
@@ -78,7 +66,7 @@ it('should open from the cache after a kill, and upload both files once online',
         {name: 'a.txt', content: 'one'},
         {name: 'b.txt', content: 'two'},
     ]);
-    await killAndReopen();
+    await killAndReopen(world.instructor);
 
     expect(await screen.findByText('Waiting to send')).toBeOnTheScreen();
     expect(screen.queryByText('Submitted')).not.toBeOnTheScreen();
@@ -92,9 +80,26 @@ it('should open from the cache after a kill, and upload both files once online',
 it('should keep a draft through a kill', async () => {
     await press('Report completion');
     await type('Memo', 'Half a thought');
-    await killAndReopen();
+    await killAndReopen(world.instructor);
     await press('Report completion');
     expect(await screen.findByLabelText('Memo')).toHaveDisplayValue('Half a thought');
+});
+
+it('should keep the draft when a full device cannot store the report', async () => {
+    await press('Report completion');
+    await type('Memo', 'No room');
+    goOffline();
+    await AsyncStorage.setItem.withImplementation(
+        () => Promise.reject(new Error('full')),
+        async () => {
+            await press('Submit report');
+            await screen.findAllByText(/^This could not be saved on the device/);
+        },
+    );
+    await killAndReopen(world.instructor);
+    restoreRequests();
+    await press('Report completion');
+    expect(await screen.findByLabelText('Memo')).toHaveDisplayValue('No room');
 });
 
 it('should retry an upload three times, hold up no other task, and go on when asked', async () => {

@@ -108,7 +108,7 @@ const ReportForm = ({task: stored}) => {
                             icon={icon}
                             label={t(`report.${source}`)}
                             isBusy={busySource === source}
-                            isDisabled={files.length >= LIMITS.attachments}
+                            isDisabled={Boolean(busySource) || files.length >= LIMITS.attachments}
                             onPress={() => attach(source)}
                         />
                     ))}

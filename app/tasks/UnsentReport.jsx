@@ -43,7 +43,9 @@ const UnsentReport = ({item}) => {
     return (
         <Card role="group" aria-label={t('unsent.report', {title})} stripe={isWaiting ? 'warning' : 'error'}>
             <AppText variant="strong">{isWaiting ? t('unsent.waiting') : title}</AppText>
-            {state === 'refused' && <Notice tone="error" message={formatError(error)} />}
+            {state === 'refused' && (
+                <Notice tone="error" title={error.details?.fileName} message={formatError(error)} />
+            )}
             {Boolean(memo) && <AppText selectable>{memo}</AppText>}
             <Attachments files={files} isQueued={state !== 'refused'} />
             {state === 'upload_failed' && (

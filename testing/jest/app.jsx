@@ -3,6 +3,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, cleanup, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
 import App from '@/app/App';
 import {navigationRef} from '@/app/RootNavigator';
+import {startHttpSession} from '@/services/http';
+import {closeCache} from '@/stores/cache';
+import {closeOutbox} from '@/stores/outbox';
+import {whenStored} from '@/stores/outboxStore';
 import {signOut, useSession} from '@/stores/session';
 import {createAcademy} from '../academy.js';
 import {startBackendProcess} from './backend';
@@ -42,6 +46,17 @@ export const launch = async ({url, token, user, academy, membership}) => {
     if (token) await AsyncStorage.setItem('session', JSON.stringify({token, user, academy, membership}));
     render(<App />);
     await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+};
+
+/** Starts the app again with nothing but what it stored. */
+export const killAndReopen = async (account) => {
+    await whenStored();
+    cleanup();
+    closeOutbox();
+    startHttpSession('');
+    closeCache();
+    useSession.setState({isReady: false, account: null});
+    await launch(account);
 };
 
 /** Waits for a control to show and be enabled, and presses it. */

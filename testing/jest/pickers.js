@@ -7,11 +7,11 @@ import {plantFile} from './fileSystem';
 export const willPickFiles = (files) =>
     getDocumentAsync.mockResolvedValueOnce({assets: files.map(({name, content}) => ({name, uri: plantFile(content)}))});
 
-/** The next library picker gives one photo. Returns the manipulator's context; `render` stands in for its work. */
-export const willPickPhoto = ({content, render, ...asset}) => {
+/** The next call of `picker` gives one photo. Returns the manipulator's context; `render` stands in for its work. */
+export const willPickPhoto = ({content, render, picker = launchImageLibraryAsync, ...asset}) => {
     const image = {release: jest.fn(), saveAsync: async () => ({uri: plantFile(content)})};
     const context = {resize: jest.fn(), release: jest.fn(), renderAsync: render ?? (async () => image)};
-    launchImageLibraryAsync.mockResolvedValueOnce({assets: [{uri: 'file:///library/photo', ...asset}]});
+    picker.mockResolvedValueOnce({assets: [{uri: 'file:///library/photo', ...asset}]});
     ImageManipulator.manipulate.mockReturnValueOnce(context);
     return context;
 };

@@ -24,6 +24,7 @@ jest.mock('expo-notifications', () => require('./notifications'));
 jest.mock('expo-crypto', () => ({getRandomBytes: require('node:crypto').randomBytes}));
 jest.mock('expo-localization', () => ({getLocales: jest.fn(() => [{languageCode: 'en'}])}));
 jest.mock('expo-image-picker', () => ({
+    getPendingResultAsync: jest.fn(async () => null),
     launchCameraAsync: jest.fn(),
     launchImageLibraryAsync: jest.fn(),
     requestCameraPermissionsAsync: jest.fn(),
