@@ -42,6 +42,14 @@ test('should show what was saved after two taps within one frame', async ({home:
     await expect(checkbox(card, 'Complete First')).toBeChecked();
 });
 
+test('should not wrap a label anew while its check is pending', async ({home: {page, card}}) => {
+    const before = await text(card, 'Collect').boundingBox();
+    await page.route('**/sub-items/*', () => {});
+    await checkbox(card, 'Collect').tap();
+    await expect(card.getByLabel('Pending')).toBeVisible();
+    expect(await text(card, 'Collect').boundingBox()).toEqual(before);
+});
+
 test('should scroll, and check nothing, when a swipe starts on a box', async ({home: {page, card, stored}}) => {
     const {x, y} = await checkbox(card, 'Record').boundingBox();
     await swipe(page, [x + 10, y + 10], -60);
