@@ -25,10 +25,20 @@ export const useRead = (queryKey, fetch, options) => useQuery({queryKey, queryFn
 
 export const pagesOf = (queryKey, fetchPage) => ({
     queryKey,
-    queryFn: ({pageParam}) => fetchPage({limit: PAGE_SIZE, cursor: pageParam ?? undefined}),
+    // Only when the signal is taken does a dropped refresh stop asking for its remaining pages.
+    queryFn: ({pageParam, signal: _signal}) => fetchPage({limit: PAGE_SIZE, cursor: pageParam ?? undefined}),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
 });
+
+/** A list asks once as its end nears, and refreshes may never pause, so the next page goes first and a refresh starts over. */
+const loadNextPage = async (queryKey, fetchNextPage) => {
+    const query = queryClient.getQueryCache().find({queryKey});
+    const isFetching = query?.state.fetchStatus === 'fetching';
+    if (isFetching && query.state.fetchMeta?.fetchMore) return;
+    await fetchNextPage();
+    if (isFetching) await invalidateAfterFetch(query);
+};
 
 /** A paged list. `fetchPage({limit, cursor})` gives `{items, nextCursor}`; `data` is the items so far. */
 export const usePages = (queryKey, fetchPage, options) => {
@@ -49,7 +59,7 @@ export const usePages = (queryKey, fetchPage, options) => {
         isFetching,
         refetch,
         hasMore: hasNextPage,
-        loadMore: () => hasNextPage && !isFetching && fetchNextPage(),
+        loadMore: () => hasNextPage && loadNextPage(queryKey, fetchNextPage),
     };
 };
 
