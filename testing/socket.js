@@ -21,5 +21,5 @@ export const listen = async (client) => {
     const flush = () => Promise.all([once(socket, 'pong'), socket.ping()]);
 
     await Promise.race([once(socket, 'message'), closed]);
-    return {messages, next, flush, closed, close: () => socket.close()};
+    return {messages, next, flush, closed, send: (text) => socket.send(text), close: () => socket.close()};
 };

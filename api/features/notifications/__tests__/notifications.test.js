@@ -18,6 +18,13 @@ test('should alert each side of the review loop, newest first', async (t) => {
     assert.deepEqual(await colleague.all('/notifications'), []);
 });
 
+test('should answer a ping on the socket, and ignore any other message', async (t) => {
+    const socket = await listen((await sceneFor(t)).instructor);
+    for (const message of ['not JSON', 'null', '{"type":"other"}', '{"type":"ping"}']) socket.send(message);
+    await socket.flush();
+    assert.deepEqual(socket.messages, [{type: 'ready'}, {type: 'pong'}]);
+});
+
 test('should push what it stores, and nothing for an edit or a refused write', async (t) => {
     const {director, colleague} = await sceneFor(t);
     const socket = await listen(colleague);
