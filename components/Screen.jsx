@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import PropTypes from 'prop-types';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -12,13 +13,29 @@ import OfflineBanner from './OfflineBanner';
 /**
  * A page: header band, scrolling body and a footer that stays above the keyboard.
  * `isRoot` pages (tabs, sign-in) have no Back. `heading` replaces the title, and `band` goes below it.
+ * When `topKey` changes, the body scrolls to its top. A `key` would do that too, but close any open sheet.
  */
-const Screen = ({title, heading, actions, band, footer, isRoot = false, isScrolling = true, onBack, children}) => {
+const Screen = ({
+    title,
+    heading,
+    actions,
+    band,
+    footer,
+    isRoot = false,
+    isScrolling = true,
+    topKey,
+    onBack,
+    children,
+}) => {
     const {t} = useTranslation();
     const styles = useStyles(makeStyles);
     const insets = useSafeAreaInsets();
     const navigation = useNavigation();
     const bottom = isRoot ? 0 : insets.bottom;
+    const body = useRef(null);
+    useEffect(() => {
+        if (topKey) body.current?.scrollTo({y: 0, animated: false});
+    }, [topKey]);
 
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.page}>
@@ -43,6 +60,7 @@ const Screen = ({title, heading, actions, band, footer, isRoot = false, isScroll
             <OfflineBanner />
             {isScrolling ? (
                 <ScrollView
+                    ref={body}
                     tabIndex={0}
                     keyboardShouldPersistTaps="handled"
                     contentContainerStyle={[styles.content, !footer && {paddingBottom: SPACE.gutter + bottom}]}
@@ -65,6 +83,7 @@ Screen.propTypes = {
     footer: PropTypes.node,
     isRoot: PropTypes.bool,
     isScrolling: PropTypes.bool,
+    topKey: PropTypes.string,
     onBack: PropTypes.func,
     children: PropTypes.node,
 };

@@ -27,17 +27,13 @@ const rowsFor = (text) =>
           )
         : undefined;
 
-/** The conversation's last channel, where the academy has it set up. */
-const usualChannel = (contact) => {
-    const usable = channelsOf(contact).filter((channel) => contact.channelsSetUp.includes(channel));
-    return usable.find((channel) => channel === contact.lastMessage?.channel) ?? usable[0];
-};
-
-const Composer = ({contact}) => {
+/** It starts on the conversation's last channel, where the academy has that set up. */
+const Composer = ({contact, onAddAddress}) => {
     const {t, i18n} = useTranslation();
     const channels = channelsOf(contact);
-    const [chosen, setChosen] = useState(() => usualChannel(contact));
-    const channel = channels.includes(chosen) ? chosen : channels[0];
+    const usable = channels.filter((name) => contact.channelsSetUp.includes(name));
+    const [chosen, setChosen] = useState(usable.find((name) => name === contact.lastMessage?.channel) ?? usable[0]);
+    const channel = channels.includes(chosen) ? chosen : (usable[0] ?? channels[0]);
 
     // What was typed while the message was on its way stays.
     const handleSent = (sent) => {
@@ -54,6 +50,12 @@ const Composer = ({contact}) => {
     const body = useWatch({control: form.control, name: 'body'});
     useLeaveGuard(form);
 
+    if (!channel)
+        return (
+            <Notice message={t('parents.addressHint')}>
+                <Button variant="plain" isCompact label={t('parents.addAddress')} onPress={onAddAddress} />
+            </Notice>
+        );
     return (
         <>
             {Boolean(form.error) && <Notice tone="error" message={form.error} />}
@@ -91,7 +93,7 @@ const Composer = ({contact}) => {
     );
 };
 
-Composer.propTypes = {contact: PropTypes.object.isRequired};
+Composer.propTypes = {contact: PropTypes.object.isRequired, onAddAddress: PropTypes.func.isRequired};
 
 const styles = StyleSheet.create({row: {alignItems: 'flex-end'}, input: {minHeight: 44, maxHeight: 132}});
 

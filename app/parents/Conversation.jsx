@@ -2,13 +2,10 @@ import PropTypes from 'prop-types';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppText from '@/components/AppText';
-import Button from '@/components/Button';
 import Column from '@/components/Column';
 import IconButton from '@/components/IconButton';
 import LoadingScreen from '@/components/LoadingScreen';
-import Notice from '@/components/Notice';
 import Screen from '@/components/Screen';
-import {channelsOf} from '@/domain/messages';
 import {useContact, useThread} from '@/stores/parents';
 import Composer from './Composer';
 import ContactSheet from './ContactSheet';
@@ -42,15 +39,7 @@ const Conversation = ({navigation, route}) => {
                 </Column>
             }
             actions={<IconButton icon="create-outline" label={t('parents.edit')} onPress={edit} />}
-            footer={
-                channelsOf(contact).length ? (
-                    <Composer key={contact.id} contact={contact} />
-                ) : (
-                    <Notice message={t('parents.addressHint')}>
-                        <Button variant="plain" isCompact label={t('parents.addAddress')} onPress={edit} />
-                    </Notice>
-                )
-            }
+            footer={<Composer key={contact.id} contact={contact} onAddAddress={edit} />}
         >
             <Thread messages={messages} />
             {isEditing && (

@@ -35,10 +35,10 @@ const InstructorDetail = ({route}) => {
             [t('roster.joined'), joinedAt && formatDate(dateOf(joinedAt), 'fullDate')],
         ].filter(([, value]) => value);
 
-        // The key takes the page back to its top, where a removal's handover is offered.
+        // A removal is made at the page's end, and its handover is offered at the top.
         return (
             <Screen
-                key={standing}
+                topKey={standing}
                 title={member.displayName}
                 footer={
                     standing === 'waiting' && (

@@ -65,6 +65,21 @@ it('should ask before a typed message is lost', async () => {
     await expectScreen('Parents');
 });
 
+it('should keep a typed message while a colleague replaces the parent’s address', async () => {
+    const {director, instructor} = world;
+    const parent = await addParent(director, {email: null});
+    await launch(instructor);
+    await goTo('Conversation', {contactId: parent.id});
+    await type('Message', '쓰는 중');
+
+    await director.patch(`/parents/${parent.id}`, {phone: null});
+    await screen.findByRole('button', {name: 'Add phone or e-mail'});
+    expect(screen.queryByRole('button', {name: 'Send'})).toBeNull();
+
+    await director.patch(`/parents/${parent.id}`, {email: 'mom@example.com'});
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('쓰는 중');
+});
+
 it('should show a colleague’s message live, folded when it is long', async () => {
     const parent = await addParent(world.director);
     await launch(world.instructor);

@@ -1,9 +1,12 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor, within} from '@testing-library/react-native';
 import {assignTask, joinWithCode} from '@/testing/academy';
 import {draftContract} from '@/testing/contracts';
 import {goTo, launch, press, setUpApp, type} from '@/testing/jest/app';
+import {interceptRequests, restoreRequests} from '@/testing/jest/network';
 
 const world = setUpApp();
+
+afterEach(restoreRequests);
 
 const pathOf = ({membership}) => `/members/${membership.id}`;
 
@@ -68,6 +71,43 @@ it('should list only that instructor’s contracts and tasks, and offer a handov
     await press('Remove instructor');
     expect(await screen.findByRole('button', {name: /hand.*over/i})).toBeOnTheScreen();
     expect((await director.get(pathOf(instructor))).status).toBe('inactive');
+});
+
+it('should keep a handover open when the roster learns of the removal after Home', async () => {
+    const {director, instructor, colleague} = world;
+    const task = await assignTask(director, instructor);
+    await openMember('Teacher Lee');
+    let release;
+    const held = new Promise((resolve) => (release = resolve));
+    interceptRequests(({url}) => (url === '/members' ? held : 'pass'));
+
+    await press('Remove instructor');
+    await screen.findByText('Remove Teacher Lee?');
+    await press('Remove instructor');
+    await press('Hand over Teacher Lee’s work');
+    await press('Teacher Park', 'radio');
+    release('pass');
+    await screen.findAllByText('Inactive');
+
+    const sheet = screen.getAllByLabelText('Hand over Teacher Lee’s work').at(-1);
+    fireEvent.press(within(sheet).getByRole('button', {name: 'Hand over'}));
+    await screen.findAllByText('Handed over to Teacher Park');
+    expect((await director.get(`/tasks/${task.id}`)).assigneeId).toBe(colleague.user.id);
+});
+
+it('should keep a typed pay when the invited instructor joins meanwhile', async () => {
+    const {director, backend} = world;
+    const invite = await director.post('/invites', {name: 'Teacher Choi'});
+    await openMember('Teacher Choi');
+    await press('Set pay');
+    await type('Amount (won)', '18,000');
+
+    await joinWithCode(backend.url, invite.code, {displayName: 'Teacher Choi'});
+    await screen.findByText('Remove instructor');
+
+    expect(screen.getByLabelText('Amount (won)')).toHaveDisplayValue('18,000');
+    await press('Save');
+    await screen.findByText('18,000 won an hour');
 });
 
 it('should decline one request from its page, and admit another from the Roster', async () => {
