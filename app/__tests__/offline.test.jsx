@@ -49,6 +49,7 @@ it('should keep a check when an older refresh arrives after it', async () => {
     await waitFor(() => expect(queryClient.getQueryData(['tasks', 'home']).today[0].version).toBe(2));
 
     goOffline();
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
     await act(async () =>
         queryClient.setQueryData(['tasks', 'home'], {
             ...older,
