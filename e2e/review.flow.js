@@ -75,6 +75,16 @@ test('should swipe and zoom photos full screen', async ({academy: {director, ins
     await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(900);
 });
 
+test('should show a photo from the file picker in the draft', async ({academy: {director, instructor}, open}) => {
+    const task = await assignTask(director, instructor);
+    const page = await open(instructor, {path: `tasks/${task.id}/report`});
+    await pickFiles(page, 'Files', [{name: 'sheet.jpg', mimeType: 'image/jpeg', buffer: await drawWorksheet()}]);
+    await expect(button(page, 'sheet.jpg').locator('img')).toHaveJSProperty('naturalWidth', 900);
+
+    await button(page, 'sheet.jpg').click();
+    await expect(page.getByRole('dialog').getByLabel('sheet.jpg')).toBeVisible();
+});
+
 test('should keep a Korean file name on screen and on download, and refuse a file one byte too large', async ({
     academy: {director, instructor},
     open,

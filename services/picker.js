@@ -12,6 +12,9 @@ import {Failure} from './failure';
 import {newId} from './ids';
 import {keep, sizeOf} from './localFiles';
 
+/** Every phone and browser can draw these, so a draft previews them. The server goes by the content. */
+const PREVIEWED_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
+
 const PICKERS = {
     async camera() {
         if (!(await requestCameraPermissionsAsync()).granted) throw new Failure('permission_denied');
@@ -63,5 +66,6 @@ export const keepPicked = async (asset) => {
 
     const id = newId();
     await keep(id, uri).catch(failWith('device_full'));
-    return {id, uploadKey: id, isLocal: true, name, sizeBytes, kind: isPhoto ? 'image' : 'file'};
+    const kind = isPhoto || PREVIEWED_TYPES.includes(asset.mimeType) ? 'image' : 'file';
+    return {id, uploadKey: id, isLocal: true, name, sizeBytes, kind};
 };

@@ -38,6 +38,28 @@ it('should shrink a photo along its long side, and send it as a JPEG by name', a
     ]);
 });
 
+it('should preview a photo from the file picker, and leave its kind to its content', async () => {
+    const task = await openForm();
+    willPickFiles([
+        {name: 'board.png', mimeType: 'image/png', content: PICTURE},
+        {name: 'misnamed.jpg', mimeType: 'image/jpeg', content: 'text'},
+        {name: 'scan.pdf', mimeType: 'application/pdf', content: 'x'},
+    ]);
+    await press('Files');
+    await screen.findByText('3/10');
+    await press('board.png');
+    await screen.findByText('1 / 2');
+    await press('Close');
+
+    await press('Submit report');
+    await screen.findByText('Submitted');
+    expect((await world.director.get(`/tasks/${task.id}`)).reports[0].attachments).toMatchObject([
+        {name: 'board.png', kind: 'image'},
+        {name: 'misnamed.jpg', kind: 'file'},
+        {name: 'scan.pdf', kind: 'file'},
+    ]);
+});
+
 it('should say when a photo cannot be compressed, and keep the draft', async () => {
     await openForm();
     willPickPhoto({

@@ -3,9 +3,11 @@ import {ImageManipulator} from 'expo-image-manipulator';
 import {launchImageLibraryAsync} from 'expo-image-picker';
 import {plantFile} from './fileSystem';
 
-/** The next file picker gives these files, each `{name, content}`. */
+/** The next file picker gives these files, each `{name, mimeType?, content}`. */
 export const willPickFiles = (files) =>
-    getDocumentAsync.mockResolvedValueOnce({assets: files.map(({name, content}) => ({name, uri: plantFile(content)}))});
+    getDocumentAsync.mockResolvedValueOnce({
+        assets: files.map(({content, ...asset}) => ({...asset, uri: plantFile(content)})),
+    });
 
 /** The next call of `picker` gives one photo. Returns the manipulator's context; `render` stands in for its work. */
 export const willPickPhoto = ({content, render, picker = launchImageLibraryAsync, ...asset}) => {
