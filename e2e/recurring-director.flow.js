@@ -7,6 +7,7 @@ import {
     expect,
     expectAccessible,
     field,
+    GONE,
     heading,
     radio,
     region,
@@ -14,9 +15,6 @@ import {
     test,
     text,
 } from './support/fixtures.js';
-
-// The open page hears of a deletion, and asks for the record once more.
-const GONE = {expectedErrors: /status of 404/};
 
 test('should create, edit, pause, resume and delete rules from the Recurring tab', async ({academy, open}) => {
     const page = await open(academy.director, {path: 'tasks', expectedErrors: /status of 40[04]/});

@@ -5,6 +5,7 @@ import {
     expect,
     field,
     fillIn,
+    GONE,
     group,
     radio,
     region,
@@ -58,7 +59,7 @@ test('should keep checks through an edit, ask before dropping one, and delete', 
 }) => {
     const task = await assignTask(director, instructor);
     await instructor.patch(`/tasks/${task.id}/sub-items/${task.subItems[1].id}`, {checked: true});
-    const page = await open(director, {path: `tasks/${task.id}`});
+    const page = await open(director, {path: `tasks/${task.id}`, ...GONE});
 
     await button(page, 'Edit').click();
     await field(page, 'Sub-item 2').fill('Mark in red');

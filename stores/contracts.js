@@ -2,7 +2,7 @@ import {contractFileName} from '@/domain/contracts';
 import {storePdf} from '@/services/contractPdf';
 import * as contracts from '@/services/contracts';
 import {openFile} from './files';
-import {queryClient, usePages, useRead, writing} from './queries';
+import {deleting, queryClient, usePages, useRead, writing} from './queries';
 
 const TOPICS = ['contracts'];
 const detailKey = (id) => ['contracts', 'detail', id];
@@ -25,11 +25,6 @@ export const generatePdf = changing(storePdf);
 export const sendContract = changing(contracts.send);
 export const agreeToContract = changing(contracts.agree);
 
-/** The draft's own screen is closing, so its detail is not fetched again. */
-export const deleteContract = writing(TOPICS, async (id, onDeleted) => {
-    await contracts.remove(id);
-    onDeleted();
-    queryClient.removeQueries({queryKey: detailKey(id)});
-});
+export const deleteContract = deleting(TOPICS, detailKey, contracts.remove);
 
 export const openPdf = (contract) => openFile({blobUrl: contract.pdfUrl, name: contractFileName(contract)});

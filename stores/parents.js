@@ -1,6 +1,6 @@
 import {keepPreviousData} from '@tanstack/react-query';
 import * as parents from '@/services/parents';
-import {queryClient, usePages, useRead, writing} from './queries';
+import {deleting, usePages, useRead, writing} from './queries';
 
 const TOPICS = ['parents'];
 const contactKey = (id) => ['parents', 'contact', id];
@@ -19,13 +19,7 @@ export const useThread = (id) => usePages([...contactKey(id), 'thread'], (page) 
 
 export const createContact = writing(TOPICS, parents.create);
 export const updateContact = writing(TOPICS, parents.update);
-
-/** The conversation is closing, so it is not fetched again. */
-export const deleteContact = writing(TOPICS, async (id, onDeleted) => {
-    await parents.remove(id);
-    onDeleted();
-    queryClient.removeQueries({queryKey: contactKey(id)});
-});
+export const deleteContact = deleting(TOPICS, contactKey, parents.remove);
 
 export const sendMessage = writing(TOPICS, parents.send);
 export const resendMessage = writing(TOPICS, parents.resend);

@@ -66,8 +66,10 @@ export const usePages = (queryKey, fetchPage, options) => {
 const queriesOf = (topics) =>
     queryClient.getQueryCache().findAll({predicate: ({queryKey}) => !topics.length || topics.includes(queryKey[0])});
 
+const beingDeleted = new Set();
+
 const invalidate = (query, cancelRefetch) =>
-    queryClient.invalidateQueries({predicate: (other) => other === query}, {cancelRefetch});
+    queryClient.invalidateQueries({predicate: (other) => other === query && !beingDeleted.has(query)}, {cancelRefetch});
 
 const outdated = new Set();
 
@@ -100,3 +102,22 @@ export const writing =
             refresh(...topics);
         }
     };
+
+/**
+ * Wraps the deletion of what a screen shows; `onDeleted` closes that screen. The live event can arrive
+ * before the reply, so the queries under `keyOf(id)` rest meanwhile, or the screen would show an error.
+ */
+export const deleting = (topics, keyOf, remove) =>
+    writing(topics, async (id, onDeleted) => {
+        const filter = {queryKey: keyOf(id)};
+        const queries = queryClient.getQueryCache().findAll(filter);
+        queries.forEach((query) => beingDeleted.add(query));
+        try {
+            await queryClient.cancelQueries(filter);
+            await remove(id);
+            onDeleted();
+            queryClient.removeQueries(filter);
+        } finally {
+            queries.forEach((query) => beingDeleted.delete(query));
+        }
+    });

@@ -6,7 +6,7 @@ import {useClock, useToday} from './clock';
 import {useIsOnline} from './connection';
 import {rescueDrafts} from './drafts';
 import {confirmTask} from './outboxStore';
-import {pagesOf, queryClient, usePages, useRead, writing} from './queries';
+import {deleting, pagesOf, queryClient, usePages, useRead, writing} from './queries';
 import {useAccount} from './session';
 
 const HOME = ['tasks', 'home'];
@@ -73,13 +73,7 @@ export const useTask = (id) => {
 
 export const createTask = writing(TOPICS, tasks.create);
 export const updateTask = writing(TOPICS, tasks.update);
-
-/** The task's own screen is closing, so its detail is not fetched again. */
-export const deleteTask = writing(TOPICS, async (id, onDeleted) => {
-    await tasks.remove(id);
-    onDeleted?.();
-    queryClient.removeQueries({queryKey: detailKey(id)});
-});
+export const deleteTask = deleting(TOPICS, detailKey, tasks.remove);
 
 /** Decides on a report, and gives the id of the next task that waits for review. */
 export const reviewReport = writing(TOPICS, async (report, decision) => {

@@ -8,6 +8,9 @@ export {expect};
 
 export const NETWORK_ERRORS = /ERR_INTERNET_DISCONNECTED|ERR_FAILED|WebSocket connection/;
 
+/** For a page that deletes a record: a fetch of it that is under way may reach the server afterwards. */
+export const GONE = {expectedErrors: /status of 404/};
+
 /**
  * - `backend`: the real one, with a clock that the flow sets; `backendOptions` go to it.
  * - `academy`: API clients for its `director`, `instructor` and `colleague`.
