@@ -1,4 +1,4 @@
-import {assignTask} from '../testing/academy.js';
+import {assignTask, seoul, START} from '../testing/academy.js';
 import {drawWorksheet} from '../testing/pictures.js';
 import {
     button,
@@ -150,9 +150,8 @@ test('should keep a quiet socket, and replace one that died without closing', as
     academy: {director, instructor},
     open,
 }) => {
-    const page = await open(instructor);
+    const page = await open(instructor, {fakeTime: seoul(START)});
     const lines = [];
-    await page.clock.install();
     await page.routeWebSocket('**/ws', (socket) => {
         const line = {isCut: false, heard: []};
         lines.push(line);

@@ -26,9 +26,11 @@ test('should roll over at Seoul’s midnight and show the 09:00 to-do, in Los An
 }) => {
     await setRule(academy.director, academy.instructor);
     await backend.advance('2027-03-01 23:50');
-    const page = await open(academy.instructor, {timezoneId: 'America/Los_Angeles'});
-    await page.clock.install({time: seoul('2027-03-01 23:50')});
-    await page.reload();
+    const page = await open(academy.instructor, {
+        timezoneId: 'America/Los_Angeles',
+        fakeTime: seoul('2027-03-01 23:50'),
+    });
+    await page.waitForLoadState('networkidle');
     await expect(heading(page, 'Mon 1 Mar 2027')).toBeVisible();
     await expect(group(region(page, 'Today'), TITLE)).toBeVisible();
 

@@ -1,4 +1,4 @@
-import {assignTask, PASSWORD} from '../testing/academy.js';
+import {assignTask, PASSWORD, seoul, START} from '../testing/academy.js';
 import {
     button,
     expect,
@@ -17,7 +17,7 @@ import {
 const test = base.extend({
     async begun({academy: {director, instructor}, open}, use) {
         const task = await assignTask(director, instructor);
-        const first = await open(instructor, {expectedErrors: NETWORK_ERRORS});
+        const first = await open(instructor, {fakeTime: seoul(START), expectedErrors: NETWORK_ERRORS});
         await button(first, 'Report completion').click();
         await field(first, 'Memo').fill('Begun');
         const reports = async () =>
@@ -68,7 +68,6 @@ test('should send a new report from a tab that slept through the first round', a
 });
 
 test('should send a report that waits from a tab that was closed', async ({begun: {first, reports}}) => {
-    await first.clock.install();
     const second = await openTab(first, '');
     await second.waitForLoadState('networkidle');
     await attach(first, 'a.txt');

@@ -17,12 +17,13 @@ export const launchOptions = {
 
 /**
  * A phone-sized page of the app, in a browser context of its own, signed in as the API client
- * `account` when that has a token. Other options go to the context.
+ * `account` when that has a token. `fakeTime` starts a clock that `page.clock` moves. Other
+ * options go to the context.
  */
 export const openPhone = async (
     browser,
     account,
-    {path: screen = '', language = 'en', preferences, ...options} = {},
+    {path: screen = '', language = 'en', preferences, fakeTime, ...options} = {},
 ) => {
     const {url, token, user, academy, membership} = account;
     const stored = Object.entries({session: token && {token, user, academy, membership}, preferences}).filter(
@@ -43,6 +44,8 @@ export const openPhone = async (
         },
         ...options,
     });
+    // Before the app loads: a page that runs while the clock is being installed reads 1970.
+    if (fakeTime) await context.clock.install({time: fakeTime});
     const page = await context.newPage();
     const errors = [];
     context.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
