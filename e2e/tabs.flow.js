@@ -15,9 +15,10 @@ import {
 
 /** `first` is an instructor's tab with a draft for `task`, and `reports()` gives the memo and file names of each that the server has. */
 const test = base.extend({
-    async begun({academy: {director, instructor}, open}, use) {
+    fakeTime: [null, {option: true}],
+    async begun({academy: {director, instructor}, open, fakeTime}, use) {
         const task = await assignTask(director, instructor);
-        const first = await open(instructor, {fakeTime: seoul(START), expectedErrors: NETWORK_ERRORS});
+        const first = await open(instructor, {fakeTime, expectedErrors: NETWORK_ERRORS});
         await button(first, 'Report completion').click();
         await field(first, 'Memo').fill('Begun');
         const reports = async () =>
@@ -67,17 +68,21 @@ test('should send a new report from a tab that slept through the first round', a
     await expect.poll(reports).toEqual([['Begun'], ['Second round', 'b.txt']]);
 });
 
-test('should send a report that waits from a tab that was closed', async ({begun: {first, reports}}) => {
-    const second = await openTab(first, '');
-    await second.waitForLoadState('networkidle');
-    await attach(first, 'a.txt');
-    await first.route('**/attachments', () => {});
-    await button(first, 'Submit report').click();
-    await expect(text(second, 'Waiting to send')).toBeVisible();
+test.describe(() => {
+    test.use({fakeTime: seoul(START)});
 
-    await first.close();
-    await second.clock.fastForward(30_000);
-    await expect.poll(reports).toEqual([['Begun', 'a.txt']]);
+    test('should send a report that waits from a tab that was closed', async ({begun: {first, reports}}) => {
+        const second = await openTab(first, '');
+        await second.waitForLoadState('networkidle');
+        await attach(first, 'a.txt');
+        await first.route('**/attachments', () => {});
+        await button(first, 'Submit report').click();
+        await expect(text(second, 'Waiting to send')).toBeVisible();
+
+        await first.close();
+        await second.clock.fastForward(30_000);
+        await expect.poll(reports).toEqual([['Begun', 'a.txt']]);
+    });
 });
 
 test('should leave nothing unsent when one tab overtakes another’s upload', async ({begun: {first, reports}}) => {
