@@ -3,7 +3,7 @@ const ACCENT = '#912238';
 export default {
     name: 'Academy Staff',
     slug: 'academy-staff',
-    version: '0.1.0',
+    version: '0.2.0',
     icon: './assets/icon.png',
     userInterfaceStyle: 'automatic',
     ios: {bundleIdentifier: process.env.APP_ID ?? 'com.example.academystaff', supportsTablet: true},

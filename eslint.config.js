@@ -1,3 +1,4 @@
+import {readdirSync} from 'node:fs';
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import {defineConfig, globalIgnores} from 'eslint/config';
@@ -23,6 +24,41 @@ const wall = (files, group, message) => ({
     rules: {'no-restricted-imports': ['error', {patterns: [{group, message}]}]},
 });
 
+const UNGUARDED_PRESS = {
+    selector: 'ImportSpecifier[imported.name=/^(Pressable|Touchable)/]',
+    message: 'Use Tap, which ignores the second tap of a double tap.',
+};
+
+/** The backend's features, lowest first. Each imports only those before it. */
+const FEATURES = [
+    'members',
+    'outgoing',
+    'notifications',
+    'attachments',
+    'tasks',
+    'work',
+    'schedule',
+    'rules',
+    'contracts',
+    'payroll',
+    'parents',
+    'home',
+    'staffing',
+    'accounts',
+    'postings',
+];
+
+const unplaced = readdirSync(new URL('api/features', import.meta.url)).find(
+    (name) => name !== 'index.js' && !FEATURES.includes(name),
+);
+if (unplaced) throw new Error(`Give api/features/${unplaced} its place in FEATURES, in eslint.config.js.`);
+
+const featureOrder = FEATURES.slice(0, -1).map((name, place) => ({
+    target: `api/features/${name}`,
+    from: FEATURES.slice(place + 1).map((higher) => `api/features/${higher}`),
+    message: 'Feature folders import one way.',
+}));
+
 export default defineConfig([
     globalIgnores(['dist', 'data', '.expo', '.cache', 'test-results', 'ios', 'android']),
     js.configs.recommended,
@@ -47,6 +83,11 @@ export default defineConfig([
         [...folders('services'), ...BACKEND, ...DEVICE],
         'Screens reach the network and the device through stores.',
     ),
+    {
+        files: ['app/**', 'components/**'],
+        ignores: ['components/Tap.jsx'],
+        rules: {'no-restricted-syntax': ['error', UNGUARDED_PRESS]},
+    },
     wall(['stores/**'], [...SCREENS, ...BACKEND, ...DEVICE], 'Stores use services and know no screens.'),
     wall(['services/**'], [...SCREENS, ...BACKEND, ...folders('stores')], 'Services know only the domain.'),
     wall(
@@ -54,6 +95,11 @@ export default defineConfig([
         [...SCREENS, ...folders('stores', 'services', 'helpers', 'testing'), '@/**'],
         'The backend shares only the domain with the app.',
     ),
+    {
+        files: ['api/features/**'],
+        ignores: ['**/__tests__/**'],
+        rules: {'import/no-restricted-paths': ['error', {basePath: import.meta.dirname, zones: featureOrder}]},
+    },
     wall(
         ['domain/**'],
         [...SCREENS, ...BACKEND, ...folders('stores', 'services'), '@/**', 'react*', 'kysely', 'node:*'],

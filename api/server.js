@@ -1,10 +1,8 @@
 import {once} from 'node:events';
 import {mkdir} from 'node:fs/promises';
 import {createServer} from 'node:http';
-import {DAY} from '../domain/time.js';
 import {createApp, messageClassesOf} from './app.js';
 import {openDatabase} from './db/index.js';
-import {removeOrphanFiles} from './features/attachments/cleanup.js';
 import {JOBS} from './features/index.js';
 import {openBus} from './gateways/bus.js';
 import {openChannels} from './gateways/channels.js';
@@ -69,11 +67,8 @@ export const startServer = async (settings, given) => {
     server.setTimeout(STALL_MS);
     const drain = drainable(server);
     const sockets = serveSockets({...services, server});
-    const upkeep = [
-        {name: 'ended sessions', everyMs: SESSION_CHECK_MS, create: () => sockets.closeEnded},
-        {name: 'orphan files', everyMs: DAY, create: () => (signal) => removeOrphanFiles(services, signal)},
-    ];
-    const jobs = createJobs([...JOBS, ...upkeep], services);
+    const endedSessions = {name: 'ended sessions', everyMs: SESSION_CHECK_MS, create: () => sockets.closeEnded};
+    const jobs = createJobs([...JOBS, endedSessions], services);
 
     const close = async () => {
         sockets.close();

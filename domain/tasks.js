@@ -37,7 +37,7 @@ export const complete = (task) => {
 export const submit = (task) => {
     requireOpen(task);
     if (task.status === 'todo') throw new Refusal('task_not_done');
-    return {status: 'submitted', redoComment: null};
+    return {status: 'submitted', redoComment: null, reportCount: task.reportCount + 1};
 };
 
 export const decide = (task, {result, comment, dueAt}) => {

@@ -69,3 +69,6 @@ const minuteOfDay = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(
 
 export const plannedMinutes = (shifts) =>
     shifts.reduce((sum, {start, end}) => sum + minuteOfDay(end) - minuteOfDay(start), 0);
+
+/** What an approval applies to. */
+export const figuresOf = ({clockIn, clockOut, breakMinutes}) => ({clockIn, clockOut, breakMinutes});

@@ -4,7 +4,8 @@ import {sql} from 'kysely';
 import {PASSWORD} from '../../testing/academy.js';
 import {PARENT} from '../../testing/parents.js';
 import {deliver, stage, unlimitedBackendFor} from '../../testing/routes/requests.js';
-import {CASES, MEMO} from '../../testing/routes/table.js';
+import {MEMO} from '../../testing/routes/cases/tools.js';
+import {CASES} from '../../testing/routes/table.js';
 import {listen} from '../../testing/socket.js';
 import {createLog} from '../log.js';
 

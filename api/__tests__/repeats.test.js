@@ -6,8 +6,9 @@ import {readTables} from '../../testing/scene.js';
 
 // Those under /auth have no token before, or none after.
 const WRITES = CASES.filter(({method, path}) => method !== 'GET' && !path.startsWith('/auth/'));
+const IDS_AND_COUNTS = /^{("\w+":("[\da-f-]{36}"|\d+),?)*}$/;
 
-test('should answer the repeat of any signed-in write with its first reply, and change nothing', async (t) => {
+test('should answer the repeat of any signed-in write with the same record, change nothing, and keep no text', async (t) => {
     const backend = await unlimitedBackendFor(t);
     for (const entry of WRITES) {
         await t.test(entry.name, async () => {
@@ -18,6 +19,7 @@ test('should answer the repeat of any signed-in write with its first reply, and 
             assert.ok(first.status < 300);
             assert.deepEqual([simultaneous, await send()], [first, first]);
             assert.deepEqual(await readTables(backend), after);
+            for (const row of after.write_keys) assert.match(row.split('|')[2], IDS_AND_COUNTS);
         });
     }
 });

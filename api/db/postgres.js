@@ -1,3 +1,4 @@
+import {Socket} from 'node:net';
 import {Kysely, PostgresDialect, sql} from 'kysely';
 import pg from 'pg';
 
@@ -20,13 +21,16 @@ export const openPostgres = (connectionString, log) => {
         connectionTimeoutMillis: 5000,
         idle_in_transaction_session_timeout: ABANDONED_TRANSACTION_MS,
     };
-    const pool = new pg.Pool(config);
-    pool.on('connect', (client) => {
-        // A broken connection also fails its query; an unheard `error` event would end the process.
-        client.on('error', () => {});
-        const {stream} = client.connection;
-        stream.on('timeout', () => stream.destroy());
-    });
+    const sockets = new Set();
+    let silenceMs = 0;
+    const newSocket = () => {
+        const socket = new Socket().setTimeout(silenceMs);
+        sockets.add(socket);
+        return socket.on('timeout', () => socket.destroy()).on('close', () => sockets.delete(socket));
+    };
+    const pool = new pg.Pool({...config, stream: newSocket});
+    // A broken connection also fails its query; an unheard `error` event would end the process.
+    pool.on('connect', (client) => client.on('error', () => {}));
     pool.on('error', ({code}) => log.warn({code}, 'An idle database connection was lost'));
     const read = new Kysely({dialect: new PostgresDialect({pool})});
 
@@ -49,7 +53,10 @@ export const openPostgres = (connectionString, log) => {
          * From now on, drops a connection that says nothing for `ms`. A cut network reports no error
          * for many minutes, and pg's own query timeout would hand the stuck connection out again.
          */
-        dropSilentConnections: (ms) => pool.on('acquire', (client) => client.connection.stream.setTimeout(ms)),
+        dropSilentConnections(ms) {
+            silenceMs = ms;
+            sockets.forEach((socket) => socket.setTimeout(ms));
+        },
         close: () => pool.end(),
     };
 };

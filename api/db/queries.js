@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {refusalAt, Refusal} from '../../domain/errors/index.js';
 
 export {v7 as newId} from 'uuid';
@@ -12,18 +13,24 @@ class Parameter {
 
 const parameters = new Proxy({}, {get: (_, name) => new Parameter(name)});
 
+const placeholders = new WeakMap();
+
+/** `?` or `$1`, which tells the two databases' SQL apart. */
+const placeholderOf = (db) => {
+    if (!placeholders.has(db)) placeholders.set(db, sql`${0}`.compile(db).sql);
+    return placeholders.get(db);
+};
+
 /**
  * Compiles a hot query once. `build(db, $)` uses `$.name` where a value goes; the result is
  * `(db, values) => rows`.
  */
 export const prepared = (build) => {
-    const compiled = new WeakMap();
+    const compiled = {};
     return async (db, values) => {
-        const executor = db.getExecutor();
-        if (!compiled.has(executor.adapter)) compiled.set(executor.adapter, build(db, parameters).compile());
-        const query = compiled.get(executor.adapter);
+        const query = (compiled[placeholderOf(db)] ??= build(db, parameters).compile());
         const bound = query.parameters.map((value) => (value instanceof Parameter ? values[value.name] : value));
-        return (await executor.executeQuery({...query, parameters: bound})).rows;
+        return (await db.executeQuery({...query, parameters: bound})).rows;
     };
 };
 

@@ -28,6 +28,11 @@ export const schemaTools = (db, kind) => {
             const layout = isNarrow && kind === 'sqlite' ? sql`without rowid` : sql``;
             return sql`create table ${sql.table(name)} (${sql.join(parts)}) ${layout}`.execute(db);
         },
+        /** `initial` is what the rows that exist get, and those of an insert that leaves the column out. */
+        addColumn: (table, name, spec, initial = null) =>
+            sql`alter table ${sql.table(table)} add column ${column([name, spec])} default ${sql.lit(initial)}`.execute(
+                db,
+            ),
         index: (table, columns, {unique = false, where} = {}) =>
             sql`create ${sql.raw(unique ? 'unique' : '')} index ${sql.id([table, ...columns].join('_'))}
                 on ${sql.table(table)} (${refs(columns)}) ${sql.raw(where ? `where ${where}` : '')}`.execute(db),

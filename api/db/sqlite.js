@@ -31,6 +31,8 @@ export const openSqlite = (file) => {
     handle.pragma('synchronous = FULL');
     handle.pragma('fullfsync = ON');
     handle.pragma('foreign_keys = ON');
+    // What is erased does not linger in the file's free pages.
+    handle.pragma('secure_delete = ON');
     // A savepoint copies each page that it changes, by default to a temporary file.
     handle.pragma('temp_store = MEMORY');
     handle.pragma(`wal_autocheckpoint = ${PAGES_PER_CHECKPOINT}`);

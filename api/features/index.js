@@ -2,21 +2,22 @@ import {sql} from 'kysely';
 import {HOUR} from '../../domain/time.js';
 import {forgetOldKeys} from '../http/idempotency.js';
 import accounts from './accounts/routes.js';
-import {removeUnusedUploads} from './attachments/cleanup.js';
+import attachmentJobs from './attachments/jobs.js';
 import attachments from './attachments/routes.js';
 import contracts from './contracts/routes.js';
 import home from './home/routes.js';
 import members from './members/routes.js';
 import notifications from './notifications/routes.js';
+import outgoingJobs from './outgoing/jobs.js';
+import outgoing from './outgoing/routes.js';
 import parentJobs from './parents/jobs.js';
 import parents from './parents/routes.js';
 import payroll from './payroll/routes.js';
 import postings from './postings/routes.js';
-import reports from './reports/routes.js';
-import closures from './rules/closureRoutes.js';
-import {createGenerator} from './rules/generator.js';
+import ruleJobs from './rules/jobs.js';
 import rules from './rules/routes.js';
 import schedule from './schedule/routes.js';
+import staffing from './staffing/routes.js';
 import tasks from './tasks/routes.js';
 import work from './work/routes.js';
 
@@ -34,25 +35,26 @@ const health = {
 export const ROUTES = [
     home,
     tasks,
-    reports,
     attachments,
     notifications,
     rules,
-    closures,
     accounts,
     members,
+    staffing,
     schedule,
     contracts,
     work,
     payroll,
     parents,
+    outgoing,
     postings,
     health,
 ].flat();
 
 export const JOBS = [
-    {name: 'generator', everyMs: 500, create: createGenerator},
-    {name: 'unused uploads', everyMs: HOUR, create: (services) => () => removeUnusedUploads(services)},
+    ruleJobs,
+    attachmentJobs,
+    outgoingJobs,
+    parentJobs,
     {name: 'old keys', everyMs: HOUR, create: (services) => () => forgetOldKeys(services)},
-    ...parentJobs,
-];
+].flat();

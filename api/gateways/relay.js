@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {Socket} from 'node:net';
 import {setTimeout as sleep} from 'node:timers/promises';
 
 const CHANNEL = 'academy_events';
@@ -38,6 +39,7 @@ export const openRelay = async ({database, log, deliver, reportGap, silenceMs}) 
     const self = randomUUID();
     const closing = new AbortController();
     let client = null;
+    let socket = null;
     let unsent = [];
     let hasDropped = false;
     let sending = null;
@@ -55,13 +57,18 @@ export const openRelay = async ({database, log, deliver, reportGap, silenceMs}) 
     };
 
     const connect = async () => {
-        const next = database.newClient({application_name: 'academy-staff events', query_timeout: silenceMs});
+        socket = new Socket();
+        const next = database.newClient({
+            application_name: 'academy-staff events',
+            query_timeout: silenceMs,
+            stream: () => socket,
+        });
         next.on('error', (err) => lose(next, err)).on('notification', joinPieces(self, receive));
         try {
             await next.connect();
             await next.query(`listen ${CHANNEL}`);
         } catch (error) {
-            next.connection.stream.destroy();
+            socket.destroy();
             throw error;
         }
         client = next;
@@ -82,7 +89,7 @@ export const openRelay = async ({database, log, deliver, reportGap, silenceMs}) 
     const lose = (lost, err) => {
         if (client !== lost) return;
         client = null;
-        lost.connection.stream.destroy();
+        socket.destroy();
         log.warn({err}, 'The connection for live events was lost');
         reconnecting = reconnect();
     };

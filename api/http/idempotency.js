@@ -1,3 +1,8 @@
+/**
+ * Makes a write count once per Idempotency-Key. A key is stored as a digest, with a receipt of ids and
+ * counts, so it holds nothing that a user wrote and nothing that an erasure has to find.
+ */
+import {hash} from 'node:crypto';
 import {Refusal, refusalAt} from '../../domain/errors/index.js';
 import {DAY, toIso} from '../../domain/time.js';
 import {prepared} from '../db/queries.js';
@@ -6,49 +11,60 @@ const KEPT_DAYS = 90;
 const KEYS_PER_DELETE = 500;
 const MOST_KEY_LENGTH = 255;
 
-const selectKey = prepared((db, $) =>
-    db
-        .selectFrom('idempotency_keys')
-        .select(['route', 'reply'])
-        .where('membershipId', '=', $.membershipId)
-        .where('key', '=', $.key),
-);
+// 132 bits.
+const digest = (text) => hash('sha256', text, 'base64url').slice(0, 22);
+
+const selectKey = prepared((db, $) => db.selectFrom('write_keys').select(['route', 'receipt']).where('id', '=', $.id));
 
 const insertKey = prepared((db, $) =>
-    db
-        .insertInto('idempotency_keys')
-        .values({membershipId: $.membershipId, key: $.key, route: $.route, reply: $.reply, createdAt: $.now}),
+    db.insertInto('write_keys').values({id: $.id, route: $.route, receipt: $.receipt, createdAt: $.now}),
 );
 
-/** Runs `work` once per Idempotency-Key, inside its transaction. A repeat gets the first reply. */
-export const oncePerKey = async ({db, caller, req, now}, work) => {
+/** The ids of one write rise, so the first and the last stand for a list. */
+const receiptOf = ({counts = []}, reply, tryNumber) => ({
+    id: reply?.id ?? reply?.items?.[0]?.id,
+    lastId: reply?.items?.at(-1)?.id,
+    tryNumber,
+    ...Object.fromEntries(counts.map((name) => [name, reply[name]])),
+});
+
+/** The record as it is now. One that is gone, or no longer the caller's to see, is only its id. */
+const replyFrom = async (route, ctx, {id, lastId, tryNumber = 1, ...counts}) => {
+    ctx.res.setHeader('Idempotency-Saved-Try', tryNumber);
+    if (!route.show) return route.counts && counts;
+    try {
+        return {...(await route.show(ctx, id, lastId)), ...counts};
+    } catch (error) {
+        if (error.status === 403 || error.status === 404) return {id, ...counts};
+        throw error;
+    }
+};
+
+/** Runs `work` inside the write's transaction, unless its key has been used. */
+export const oncePerKey = async (route, ctx, work) => {
+    const {db, caller, req, now} = ctx;
     const key = req.headers['idempotency-key'];
     if (!key) return work();
     if (key.length > MOST_KEY_LENGTH) throw refusalAt('Idempotency-Key', 'too_long', {max: MOST_KEY_LENGTH});
 
-    const entry = {membershipId: caller.membershipId, key, route: `${req.method} ${req.path}`};
+    const entry = {id: digest(`${caller.membershipId} ${key}`), route: digest(`${req.method} ${req.path}`)};
     const [earlier] = await selectKey(db, entry);
     if (earlier && earlier.route !== entry.route) throw new Refusal('key_reused');
-    if (earlier) return JSON.parse(earlier.reply) ?? undefined;
+    if (earlier) return replyFrom(route, ctx, JSON.parse(earlier.receipt));
 
     const reply = await work();
-    await insertKey(db, {...entry, reply: JSON.stringify(reply ?? null), now});
+    const receipt = receiptOf(route, reply, Number(req.headers['idempotency-try']) || undefined);
+    await insertKey(db, {...entry, receipt: JSON.stringify(receipt), now});
     return reply;
 };
 
 const deleteOldKeys = (db, before) =>
     db
-        .deleteFrom('idempotency_keys')
-        .where((eb) =>
-            eb(
-                eb.refTuple('membershipId', 'key'),
-                'in',
-                eb
-                    .selectFrom('idempotency_keys')
-                    .select(['membershipId', 'key'])
-                    .where('createdAt', '<', before)
-                    .limit(KEYS_PER_DELETE),
-            ),
+        .deleteFrom('write_keys')
+        .where(
+            'id',
+            'in',
+            db.selectFrom('write_keys').select('id').where('createdAt', '<', before).limit(KEYS_PER_DELETE),
         )
         .executeTakeFirst();
 

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {ERRORS} from '../../domain/errors/index.js';
 import {VERSION} from '../version.js';
+import {currentOf, expectedInput} from './expected.js';
 
 const jsonSchemaOf = (schema) => {
     const {$schema: _dialect, ...described} = z.toJSONSchema(schema, {io: 'input', unrepresentable: 'any'});
@@ -30,8 +31,9 @@ const parametersOf = ({query, access}, method, path) => {
 
 const FILE_FORM = {type: 'object', properties: {file: {type: 'string', contentMediaType: 'application/octet-stream'}}};
 
-const requestBodyOf = ({body, multipart}) => {
-    if (multipart) return {content: {'multipart/form-data': {schema: FILE_FORM}}};
+const requestBodyOf = (route) => {
+    if (route.multipart) return {content: {'multipart/form-data': {schema: FILE_FORM}}};
+    const body = currentOf(route) ? (route.body?.safeExtend(expectedInput.shape) ?? expectedInput) : route.body;
     return body && {required: !body.safeParse({}).success, content: asJson(jsonSchemaOf(body))};
 };
 

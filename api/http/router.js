@@ -5,6 +5,7 @@ import {LIMITS} from '../../domain/limits.js';
 import {toIso} from '../../domain/time.js';
 import {findCaller} from '../features/accounts/sessions.js';
 import {ACCESS} from './access.js';
+import {currentOf, expectedInput, requireExpected} from './expected.js';
 import {oncePerKey} from './idempotency.js';
 
 const PATH_PART = /^[\w-]{1,64}$/;
@@ -29,7 +30,7 @@ const authorize = async (route, req, db) => {
     return caller;
 };
 
-const handlerOf = (route, services) => async (req, res) => {
+const handlerOf = (route, services, takesExpected) => async (req, res) => {
     const db = services.database.read;
     const now = toIso(services.clock());
     res.setHeader('Server-Time', now);
@@ -37,7 +38,9 @@ const handlerOf = (route, services) => async (req, res) => {
     const caller = await authorize(route, req, db);
     if (!Object.values(req.params).every((part) => PATH_PART.test(part))) throw new Refusal('not_found');
     const query = route.query && checkInput(route.query, req.query);
-    const body = route.body && checkInput(route.body, await readBody(req, res));
+    const sent = (route.body || takesExpected) && (await readBody(req, res));
+    const body = route.body && checkInput(route.body, sent);
+    const expected = takesExpected && sent.expected !== undefined && checkInput(expectedInput, sent).expected;
 
     const ctx = {db, now, caller, params: req.params, query, body, req, res, services};
     const write = (work) =>
@@ -45,7 +48,10 @@ const handlerOf = (route, services) => async (req, res) => {
             // A sign-out or a removal may have come while the body was arriving.
             await authorize(route, req, transaction.db);
             const inside = {...ctx, ...transaction};
-            return oncePerKey(inside, () => work(inside));
+            return oncePerKey(route, inside, async () => {
+                if (expected) await requireExpected(route, inside, expected);
+                return work(inside);
+            });
         });
     const reply = await (route.write ? write(route.write) : route.handle(ctx, write));
 
@@ -59,11 +65,18 @@ const handlerOf = (route, services) => async (req, res) => {
  * one of:
  * - `write(ctx)`: one transaction under the academy's lock, once per Idempotency-Key;
  * - `handle(ctx, write)`: a read, or slow work (a hash, an upload) followed by `write(work)`.
+ *
+ * A write that replies also says how its repeat is answered:
+ * - `show(ctx, id, lastId)`: the record with the reply's id, or a list from its first to its last id. It refuses a
+ *   caller who may not see the record;
+ * - `counts`: the names of the reply's numbers that no record holds.
+ *
+ * `current(ctx)` gives the values that `expected` may name, where those are not `show`'s for the path's id.
  */
 export const mountRoutes = (app, routes, services) => {
     for (const route of routes) {
         if (route.access !== 'public' && !ACCESS[route.access]) throw new Error(`${route.route} names no access`);
         const [method, path] = route.route.split(' ');
-        app[method.toLowerCase()](path, handlerOf(route, services));
+        app[method.toLowerCase()](path, handlerOf(route, services, Boolean(currentOf(route))));
     }
 };

@@ -5,6 +5,11 @@ export default {
     signed_out: [401, 'Please sign in again.', '다시 로그인해 주세요.'],
     forbidden: [403, 'You are not allowed to do this.', '권한이 없습니다.'],
     not_found: [404, 'This no longer exists.', '삭제되었거나 없는 항목입니다.'],
+    changed: [
+        409,
+        'Someone changed this meanwhile, so nothing was saved. Check it and try again.',
+        '그사이 내용이 바뀌어 저장하지 않았습니다. 확인한 뒤 다시 시도해 주세요.',
+    ],
     key_reused: [409, 'This Idempotency-Key was used for another route.', '다른 요청에 이미 사용한 키입니다.'],
     body_too_large: [413, 'The request is over {max} KB.', '요청이 {max}KB를 넘습니다.'],
     too_often: [
@@ -56,90 +61,4 @@ export default {
     bad_cursor: [400, 'This cursor did not come from this list.', '목록을 새로 고쳐 주세요.'],
     end_before_start: [400, 'The end must come after the start.', '끝이 시작보다 뒤여야 합니다.'],
     phone_or_email: [400, 'Enter a phone number or an e-mail address.', '전화번호나 이메일 중 하나를 입력해 주세요.'],
-
-    // Accounts
-    email_taken: [
-        409,
-        'This e-mail already has an account. Sign in instead.',
-        '이미 가입한 이메일입니다. 로그인해 주세요.',
-    ],
-    wrong_credentials: [401, 'The e-mail or password is wrong.', '이메일 또는 비밀번호가 맞지 않습니다.'],
-    wrong_account_password: [
-        401,
-        'This e-mail already has an account. Enter its password.',
-        '이미 가입한 이메일입니다. 그 계정의 비밀번호를 입력해 주세요.',
-    ],
-    wrong_current_password: [400, 'The current password is wrong.', '현재 비밀번호가 맞지 않습니다.'],
-    bad_code: [400, 'A code has 6 letters and digits.', '코드는 영문과 숫자 6자리입니다.'],
-    unknown_code: [
-        400,
-        'This code is wrong, used or expired. Ask your director for a new one.',
-        '틀렸거나 이미 사용했거나 만료된 코드입니다. 원장님께 새 코드를 요청해 주세요.',
-    ],
-    already_member: [
-        409,
-        'You already belong to this academy. Sign in instead.',
-        '이미 이 학원에 가입되어 있습니다. 로그인해 주세요.',
-    ],
-    personal_invite_needed: [
-        403,
-        'Ask the director for a personal invite to rejoin.',
-        '다시 합류하려면 원장님께 개인 초대를 요청해 주세요.',
-    ],
-    not_admitted: [403, 'The director has not admitted you yet.', '아직 원장님의 승인을 기다리고 있습니다.'],
-    removed: [403, 'You are no longer on this academy’s staff.', '더 이상 이 학원 소속이 아닙니다.'],
-    owner_stays: [409, 'The academy’s owner cannot be removed.', '학원을 만든 원장은 내보낼 수 없습니다.'],
-    not_waiting: [409, 'This person is not waiting to be admitted.', '승인을 기다리는 사람이 아닙니다.'],
-    invite_used: [409, 'This invite is no longer open.', '이미 끝난 초대입니다.'],
-
-    // Tasks
-    assignee_inactive: [400, 'Choose an active member of the academy.', '재직 중인 강사를 선택해 주세요.'],
-    unknown_sub_item: [400, 'A sub-item does not belong to this task.', '이 업무에 없는 세부 항목입니다.'],
-    task_submitted: [
-        409,
-        'This task is waiting for review and cannot be changed.',
-        '검토를 기다리는 업무는 바꿀 수 없습니다.',
-    ],
-    task_accepted: [409, 'This task was accepted and is read-only.', '승인된 업무는 바꿀 수 없습니다.'],
-    task_not_done: [409, 'Complete the task before reporting it.', '업무를 먼저 완료한 뒤 보고해 주세요.'],
-    task_in_redo: [409, 'A redo was requested. Send a new report.', '보완 요청된 업무입니다. 다시 보고해 주세요.'],
-    not_assignee: [403, 'This task is assigned to someone else.', '다른 강사에게 배정된 업무입니다.'],
-    report_empty: [400, 'Add a memo or at least one attachment.', '메모를 쓰거나 파일을 하나 이상 첨부해 주세요.'],
-    comment_required: [400, 'Say what needs to be redone.', '보완할 내용을 적어 주세요.'],
-    already_reviewed: [409, 'This report was already reviewed.', '이미 검토한 보고입니다.'],
-
-    // Attachments
-    file_missing: [400, 'Send one file in the multipart field "file".', '파일을 하나 첨부해 주세요.'],
-    file_empty: [400, 'This file is empty.', '빈 파일입니다.'],
-    file_too_large: [413, 'A file can be at most {max} MB.', '파일은 {max}MB까지 첨부할 수 있습니다.'],
-    too_many_files: [
-        400,
-        'A report can have at most {max} attachments.',
-        '파일은 보고 하나에 {max}개까지 첨부할 수 있습니다.',
-    ],
-    image_too_large: [413, 'A photo can be at most {max} megapixels.', '사진은 {max}메가픽셀까지 첨부할 수 있습니다.'],
-    image_unreadable: [400, 'This photo is damaged and cannot be read.', '손상되어 읽을 수 없는 사진입니다.'],
-    attachment_unknown: [
-        400,
-        'An attachment is missing. Attach it again.',
-        '첨부 파일을 찾을 수 없습니다. 다시 첨부해 주세요.',
-    ],
-    attachment_not_yours: [403, 'Only its uploader can attach a file.', '직접 올린 파일만 첨부할 수 있습니다.'],
-    attachment_taken: [409, 'An attachment already belongs to another task.', '다른 업무에 이미 첨부한 파일입니다.'],
-
-    // Recurrence
-    date_passed: [400, 'Choose today or a later date.', '오늘 이후의 날짜를 선택해 주세요.'],
-    resume_too_early: [400, 'Choose a date after today.', '내일 이후의 날짜를 선택해 주세요.'],
-    not_a_rule_date: [400, 'The task does not repeat on that date.', '반복 요일이 아닌 날짜입니다.'],
-    date_settled: [
-        409,
-        'That day’s task already exists. Delete the task instead.',
-        '그날의 업무가 이미 만들어졌습니다. 업무를 삭제해 주세요.',
-    ],
-    closure_too_long: [400, 'A closure can cover at most {max} days.', '휴원은 한 번에 {max}일까지 정할 수 있습니다.'],
-    rule_needs_assignee: [
-        409,
-        'Give this recurring task to an active instructor first.',
-        '먼저 재직 중인 강사에게 배정해 주세요.',
-    ],
 };

@@ -1,13 +1,29 @@
+import accounts from './accounts.js';
+import attachments from './attachments.js';
 import contracts from './contracts.js';
 import core from './core.js';
 import parents from './parents.js';
 import payroll from './payroll.js';
 import postings from './postings.js';
+import rules from './rules.js';
 import schedule from './schedule.js';
+import tasks from './tasks.js';
 import work from './work.js';
 
 /** Every error by its stable code: `[HTTP status, English, Korean]`. */
-export const ERRORS = {...core, ...schedule, ...contracts, ...work, ...payroll, ...parents, ...postings};
+export const ERRORS = {
+    ...core,
+    ...accounts,
+    ...tasks,
+    ...attachments,
+    ...rules,
+    ...schedule,
+    ...contracts,
+    ...work,
+    ...payroll,
+    ...parents,
+    ...postings,
+};
 
 export const describeError = (code, params = {}, language = 'en') =>
     ERRORS[code][language === 'ko' ? 2 : 1].replace(/{(\w+)}/g, (_, name) =>

@@ -28,7 +28,6 @@ export const passwordInput = z.object({currentPassword: password(1), newPassword
 export const pushTokenInput = z.object({token: filled(500)});
 export const academyInput = z.object({name: name()});
 export const inviteInput = z.object({name: name(), phone: clearable(phone()), email: clearable(email())});
-export const handoverInput = z.object({assigneeId: id()});
 
 export const PAY_TYPES = ['hourly', 'monthly'];
 

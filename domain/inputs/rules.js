@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import {LIMITS} from '../limits.js';
+import {CONTENT_RULES} from '../taskFields.js';
 import {daysBetween} from '../time.js';
-import {clearable, date, failWith, filled, id, ids, text, timeOfDay, weekday} from './fields.js';
+import {clearable, date, failWith, filled, id, ids, timeOfDay, weekday} from './fields.js';
 
 const template = z.object({
-    title: filled(),
-    description: clearable(text()),
+    ...CONTENT_RULES,
     subItems: z.array(filled()).max(LIMITS.subItems).optional(),
 });
 
@@ -51,3 +51,5 @@ export const closureInput = z
         ({from, to}) => daysBetween(from, to) < LIMITS.closureDays,
         failWith('closure_too_long', {max: LIMITS.closureDays}, ['to']),
     );
+
+export const handoverInput = z.object({assigneeId: id()});

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {LIMITS} from '../limits.js';
+import {CONTENT_RULES} from '../taskFields.js';
 import {TASK_STATUSES} from '../tasks.js';
 import {clearable, date, failWith, filled, id, ids, instant, isDistinct, listQuery, text} from './fields.js';
 
@@ -9,8 +10,7 @@ const subItems = z
     .refine((items) => isDistinct(items.flatMap((item) => item.id ?? [])), failWith('repeated'));
 
 export const taskInput = z.object({
-    title: filled(),
-    description: clearable(text()),
+    ...CONTENT_RULES,
     assigneeId: id(),
     dueAt: instant(),
     subItems: subItems.optional(),

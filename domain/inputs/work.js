@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import {LONGEST_RECORD_HOURS} from '../work.js';
-import {date, id, ids, instant, listQuery, month, timeOfDay, weekday, wholeNumber} from './fields.js';
+import {id, ids, instant, listQuery, month, timeOfDay, weekday, wholeNumber} from './fields.js';
 
 const APPROVALS_PER_SAVE = 2000;
 
@@ -12,9 +12,6 @@ export const recordInput = z.object({
 });
 
 export const recordPatchInput = recordInput.extend({approved: z.boolean()}).partial();
-
-/** A record's times as a form holds them, before they are joined into instants. */
-export const recordTimesInput = z.object({date: date(), clockIn: timeOfDay(), clockOut: timeOfDay()});
 
 export const approvalInput = z.object({ids: ids(APPROVALS_PER_SAVE).min(1)});
 

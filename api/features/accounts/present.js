@@ -1,5 +1,5 @@
 import {isDirector} from '../../http/access.js';
-import {loadMember, presentMembers} from '../members/queries.js';
+import {showMember} from '../members/present.js';
 
 export const presentUser = async (db, userId) => {
     const user = await db
@@ -28,5 +28,5 @@ export const presentAcademy = async ({db, caller}) => {
 export const presentAccount = async (ctx) => ({
     user: await presentUser(ctx.db, ctx.caller.userId),
     academy: await presentAcademy(ctx),
-    membership: (await presentMembers(ctx, [await loadMember(ctx, ctx.caller.membershipId)]))[0],
+    membership: await showMember(ctx, ctx.caller.membershipId),
 });

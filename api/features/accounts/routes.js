@@ -10,10 +10,12 @@ import {
 } from '../../../domain/inputs/accounts.js';
 import {updateRow} from '../../db/queries.js';
 import {changed, toStaff} from '../../gateways/events.js';
-import {newCode} from './codes.js';
+import {newCode} from '../members/codes.js';
 import {presentAcademy, presentAccount, presentUser} from './present.js';
 import {endSessions} from './sessions.js';
 import {guessPassword, holdPassword, join, logIn, signUp} from './signIn.js';
+
+const showUser = ({db, caller}) => presentUser(db, caller.userId);
 
 const changeAcademy = async (ctx, changes) => {
     await updateRow(ctx.db, 'academies', ctx.caller.academyId, changes);
@@ -55,6 +57,11 @@ export default [
         route: 'PATCH /me',
         summary: 'Changes the caller’s name or polishing consent',
         access: 'staff',
+        show: showUser,
+        async current(ctx) {
+            const user = await showUser(ctx);
+            return {...user, polishConsent: Boolean(user.polishConsentAt)};
+        },
         body: profileInput,
         async write({db, now, caller, body, emit}) {
             if (body.displayName) {
@@ -80,7 +87,7 @@ export default [
                 .executeTakeFirstOrThrow();
             const isRight = await guessPassword(ctx, user.email, body.currentPassword, user);
             const passwordHash = isRight && (await services.passwords.hash(body.newPassword));
-            // Refused inside the write, so that the repeat of a change that went through gets its first reply.
+            // Refused inside the write, so that the repeat of a change that went through succeeds.
             return write(async (tx) => {
                 if (!isRight || !(await holdPassword(tx.db, user, passwordHash)))
                     throw refusalAt('currentPassword', 'wrong_current_password');
@@ -92,6 +99,7 @@ export default [
         route: 'POST /me/push-tokens',
         summary: 'Records this device’s push token',
         access: 'staff',
+        show: showUser,
         body: pushTokenInput,
         async write({db, caller: {userId, sessionId}, body: {token}}) {
             await db
@@ -106,6 +114,7 @@ export default [
         route: 'PATCH /academy',
         summary: 'Renames the academy',
         access: 'director',
+        show: presentAcademy,
         body: academyInput,
         write: (ctx) => changeAcademy(ctx, ctx.body),
     },
@@ -113,6 +122,7 @@ export default [
         route: 'POST /academy/invite-code',
         summary: 'Renews the academy’s own code',
         access: 'director',
+        show: presentAcademy,
         write: async (ctx) => changeAcademy(ctx, {inviteCode: await newCode(ctx.db)}),
     },
 ];

@@ -1,8 +1,8 @@
 import {Refusal, refusalAt} from '../../../domain/errors/index.js';
 import {newId} from '../../db/queries.js';
 import {changed, toStaff} from '../../gateways/events.js';
-import {activate, redeemInvite} from '../members/lifecycle.js';
-import {lookUpCode, newCode} from './codes.js';
+import {lookUpCode, newCode} from '../members/codes.js';
+import {activate, redeemInvite} from '../staffing/lifecycle.js';
 import {presentAccount} from './present.js';
 import {findCaller, startSession} from './sessions.js';
 
@@ -85,9 +85,19 @@ const enter = async (tx, {academyId, invite}, userId) => {
     return id;
 };
 
+/** An open code, or the invite that this same account has redeemed, as when the reply to its Join was lost. */
+const lookUpEntry = async (ctx, {code, email}) =>
+    (await lookUpCode(ctx, code)) ??
+    ctx.db
+        .selectFrom('users as u')
+        .innerJoin('memberships as m', 'm.userId', 'u.id')
+        .select(['m.academyId', 'm.id as redeemedId'])
+        .where((eb) => eb.and({email, redeemedCode: code, status: 'active'}))
+        .executeTakeFirst();
+
 export const join = async (ctx) => {
     const {db, body, req, services} = ctx;
-    const opened = await services.limiter.guess('code', req.ip, () => lookUpCode(ctx, body.code));
+    const opened = await services.limiter.guess('code', req.ip, () => lookUpEntry(ctx, body));
     if (!opened) throw refusalAt('code', 'unknown_code');
 
     const user = await findUser(db, body.email);
@@ -95,14 +105,18 @@ export const join = async (ctx) => {
         throw refusalAt('password', 'wrong_account_password');
     const passwordHash = user ? null : await hashForNewUser(ctx);
 
-    return services.transact([opened.academyId, body.email], async (tx) => {
-        const stillOpen = await lookUpCode(tx, body.code);
-        if (stillOpen?.academyId !== opened.academyId) throw refusalAt('code', 'unknown_code');
+    const account = await services.transact([opened.academyId, body.email], async (tx) => {
+        const entry = await lookUpEntry(tx, body);
+        if (entry?.academyId !== opened.academyId) throw refusalAt('code', 'unknown_code');
+        if (!user && (await findUser(tx.db, body.email))) return null;
         if (user && !(await holdPassword(tx.db, user))) throw refusalAt('password', 'wrong_account_password');
-        const membershipId = await enter(tx, stillOpen, user?.id ?? (await createUser(tx, body, passwordHash)));
+        if (entry.redeemedId) return openAccount(tx, entry.redeemedId);
+        const membershipId = await enter(tx, entry, user?.id ?? (await createUser(tx, body, passwordHash)));
         tx.emit(toStaff(opened.academyId, changed('members')));
         return openAccount(tx, membershipId);
     });
+    // An earlier try made the account meanwhile, so its password is still to be checked.
+    return account ?? join(ctx);
 };
 
 /** Opens the academy that is asked for, else the newest active one. `academies` lists them all. */

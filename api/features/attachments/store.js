@@ -3,17 +3,9 @@ import {Refusal, refusalAt} from '../../../domain/errors/index.js';
 import {checkInput} from '../../../domain/inputs/check.js';
 import {uploadInput} from '../../../domain/inputs/tasks.js';
 import {preparePhoto} from '../../gateways/photos.js';
+import {presentAttachment} from './present.js';
 
 export const thumbnailKey = (id) => `${id}.thumbnail`;
-
-export const presentAttachment = ({id, kind, name, sizeBytes}) => ({
-    id,
-    blobUrl: `/attachments/${id}`,
-    thumbnailUrl: kind === 'image' ? `/attachments/${id}/thumbnail` : null,
-    kind,
-    name,
-    sizeBytes,
-});
 
 export const removeFiles = (files, id) => Promise.all([files.remove(id), files.remove(thumbnailKey(id))]);
 

@@ -3,8 +3,9 @@ import {fileTypeFromFile} from 'file-type';
 import {describeContract} from '../../../domain/contracts.js';
 import {newId} from '../../db/queries.js';
 import {allow} from '../../http/access.js';
+import {presentContract} from './present.js';
 import {renderContract} from './render.js';
-import {loadDraft, presentContract} from './store.js';
+import {loadDraft} from './store.js';
 
 const keep = async ({files}, scratchFile) => {
     const id = newId();

@@ -9,10 +9,13 @@ import {
 import {each, found, newId, paginate} from '../../db/queries.js';
 import {allow, isDirector} from '../../http/access.js';
 import {sendStored, withUpload} from '../../http/upload.js';
-import {loadMember} from '../members/queries.js';
-import {notify} from '../notifications/notify.js';
+import {loadMember} from '../members/store.js';
+import {notify} from '../notifications/store.js';
 import {storeRendered, storeUploaded, writeDraft} from './pdfs.js';
-import {announce, changeContract, contentOf, isOwn, loadContract, presentContract} from './store.js';
+import {presentContract} from './present.js';
+import {announce, changeContract, contentOf, isOwn, loadContract} from './store.js';
+
+const showContract = async (ctx, id) => presentContract(await loadContract(ctx, id));
 
 const listContracts = ({db, caller, query}) => {
     const contracts = db
@@ -89,6 +92,7 @@ export default [
         route: 'POST /contracts',
         summary: 'Starts a draft contract',
         access: 'director',
+        show: showContract,
         body: contractInput,
         status: 201,
         write: createDraft,
@@ -97,12 +101,13 @@ export default [
         route: 'GET /contracts/:id',
         summary: 'One contract',
         access: 'everStaff',
-        handle: async (ctx) => presentContract(await loadContract(ctx)),
+        handle: (ctx) => showContract(ctx, ctx.params.id),
     },
     {
         route: 'PATCH /contracts/:id',
         summary: 'Edits a draft, which discards its PDF',
         access: 'director',
+        show: showContract,
         body: contractPatchInput,
         handle: (ctx, write) => writeDraft(ctx, write, editDraft),
     },
@@ -116,6 +121,7 @@ export default [
         route: 'POST /contracts/:id/pdf',
         summary: 'Stores a draft’s PDF: the uploaded file, or else one that the backend renders',
         access: 'director',
+        show: showContract,
         multipart: true,
         handle: savePdf,
     },
@@ -133,12 +139,14 @@ export default [
         route: 'POST /contracts/:id/send',
         summary: 'Freezes a draft and shows it to its instructor; renders its PDF if it has none',
         access: 'director',
+        show: showContract,
         handle: sendDraft,
     },
     {
         route: 'POST /contracts/:id/agree',
         summary: 'The instructor signs a sent contract',
         access: 'staff',
+        show: showContract,
         async write(ctx) {
             const contract = await loadContract(ctx);
             allow(isOwn(ctx.caller, contract));

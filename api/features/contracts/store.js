@@ -1,26 +1,16 @@
 import {refusalAt} from '../../../domain/errors/index.js';
 import {hasDatesInOrder} from '../../../domain/inputs/contracts.js';
-import {loadRow, pick, updateRow} from '../../db/queries.js';
+import {loadRow, updateRow} from '../../db/queries.js';
 import {changed, toDirectorsAnd} from '../../gateways/events.js';
 import {allow, isDirector} from '../../http/access.js';
-import {loadMember} from '../members/queries.js';
-
-const listedFields = pick(
-    ...['id', 'membershipId', 'startDate', 'endDate', 'payType', 'payAmount', 'duties', 'terms', 'language'],
-    ...['academyName', 'directorName', 'instructorName', 'status', 'version', 'createdAt', 'sentAt', 'signedAt'],
-);
-
-export const presentContract = (row) => ({
-    ...listedFields(row),
-    weeklyHours: Number(row.weeklyHours),
-    pdfUrl: row.pdfId && `/contracts/${row.id}/pdf/${row.pdfId}`,
-});
+import {loadMember} from '../members/store.js';
+import {presentContract} from './present.js';
 
 export const isOwn = (caller, contract) => contract.membershipId === caller.membershipId && contract.status !== 'draft';
 
-/** The contract of the path, if the caller may read it. */
-export const loadContract = async (ctx) => {
-    const contract = await loadRow(ctx, 'contracts', ctx.params.id);
+/** A contract that the caller may read. */
+export const loadContract = async (ctx, id = ctx.params.id) => {
+    const contract = await loadRow(ctx, 'contracts', id);
     allow(isDirector(ctx.caller) || isOwn(ctx.caller, contract));
     return contract;
 };

@@ -2,8 +2,8 @@ import {sql} from 'kysely';
 import {OPEN_STATUSES, PROGRESS_STATUSES} from '../../../domain/tasks.js';
 import {dateOf, endOfDay, startOfDay} from '../../../domain/time.js';
 import {prepared} from '../../db/queries.js';
-import {presentReport} from '../reports/queries.js';
-import {presentTask, selectTasks, toTask} from '../tasks/store.js';
+import {presentReport, presentTask} from '../tasks/present.js';
+import {selectTasks, toTask} from '../tasks/store.js';
 
 const isIn = (statuses) => sql`status in (${sql.join(statuses.map(sql.lit))})`;
 

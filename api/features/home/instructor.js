@@ -4,7 +4,8 @@ import {LIMITS} from '../../../domain/limits.js';
 import {UNREPORTED_STATUSES} from '../../../domain/tasks.js';
 import {dateOf, endOfDay, startOfDay} from '../../../domain/time.js';
 import {prepared} from '../../db/queries.js';
-import {presentTask, selectTasks, toTask} from '../tasks/store.js';
+import {presentTask} from '../tasks/present.js';
+import {selectTasks, toTask} from '../tasks/store.js';
 
 const ISO_LENGTH = 24;
 const notFolded = sql`0`.as('missedCount');

@@ -1,7 +1,7 @@
 import {refusalAt} from '../../../domain/errors/index.js';
 import {FROM_THE_START, rateIn} from '../../../domain/members.js';
 import {monthOf} from '../../../domain/time.js';
-import {loadRates} from './queries.js';
+import {loadRates} from './store.js';
 
 const ratesOf = async (db, membershipId) => (await loadRates(db, [membershipId])).get(membershipId) ?? [];
 

@@ -1,7 +1,7 @@
 import {listQuery} from '../../../domain/inputs/fields.js';
 import {readNotificationsInput} from '../../../domain/inputs/tasks.js';
 import {each, paginate} from '../../db/queries.js';
-import {presentNotification} from './notify.js';
+import {presentNotification} from './present.js';
 
 const ownedBy =
     ({userId, academyId}) =>

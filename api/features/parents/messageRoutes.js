@@ -4,9 +4,12 @@ import {messageInput} from '../../../domain/inputs/parents.js';
 import {ADDRESS_FIELD, composeMessage, senderLabelOf} from '../../../domain/messages.js';
 import {each, loadRow, paginate, updateRow} from '../../db/queries.js';
 import {allow} from '../../http/access.js';
-import {loadMember} from '../members/queries.js';
-import {academyNameOf, languageOf, queueDelivery} from './deliveries.js';
-import {addMessage, announceMessage, presentMessage} from './messages.js';
+import {loadMember} from '../members/store.js';
+import {announceMessage, presentMessage} from '../outgoing/present.js';
+import {academyNameOf, languageOf, queueDelivery} from '../outgoing/store.js';
+import {addMessage} from './store.js';
+
+const showMessage = async (ctx, id) => presentMessage(await loadRow(ctx, 'messages', id));
 
 /** Queues a message for the contact's present number or address, and gives its new state. */
 const queueMessage = async (ctx, contact, {channel, language, senderLabel, body}) => {
@@ -38,6 +41,7 @@ export default [
         route: 'POST /parents/:id/messages',
         summary: 'Queues a message to a parent, under the caller’s name',
         access: 'staff',
+        show: showMessage,
         body: messageInput,
         status: 201,
         async write(ctx) {
@@ -59,6 +63,7 @@ export default [
         route: 'POST /messages/:id/resend',
         summary: 'Queues a failed message again',
         access: 'staff',
+        show: showMessage,
         async write(ctx) {
             const message = await loadRow(ctx, 'messages', ctx.params.id);
             allow(message.status === 'failed', 'message_not_failed');

@@ -1,6 +1,6 @@
 import {ADDRESS_FIELD} from '../../../domain/messages.js';
-import {settleDelivery} from './deliveries.js';
-import {addMessage} from './messages.js';
+import {settleDelivery} from '../outgoing/store.js';
+import {addMessage} from './store.js';
 
 const MOST_CHARACTERS = 50_000;
 

@@ -1,8 +1,8 @@
 import {createHash} from 'node:crypto';
 import {calculateLine} from '../../../domain/pay.js';
 import {groupBy, insertRows, newId} from '../../db/queries.js';
-import {loadRates} from '../members/queries.js';
-import {boundsOf, inMonth} from '../work/queries.js';
+import {loadRates} from '../members/store.js';
+import {boundsOf, inMonth} from '../work/store.js';
 
 const NOTHING_ENTERED = {adjustment: 0, typedDeductions: null, note: ''};
 

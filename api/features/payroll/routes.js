@@ -5,9 +5,12 @@ import {amountsOf, editLine, lacksPay} from '../../../domain/pay.js';
 import {each, loadRow, newId, paginate, updateRow} from '../../db/queries.js';
 import {changed, toDirectorsAnd, toStaff} from '../../gateways/events.js';
 import {allow} from '../../http/access.js';
-import {inMonth} from '../work/queries.js';
+import {inMonth} from '../work/store.js';
 import {calculateMonth, findChange, storeLines} from './calculate.js';
-import {loadLines, presentLine, presentRun, presentRunHeader} from './present.js';
+import {presentLine, presentRun, presentRunHeader} from './present.js';
+import {loadLines} from './store.js';
+
+const showRun = async (ctx, id) => presentRun(ctx.db, await loadRow(ctx, 'payroll_runs', id));
 
 const selectRuns = ({db, caller}, month) =>
     db
@@ -67,12 +70,13 @@ export default [
         route: 'GET /payroll-runs/:id',
         summary: 'A run with its lines, totals and warnings',
         access: 'director',
-        handle: async (ctx) => presentRun(ctx.db, await loadRow(ctx, 'payroll_runs', ctx.params.id)),
+        handle: (ctx) => showRun(ctx, ctx.params.id),
     },
     {
         route: 'POST /payroll-runs',
         summary: 'Calculates a month’s pay as a draft',
         access: 'director',
+        show: showRun,
         body: runInput,
         status: 201,
         async write(ctx) {
@@ -99,6 +103,7 @@ export default [
         route: 'POST /payroll-runs/:id/recalculate',
         summary: 'Takes in changed records and pay, and keeps the director’s edits',
         access: 'director',
+        show: showRun,
         async write(ctx) {
             const run = await loadDraft(ctx, ctx.params.id);
             const {lines, recordsDigest} = await calculateMonth(ctx.db, run);
@@ -112,6 +117,7 @@ export default [
         route: 'POST /payroll-runs/:id/finalize',
         summary: 'Locks a run and its records, and shows each instructor their statement',
         access: 'director',
+        show: showRun,
         async write(ctx) {
             const run = await loadDraft(ctx, ctx.params.id);
             await requirePayable(ctx.db, run);
@@ -122,6 +128,7 @@ export default [
         route: 'POST /payroll-runs/:id/reopen',
         summary: 'Makes a finalized run a draft again, and keeps the reason',
         access: 'director',
+        show: showRun,
         body: reopenInput,
         async write(ctx) {
             const run = await loadRow(ctx, 'payroll_runs', ctx.params.id);
@@ -137,6 +144,7 @@ export default [
         route: 'PATCH /pay-lines/:id',
         summary: 'Edits a draft line; null deductions follow gross again',
         access: 'director',
+        show: async (ctx, id) => presentLine(await loadRow(ctx, 'pay_lines', id)),
         body: payLineInput,
         async write(ctx) {
             const line = await loadRow(ctx, 'pay_lines', ctx.params.id);

@@ -8,7 +8,7 @@ import {presentUser} from '../accounts/present.js';
 const BLANK = {subject: '', hours: '', pay: '', body: ''};
 
 const present = pick('id', 'academyId', 'title', 'subject', 'hours', 'pay', 'body', 'updatedAt');
-const loadPosting = async (ctx) => present(await loadRow(ctx, 'postings', ctx.params.id));
+const loadPosting = async (ctx, id = ctx.params.id) => present(await loadRow(ctx, 'postings', id));
 const announce = ({caller, emit}) => emit(toDirectorsAnd(caller.academyId, [], changed('postings')));
 
 export default [
@@ -25,11 +25,12 @@ export default [
                 each(present),
             ),
     },
-    {route: 'GET /postings/:id', summary: 'A job posting', access: 'director', handle: loadPosting},
+    {route: 'GET /postings/:id', summary: 'A job posting', access: 'director', handle: (ctx) => loadPosting(ctx)},
     {
         route: 'POST /postings',
         summary: 'Creates a job posting',
         access: 'director',
+        show: loadPosting,
         body: postingInput,
         status: 201,
         async write(ctx) {
@@ -43,6 +44,7 @@ export default [
         route: 'PATCH /postings/:id',
         summary: 'Edits a job posting',
         access: 'director',
+        show: loadPosting,
         body: postingPatchInput,
         async write(ctx) {
             const posting = await loadPosting(ctx);

@@ -1,18 +1,19 @@
 import {refusalAt} from '../../../domain/errors/index.js';
 import {hasWeekdays} from '../../../domain/inputs/rules.js';
 import {firstSlot, firstSlotAfterEdit} from '../../../domain/recurrence.js';
+import {BLANK_CONTENT} from '../../../domain/taskFields.js';
 import {dateOf} from '../../../domain/time.js';
 import {newId, updateRow} from '../../db/queries.js';
 import {changed, toDirectorsAnd} from '../../gateways/events.js';
-import {requireAssignable} from '../members/queries.js';
-import {loadRule} from './queries.js';
+import {requireAssignable} from '../members/store.js';
+import {loadRule} from './store.js';
 import {catchUp, settleRules} from './settle.js';
 
 export const announceRule = ({emit}, rule) => emit(toDirectorsAnd(rule.academyId, [rule.assigneeId], changed('rules')));
 
-const tidy = ({template: {title, description, subItems = []}, ...rule}) => ({
+const tidy = (rule) => ({
     ...rule,
-    template: {title, description: description ?? '', subItems},
+    template: {...BLANK_CONTENT, ...rule.template},
     weekdays: rule.frequency === 'daily' ? [] : rule.weekdays,
 });
 

@@ -17,6 +17,7 @@ export default [
         route: 'POST /closures',
         summary: 'Closes the academy from one date to another, both included',
         access: 'director',
+        show: async (ctx, id) => presentClosure(await loadRow(ctx, 'closures', id)),
         body: closureInput,
         status: 201,
         async write(ctx) {

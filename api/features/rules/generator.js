@@ -2,8 +2,8 @@ import {setImmediate as nextTurn, setTimeout as sleep} from 'node:timers/promise
 import {dateOf, MINUTE, toIso} from '../../../domain/time.js';
 import {groupBy} from '../../db/queries.js';
 import {changed, toDirectorsAnd} from '../../gateways/events.js';
-import {alertAbout, notify} from '../notifications/notify.js';
-import {toRule} from './queries.js';
+import {alertAbout, notify} from '../notifications/store.js';
+import {toRule} from './store.js';
 import {settleRules} from './settle.js';
 
 const BATCH = 250;

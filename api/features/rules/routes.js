@@ -5,16 +5,23 @@ import {ruleBatchInput, ruleInput, rulePatchInput, skipInput} from '../../../dom
 import {comingSlots, runsOn} from '../../../domain/recurrence.js';
 import {dateOf} from '../../../domain/time.js';
 import {paginate, updateRow} from '../../db/queries.js';
-import {requireAssignable} from '../members/queries.js';
+import {requireAssignable} from '../members/store.js';
 import {changeTask, toTask} from '../tasks/store.js';
 import {announceRule, createRule, editRule, loadCaughtUp} from './changes.js';
-import {loadCalendars, loadRule, nextSlotOf, presentRules, selectRules, toRule} from './queries.js';
+import closureRoutes from './closureRoutes.js';
+import {presentRules} from './present.js';
+import {loadCalendars, loadRule, nextSlotOf, selectRules, toRule} from './store.js';
 import {loadRecentDays, selectMissed} from './recent.js';
 
 // iOS keeps at most 64 pending notifications.
 const SLOTS_LISTED = 60;
 
 const showRule = async (ctx, id) => (await presentRules(ctx, [await loadRule(ctx, id)]))[0];
+
+const showBatch = async (ctx, firstId, lastId) => {
+    const rules = selectRules(ctx.db, ctx.caller.academyId).where('id', '>=', firstId).where('id', '<=', lastId);
+    return {items: await presentRules(ctx, (await rules.orderBy('id').execute()).map(toRule)), nextCursor: null};
+};
 
 const changeSkips = async (ctx, change) => {
     const rule = await loadCaughtUp(ctx, ctx.params.id);
@@ -67,6 +74,7 @@ export default [
         route: 'POST /rules',
         summary: 'Sets a recurring task',
         access: 'director',
+        show: showRule,
         body: ruleInput,
         status: 201,
         async write(ctx) {
@@ -78,6 +86,7 @@ export default [
         route: 'POST /rules/batch',
         summary: 'Sets the same recurring task for several instructors, all or none',
         access: 'director',
+        show: showBatch,
         body: ruleBatchInput,
         status: 201,
         async write(ctx) {
@@ -116,6 +125,7 @@ export default [
         route: 'PATCH /rules/:id',
         summary: 'Edits, pauses or resumes a recurring task, for future dates',
         access: 'director',
+        show: showRule,
         body: rulePatchInput,
         write: async (ctx) => showRule(ctx, await editRule(ctx, ctx.params.id, ctx.body)),
     },
@@ -133,6 +143,7 @@ export default [
         route: 'POST /rules/:id/skips',
         summary: 'Skips one date',
         access: 'director',
+        show: showRule,
         body: skipInput,
         write: (ctx) => changeSkips(ctx, (rule) => skipDate(ctx, rule)),
     },
@@ -140,6 +151,7 @@ export default [
         route: 'DELETE /rules/:id/skips/:date',
         summary: 'Undoes a skip',
         access: 'director',
+        show: showRule,
         write(ctx) {
             const {date} = checkInput(skipInput, ctx.params);
             return changeSkips(ctx, (rule) =>
@@ -151,6 +163,7 @@ export default [
         route: 'POST /rules/:id/clear-missed',
         summary: 'Deletes a rule’s unreported tasks from earlier days',
         access: 'director',
+        counts: ['cleared'],
         async write(ctx) {
             const rule = await loadCaughtUp(ctx, ctx.params.id);
             const rows = await selectMissed(ctx, rule).selectAll().execute();
@@ -159,4 +172,5 @@ export default [
             return {cleared: rows.length};
         },
     },
+    ...closureRoutes,
 ];

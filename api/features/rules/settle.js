@@ -5,9 +5,9 @@
 import {followClock, outcomeOn, slotFollowing} from '../../../domain/recurrence.js';
 import {endOfDay, MINUTE, toMillis} from '../../../domain/time.js';
 import {prepared} from '../../db/queries.js';
-import {alertAbout, notify} from '../notifications/notify.js';
+import {alertAbout, notify} from '../notifications/store.js';
 import {createTask} from '../tasks/store.js';
-import {loadCalendars, nextSlotOf, toRule} from './queries.js';
+import {loadCalendars, nextSlotOf, toRule} from './store.js';
 
 // A slot that is settled this late was missed during an outage.
 const OUTAGE_MS = 5 * MINUTE;
@@ -36,9 +36,7 @@ const needsSettling = (now) => (eb) => eb.or([eb('nextRunAt', '<=', now), eb('se
 
 const createOccurrence = (tx, rule, date) =>
     createTask(tx, {
-        title: rule.template.title,
-        description: rule.template.description,
-        subItems: rule.template.subItems,
+        ...rule.template,
         academyId: rule.academyId,
         assigneeId: rule.assigneeId,
         creatorId: rule.creatorId,

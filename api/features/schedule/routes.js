@@ -5,7 +5,7 @@ import {addDays, endOfDay, startOfDay} from '../../../domain/time.js';
 import {each, insertRows, loadRow, newId, paginate, updateRow} from '../../db/queries.js';
 import {changed, toStaff} from '../../gateways/events.js';
 import {isDirector} from '../../http/access.js';
-import {requireAssignable} from '../members/queries.js';
+import {requireAssignable} from '../members/store.js';
 
 const FIELDS = ['id', 'academyId', 'type', 'title', 'start', 'end', 'instructorIds', 'room'];
 
@@ -22,10 +22,10 @@ const selectEvents = ({db, caller}) =>
             own.where((eb) => eb('instructorIds', '=', '[]').or('instructorIds', 'like', `%"${caller.userId}"%`)),
         );
 
-const loadEvent = async (ctx) => {
-    const row = await selectEvents(ctx).where('id', '=', ctx.params.id).executeTakeFirst();
+const loadEvent = async (ctx, id = ctx.params.id) => {
+    const row = await selectEvents(ctx).where('id', '=', id).executeTakeFirst();
     if (row) return toEvent(row);
-    await loadRow(ctx, 'events', ctx.params.id);
+    await loadRow(ctx, 'events', id);
     throw new Refusal('forbidden');
 };
 
@@ -55,12 +55,14 @@ export default [
         query: eventListQuery,
         handle: listEvents,
     },
-    {route: 'GET /events/:id', summary: 'An event', access: 'staff', handle: loadEvent},
+    {route: 'GET /events/:id', summary: 'An event', access: 'staff', handle: (ctx) => loadEvent(ctx)},
     {
         route: 'POST /events',
         summary:
             'Creates an event and, with repeatUntil, its weekly copies; gives the first, with a count of the copies',
         access: 'director',
+        counts: ['copies'],
+        show: loadEvent,
         body: eventInput,
         status: 201,
         async write(ctx) {
@@ -72,13 +74,14 @@ export default [
             await requireNewInstructors(ctx);
             await insertRows(ctx.db, 'events', events.map(toRow));
             announce(ctx);
-            return {...events[0], copies: events.length - 1};
+            return {...(await loadEvent(ctx, events[0].id)), copies: events.length - 1};
         },
     },
     {
         route: 'PATCH /events/:id',
         summary: 'Edits one event',
         access: 'director',
+        show: loadEvent,
         body: eventPatchInput,
         async write(ctx) {
             const before = await loadEvent(ctx);

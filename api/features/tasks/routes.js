@@ -1,20 +1,21 @@
 import {checkMarkInput, taskInput, taskListQuery, taskPatchInput} from '../../../domain/inputs/tasks.js';
 import {checkSubItem, complete, OPEN_STATUSES, requireDeletable} from '../../../domain/tasks.js';
 import {endOfDay, startOfDay} from '../../../domain/time.js';
-import {each, paginate} from '../../db/queries.js';
+import {each, found, paginate} from '../../db/queries.js';
 import {allow, isDirector} from '../../http/access.js';
-import {requireAssignable} from '../members/queries.js';
-import {alertAbout, notify} from '../notifications/notify.js';
-import {loadReports} from '../reports/queries.js';
+import {requireAssignable} from '../members/store.js';
+import {alertAbout, notify} from '../notifications/store.js';
+import fileRoutes from './fileRoutes.js';
+import {presentReport, presentTask, showTask} from './present.js';
+import reportRoutes from './reportRoutes.js';
 import {
     changeTask,
     createTask,
     editTask,
     loadHistory,
     loadOwnTask,
+    loadReports,
     loadTask,
-    maySee,
-    presentTask,
     selectTasks,
     toTask,
 } from './store.js';
@@ -44,7 +45,7 @@ const completeTask = async (ctx) => {
 const editAsDirector = async (ctx) => {
     const task = await loadTask(ctx, ctx.params.id);
     allow(isDirector(ctx.caller));
-    const fields = {...ctx.body, ...(ctx.body.description === null && {description: ''})};
+    const fields = ctx.body;
     const isReassigned = fields.assigneeId && fields.assigneeId !== task.assigneeId;
     if (isReassigned) await requireAssignable(ctx, fields.assigneeId);
     const edited = await editTask(ctx, task, fields);
@@ -57,6 +58,11 @@ export default [
         route: 'PATCH /tasks/:id/sub-items/:subItemId',
         summary: 'Checks or unchecks a sub-item',
         access: 'staff',
+        show: showTask,
+        async current(ctx) {
+            const task = await showTask(ctx, ctx.params.id);
+            return {...task, ...found(task.subItems.find((item) => item.id === ctx.params.subItemId))};
+        },
         body: checkMarkInput,
         async write(ctx) {
             const task = await loadOwnTask(ctx, ctx.params.id);
@@ -78,11 +84,10 @@ export default [
         summary: 'A task with its reports and history',
         access: 'staff',
         async handle(ctx) {
-            const task = await loadTask(ctx, ctx.params.id);
-            allow(maySee(ctx.caller, task), 'not_assignee');
+            const task = await showTask(ctx, ctx.params.id);
             return {
-                ...presentTask(task, ctx.now),
-                reports: await loadReports(ctx.db, task.id),
+                ...task,
+                reports: (await loadReports(ctx.db, task.id)).map(presentReport),
                 history: await loadHistory(ctx.db, task),
             };
         },
@@ -91,6 +96,7 @@ export default [
         route: 'POST /tasks',
         summary: 'Assigns a one-off task',
         access: 'director',
+        show: showTask,
         body: taskInput,
         status: 201,
         async write(ctx) {
@@ -110,6 +116,7 @@ export default [
         route: 'PATCH /tasks/:id',
         summary: 'The director edits a task; its assignee completes it with {status: "done"}',
         access: 'staff',
+        show: showTask,
         body: taskPatchInput,
         write: async (ctx) => presentTask(await (ctx.body.status ? completeTask : editAsDirector)(ctx), ctx.now),
     },
@@ -123,4 +130,6 @@ export default [
             await changeTask(ctx, task, {deletedAt: ctx.now});
         },
     },
+    ...reportRoutes,
+    ...fileRoutes,
 ];

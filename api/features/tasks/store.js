@@ -1,58 +1,11 @@
-import {edit, freshSubItems, isOverdue} from '../../../domain/tasks.js';
+import {BLANK_TASK, newTask} from '../../../domain/taskFields.js';
+import {edit, freshSubItems} from '../../../domain/tasks.js';
+import {codecOf} from '../../db/codec.js';
 import {found, newId, prepared} from '../../db/queries.js';
 import {toDirectorsAnd} from '../../gateways/events.js';
 import {allow, isDirector} from '../../http/access.js';
 
-const COLUMNS = [
-    'id',
-    'academyId',
-    'assigneeId',
-    'creatorId',
-    'dueAt',
-    'status',
-    'recurringRuleId',
-    'occurrenceDate',
-    'needsReassignment',
-    'version',
-    'createdAt',
-    'updatedAt',
-    'title',
-    'description',
-    'redoComment',
-    'subItems',
-];
-
-export const toTask = (row) => ({
-    ...row,
-    subItems: JSON.parse(row.subItems),
-    needsReassignment: row.needsReassignment === 1,
-});
-export const toRow = (task) => ({
-    ...task,
-    subItems: JSON.stringify(task.subItems),
-    needsReassignment: Number(task.needsReassignment),
-});
-
-/** `now` is an ISO instant, as is `dueAt`. */
-export const presentTask = (task, now) => ({
-    id: task.id,
-    academyId: task.academyId,
-    title: task.title,
-    description: task.description,
-    assigneeId: task.assigneeId,
-    creatorId: task.creatorId,
-    dueAt: task.dueAt,
-    status: task.status,
-    recurringRuleId: task.recurringRuleId,
-    occurrenceDate: task.occurrenceDate,
-    createdAt: task.createdAt,
-    updatedAt: task.updatedAt,
-    version: task.version,
-    subItems: task.subItems,
-    redoComment: task.redoComment,
-    overdue: isOverdue(task, now),
-    needsReassignment: task.needsReassignment,
-});
+export const {fromRow: toTask, toRow} = codecOf(BLANK_TASK);
 
 export const maySee = (caller, task) => isDirector(caller) || task.assigneeId === caller.userId;
 
@@ -75,28 +28,21 @@ const announce = ({emit}, task, userIds = [task.assigneeId]) =>
 
 const valuesOf = (columns, $) => Object.fromEntries(columns.map((column) => [column, $[column]]));
 
-const insertTask = prepared((db, $) => db.insertInto('tasks').values(valuesOf(COLUMNS, $)));
+const insertTask = prepared((db, $) => db.insertInto('tasks').values(valuesOf(Object.keys(BLANK_TASK), $)));
 const insertStatusChange = prepared((db, $) =>
     db.insertInto('status_changes').values(valuesOf(['taskId', 'version', 'status', 'actorId', 'at'], $)),
 );
 
 /** `subItems` are texts. */
-export const createTask = async (tx, {subItems = [], description, ...fields}) => {
+export const createTask = async (tx, {subItems = [], ...fields}) => {
     const id = newId();
-    const task = {
+    const task = newTask({
+        ...fields,
         id,
-        status: 'todo',
-        recurringRuleId: null,
-        occurrenceDate: null,
-        needsReassignment: false,
-        redoComment: null,
-        version: 1,
         createdAt: tx.now,
         updatedAt: tx.now,
-        description: description ?? '',
         subItems: freshSubItems(id, subItems, newId),
-        ...fields,
-    };
+    });
     await insertTask(tx.db, toRow(task));
     announce(tx, task);
     return task;
@@ -142,3 +88,6 @@ export const loadHistory = async (db, task) => [
         .orderBy('version')
         .execute()),
 ];
+
+export const loadReports = (db, taskId) =>
+    db.selectFrom('reports').selectAll().where('taskId', '=', taskId).orderBy('submittedAt').orderBy('id').execute();

@@ -1,17 +1,31 @@
 import {approvalInput, recordInput, recordListQuery, recordPatchInput} from '../../../domain/inputs/work.js';
 import {requireSoundRecord} from '../../../domain/work.js';
-import {each, found, paginate} from '../../db/queries.js';
+import {each, found, loadRow, paginate} from '../../db/queries.js';
 import {allow, isDirector} from '../../http/access.js';
-import {inMonth, requireWorker, selectReadable} from './queries.js';
+import {presentRecord} from './present.js';
+import shiftRoutes from './shiftRoutes.js';
 import {
     announceRecords,
     changeRecord,
     createRecord,
     findOpenRecord,
+    inMonth,
     loadChangeableRecord,
-    presentRecord,
-} from './records.js';
-import shiftRoutes from './shiftRoutes.js';
+    requireWorker,
+    selectReadable,
+} from './store.js';
+
+const showRecord = async (ctx, id) => {
+    const record = await loadRow(ctx, 'work_records', id);
+    allow(isDirector(ctx.caller) || record.membershipId === ctx.caller.membershipId);
+    return presentRecord(record);
+};
+
+const loadChosen = async (ctx) => {
+    const records = await selectReadable(ctx, 'work_records').where('id', 'in', ctx.body.ids).execute();
+    found(records.length === ctx.body.ids.length);
+    return records;
+};
 
 const listRecords = (ctx) => {
     const {membershipId, month, approved, open} = ctx.query;
@@ -35,6 +49,7 @@ export default [
         route: 'POST /work-records',
         summary: 'Adds an unapproved record by hand',
         access: 'staff',
+        show: showRecord,
         body: recordInput,
         status: 201,
         async write(ctx) {
@@ -48,6 +63,7 @@ export default [
         route: 'POST /work-records/clock-in',
         summary: 'Starts an instructor’s record at the server’s time',
         access: 'staff',
+        show: showRecord,
         status: 201,
         write(ctx) {
             allow(!isDirector(ctx.caller));
@@ -58,6 +74,7 @@ export default [
         route: 'POST /work-records/clock-out',
         summary: 'Ends the caller’s open record at the server’s time',
         access: 'staff',
+        show: showRecord,
         async write(ctx) {
             const open = await findOpenRecord(ctx.db, ctx.caller.membershipId);
             allow(open, 'not_clocked_in');
@@ -66,13 +83,14 @@ export default [
     },
     {
         route: 'POST /work-records/approve',
-        summary: 'Approves several records, all or none',
+        summary: 'Approves several records, all or none; expected is by record id',
         access: 'director',
+        counts: ['approved'],
+        current: async (ctx) => Object.fromEntries((await loadChosen(ctx)).map((row) => [row.id, presentRecord(row)])),
         body: approvalInput,
         async write(ctx) {
             const {ids} = ctx.body;
-            const records = await selectReadable(ctx, 'work_records').where('id', 'in', ids).execute();
-            found(records.length === ids.length);
+            const records = await loadChosen(ctx);
             records.forEach((record) => requireSoundRecord({...record, approved: true}));
             await ctx.db.updateTable('work_records').set({approved: 1}).where('id', 'in', ids).execute();
             await announceRecords(ctx, [...new Set(records.map((record) => record.membershipId))]);
@@ -83,6 +101,7 @@ export default [
         route: 'PATCH /work-records/:id',
         summary: 'Edits a record; the director also approves it',
         access: 'staff',
+        show: showRecord,
         body: recordPatchInput,
         async write(ctx) {
             const {caller, body} = ctx;

@@ -1,12 +1,13 @@
 import {listQuery} from '../../../domain/inputs/fields.js';
 import {shiftInput, shiftPatchInput} from '../../../domain/inputs/work.js';
 import {requireSoundShift} from '../../../domain/work.js';
-import {each, loadRow, newId, paginate, pick, updateRow} from '../../db/queries.js';
+import {each, loadRow, newId, paginate, updateRow} from '../../db/queries.js';
 import {changed, toDirectorsAnd} from '../../gateways/events.js';
-import {loadMember} from '../members/queries.js';
-import {requireWorker, selectReadable} from './queries.js';
+import {loadMember} from '../members/store.js';
+import {presentShift} from './present.js';
+import {requireWorker, selectReadable} from './store.js';
 
-const presentShift = pick('id', 'membershipId', 'weekday', 'start', 'end');
+const showShift = async (ctx, id) => presentShift(await loadRow(ctx, 'shifts', id));
 
 const requireFit = async (ctx, shift) =>
     requireSoundShift(
@@ -34,6 +35,7 @@ export default [
         route: 'POST /shifts',
         summary: 'Plans a weekly shift',
         access: 'director',
+        show: showShift,
         body: shiftInput,
         status: 201,
         async write(ctx) {
@@ -49,6 +51,7 @@ export default [
         route: 'PATCH /shifts/:id',
         summary: 'Changes a shift’s day or times',
         access: 'director',
+        show: showShift,
         body: shiftPatchInput,
         async write(ctx) {
             const shift = {...(await loadRow(ctx, 'shifts', ctx.params.id)), ...ctx.body};

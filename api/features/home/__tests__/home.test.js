@@ -8,7 +8,8 @@ import {addDays, DAY, dateOf, startOfDay, toIso, toMillis} from '../../../../dom
 import {createAcademy, setRule, signUpDirector} from '../../../../testing/academy.js';
 import {backendFor} from '../../../../testing/backend.js';
 import {newId, updateRow} from '../../../db/queries.js';
-import {createTask, presentTask} from '../../tasks/store.js';
+import {presentTask} from '../../tasks/present.js';
+import {createTask} from '../../tasks/store.js';
 
 const TODAY = '2027-03-01';
 

@@ -56,9 +56,9 @@ test('should lose none of many checks at the same moment', async (t) => {
 test('should not undo a later uncheck when an earlier check is repeated', async (t) => {
     const {instructor, path, itemPath, check} = await setUp(t);
     const send = () => instructor.patch(itemPath(0), {checked: true}, {'Idempotency-Key': 'k1'});
-    const first = await send();
-    await check(0, false);
-    assert.deepEqual(await send(), first);
+    await send();
+    const unchecked = await check(0, false);
+    assert.deepEqual(await send(), unchecked);
     assert.deepEqual(checksOf(await instructor.get(path)), [false, false, false]);
 });
 

@@ -1,0 +1,51 @@
+/** The send queue's rows. A delivery is one try: Resend makes another, with an id of its own. */
+import {LANGUAGES} from '../../../domain/messages.js';
+import {newId} from '../../db/queries.js';
+import {channelsFor} from '../../gateways/channels.js';
+import {changed, toDirectorsAnd} from '../../gateways/events.js';
+import {announceMessage} from './present.js';
+
+export const notSetUp = (channel) => `${channel}_not_set_up`;
+
+export const languageOf = ({body, req}) => body.language ?? (req.acceptsLanguages(LANGUAGES) || LANGUAGES[0]);
+
+export const academyNameOf = async ({db, caller}) =>
+    (await db.selectFrom('academies').select('name').where('id', '=', caller.academyId).executeTakeFirstOrThrow()).name;
+
+/** Queues `content` for a `contactId` or an `inviteId`. Without its channel, it fails at once. */
+export const queueDelivery = async ({db, caller: {academyId}, services}, {content, ...fields}) => {
+    const deliveryId = newId();
+    const isSetUp = Boolean(channelsFor(services.channels, academyId).senders[fields.channel]);
+    const state = isSetUp ? {status: 'queued', failure: null} : {status: 'failed', failure: notSetUp(fields.channel)};
+    await db
+        .insertInto('deliveries')
+        .values({id: deliveryId, academyId, content: isSetUp ? JSON.stringify(content) : null, ...fields, ...state})
+        .execute();
+    return {deliveryId, ...state};
+};
+
+/** Ends a delivery as sent, or with a `failure`, if it still matches `condition`, and tells those who watch it. */
+export const settleDelivery = async (tx, id, failure, condition) => {
+    const state = {status: failure ? 'failed' : 'sent', failure};
+    const delivery = await tx.db
+        .updateTable('deliveries')
+        .set((eb) => ({
+            ...state,
+            content: null,
+            ...(!failure && {handedAt: eb.fn.coalesce('handedAt', eb.val(tx.now))}),
+        }))
+        .where('id', '=', id)
+        .where(condition)
+        .returning(['academyId', 'inviteId'])
+        .executeTakeFirst();
+    if (!delivery) return;
+    if (delivery.inviteId) return tx.emit(toDirectorsAnd(delivery.academyId, [], changed('parents')));
+
+    const message = await tx.db
+        .updateTable('messages')
+        .set(state)
+        .where('deliveryId', '=', id)
+        .returningAll()
+        .executeTakeFirst();
+    if (message) announceMessage(tx, 'message:status', message);
+};

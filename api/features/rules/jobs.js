@@ -1,0 +1,3 @@
+import {createGenerator} from './generator.js';
+
+export default [{name: 'generator', everyMs: 500, create: createGenerator}];
