@@ -1,6 +1,5 @@
 import {QueryClientProvider} from '@tanstack/react-query';
 import {StatusBar} from 'expo-status-bar';
-import {useEffect} from 'react';
 import {StyleSheet, useColorScheme, View} from 'react-native';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import FeedbackHost from '@/components/FeedbackHost';
@@ -8,18 +7,14 @@ import {SIZE} from '@/constants/tokens';
 import {PaletteContext, paletteFor} from '@/context/theme';
 import {usePreferences} from '@/stores/preferences';
 import {queryClient} from '@/stores/queries';
-import {restoreSession, useSession} from '@/stores/session';
 import CrashGuard from './CrashGuard';
 import RootNavigator from './RootNavigator';
+import Startup from './Startup';
 
 const App = () => {
     const {isDark, isColourBlind} = usePreferences();
     const isDeviceDark = useColorScheme() === 'dark';
     const colors = paletteFor({isDark: isDark ?? isDeviceDark, isColourBlind});
-    const isReady = useSession((state) => state.isReady);
-    useEffect(() => {
-        restoreSession();
-    }, []);
 
     return (
         <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{backgroundColor: colors.well}}>
@@ -27,7 +22,11 @@ const App = () => {
                 <QueryClientProvider client={queryClient}>
                     <StatusBar style={colors.scheme === 'dark' ? 'light' : 'dark'} />
                     <View style={[styles.column, {backgroundColor: colors.page}]}>
-                        <CrashGuard>{isReady && <RootNavigator />}</CrashGuard>
+                        <CrashGuard>
+                            <Startup>
+                                <RootNavigator />
+                            </Startup>
+                        </CrashGuard>
                         <FeedbackHost />
                     </View>
                 </QueryClientProvider>

@@ -27,7 +27,7 @@ const Button = ({
             aria-label={spokenLabel ?? label}
             aria-busy={isBusy}
             disabled={isBusy || isDisabled}
-            onPress={() => onPress()}
+            onPress={onPress}
             style={[
                 styles.button,
                 styles[variant],

@@ -10,7 +10,7 @@ const Card = ({stripe, onPress, style, children, ...rest}) => {
     const colors = useColors();
     const Box = onPress ? Tap : View;
     return (
-        <Box style={[styles.card, style]} {...(onPress && {onPress: () => onPress()})} {...rest}>
+        <Box style={[styles.card, style]} {...(onPress && {onPress})} {...rest}>
             {stripe && <View style={[styles.stripe, {backgroundColor: colors[stripe]}]} />}
             {children}
         </Box>

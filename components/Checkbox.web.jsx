@@ -3,6 +3,7 @@ import {useLayoutEffect, useReducer, useRef} from 'react';
 import {StyleSheet, unstable_createElement as createElement} from 'react-native';
 import {SIZE, SPACE} from '@/constants/tokens';
 import {useStyles} from '@/context/theme';
+import {guardPlace} from '@/helpers/doubleTap';
 import {clickOnLift} from '@/helpers/quickTap';
 import AppText from './AppText';
 
@@ -30,6 +31,7 @@ const Checkbox = ({label, isLabelHidden = false, value, isDisabled = false, trai
     return (
         <Label
             onTouchEnd={clickOnLift}
+            onClick={guardPlace}
             dataSet={{pressable: !isDisabled}}
             style={[styles.row, !isDisabled && styles.active]}
         >

@@ -14,7 +14,7 @@ const Chip = ({label, icon, isOn = false, role = 'button', onPress, ...rest}) =>
             role={role}
             aria-label={label}
             aria-checked={role === 'button' ? undefined : isOn}
-            onPress={() => onPress()}
+            onPress={onPress}
             style={[styles.chip, isOn && styles.on]}
             {...rest}
         >

@@ -7,7 +7,7 @@ import {confirm} from '@/stores/feedback';
 import IconButton from './IconButton';
 
 /** An editor's Delete. It asks first, then leaves without a second question about the form's edits. */
-const DeleteButton = ({form, title, message, onDelete}) => {
+const DeleteButton = ({form, id, title, message, onDelete}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const [isDeleted, setIsDeleted] = useState(false);
@@ -17,11 +17,11 @@ const DeleteButton = ({form, title, message, onDelete}) => {
         if (canLeave) queueMicrotask(navigation.goBack);
     }, [canLeave, navigation]);
 
-    const [remove] = useAction(async () => {
-        await onDelete();
+    const handleDeleted = () => {
         form.reset();
         setIsDeleted(true);
-    });
+    };
+    const [remove] = useAction((submission) => onDelete(id, handleDeleted, submission));
     const handlePress = async () => (await confirm({title, message, label: t('common.delete')})) && remove();
 
     return <IconButton icon="trash-outline" label={t('common.delete')} onPress={handlePress} />;
@@ -29,6 +29,7 @@ const DeleteButton = ({form, title, message, onDelete}) => {
 
 DeleteButton.propTypes = {
     form: PropTypes.object.isRequired,
+    id: PropTypes.string.isRequired,
     title: PropTypes.string.isRequired,
     message: PropTypes.string.isRequired,
     onDelete: PropTypes.func.isRequired,

@@ -11,7 +11,7 @@ const IconButton = ({icon, label, tone = 'text', isFilled = false, count = 0, on
     return (
         <Tap
             aria-label={count ? `${label}, ${count}` : label}
-            onPress={() => onPress()}
+            onPress={onPress}
             style={[styles.button, isFilled && styles.filled]}
             {...rest}
         >

@@ -7,11 +7,13 @@ import EmptyState from './EmptyState';
 import Notice from './Notice';
 import Spinner from './Spinner';
 
-/** Data that the caller may no longer see is not shown from the cache either. */
-export const hasData = ({data, error}) => data !== undefined && error?.status !== 403 && error?.status !== 404;
+const isGone = (error) => error?.status === 403 || error?.status === 404;
 
-/** A query's loading and error states. `children(data)` draws the rest. */
-const Loaded = ({query, children}) => {
+/** Data that the caller may no longer see is not shown from the cache either. */
+export const hasData = ({data, error}) => data !== undefined && !isGone(error);
+
+/** A query's loading and error states. `children(data)` draws the rest, and `gone` a record that is no longer there. */
+const Loaded = ({query, gone, children}) => {
     const {t} = useTranslation();
     const {data, error, isFetching, refetch} = query;
     const isOnline = useIsOnline();
@@ -29,6 +31,7 @@ const Loaded = ({query, children}) => {
             </>
         );
     }
+    if (isGone(error)) return gone ?? <EmptyState icon="information-circle-outline" message={formatError(error)} />;
     if (error && !isFetching)
         return (
             <EmptyState
@@ -41,6 +44,6 @@ const Loaded = ({query, children}) => {
     return <Spinner />;
 };
 
-Loaded.propTypes = {query: PropTypes.object.isRequired, children: PropTypes.func.isRequired};
+Loaded.propTypes = {query: PropTypes.object.isRequired, gone: PropTypes.node, children: PropTypes.func.isRequired};
 
 export default Loaded;

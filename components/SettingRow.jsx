@@ -2,6 +2,7 @@ import PropTypes from 'prop-types';
 import {StyleSheet, Switch, View} from 'react-native';
 import {RADIUS, SIZE, SPACE} from '@/constants/tokens';
 import {useColors, useStyles} from '@/context/theme';
+import {guardPlace} from '@/helpers/doubleTap';
 import AppText from './AppText';
 import Column from './Column';
 import Icon from './Icon';
@@ -13,7 +14,7 @@ const SettingRow = ({icon, label, note, tone = 'text', value, onChange, onPress}
     const colors = useColors();
     const Box = onChange ? View : Tap;
     return (
-        <Box style={styles.row} {...(!onChange && {'aria-label': label, onPress: () => onPress()})}>
+        <Box style={styles.row} {...(!onChange && {'aria-label': label, onPress})}>
             {icon && <Icon name={icon} tone={tone === 'text' ? 'accent' : tone} />}
             <Column fills gap="none">
                 <AppText tone={tone}>{label}</AppText>
@@ -28,6 +29,7 @@ const SettingRow = ({icon, label, note, tone = 'text', value, onChange, onPress}
                     aria-label={label}
                     value={value}
                     onValueChange={onChange}
+                    onClick={guardPlace}
                     hitSlop={SPACE.gap}
                     trackColor={{false: colors.outline, true: colors.accent}}
                     thumbColor={colors.onStage}

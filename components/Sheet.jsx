@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Animated, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {Animated, KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {RADIUS, SIZE, SPACE} from '@/constants/tokens';
 import {useStyles} from '@/context/theme';
@@ -9,6 +9,7 @@ import {confirmDiscard} from '@/stores/feedback';
 import AppText from './AppText';
 import FeedbackHost from './FeedbackHost';
 import IconButton from './IconButton';
+import Tap from './Tap';
 
 /** Slides up over the screen for as long as it is mounted. With a `form`, it asks before edits are lost. */
 const Sheet = ({title, form, footer, onClose, children}) => {
@@ -34,7 +35,7 @@ const Sheet = ({title, form, footer, onClose, children}) => {
             onRequestClose={handleClose}
         >
             <KeyboardAvoidingView behavior="padding" style={[styles.scrim, {paddingTop: insets.top + SPACE.gutter}]}>
-                <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={handleClose} />
+                <Tap aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={handleClose} />
                 <Animated.View
                     style={[
                         styles.sheet,

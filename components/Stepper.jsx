@@ -10,11 +10,11 @@ const Stepper = ({label, onStep}) => {
     const {t} = useTranslation();
     return (
         <Row>
-            <IconButton icon="chevron-back" label={t('common.previous')} onPress={() => onStep(-1)} />
+            <IconButton isRepeatable icon="chevron-back" label={t('common.previous')} onPress={() => onStep(-1)} />
             <AppText variant="strong" aria-live="polite" style={styles.label}>
                 {label}
             </AppText>
-            <IconButton icon="chevron-forward" label={t('common.next')} onPress={() => onStep(1)} />
+            <IconButton isRepeatable icon="chevron-forward" label={t('common.next')} onPress={() => onStep(1)} />
         </Row>
     );
 };

@@ -17,3 +17,6 @@ export const TYPE = {
 };
 
 export const SHADOW = {soft: '0 2px 4px rgba(0, 0, 0, 0.1)', upward: '0 -2px 6px rgba(0, 0, 0, 0.1)'};
+
+/** A tap this soon after another, and this near to it, is the second half of a double tap. */
+export const DOUBLE_TAP = {ms: 600, reach: 24};

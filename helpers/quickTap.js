@@ -2,6 +2,8 @@
  * For the web. A browser's click follows the finger's lift by several hit tests and emulated mouse events, which take a
  * slow phone longer than drawing a mark does.
  */
+import {guardPlace} from './doubleTap';
+
 const LONGEST_TAP_MS = 400;
 const SCROLL_STEP_MS = 150;
 
@@ -32,5 +34,7 @@ export const clickOnLift = (event) => {
     const isTap = isStill && event.timeStamp - touchedAt < LONGEST_TAP_MS;
     if (!event.cancelable || !(isGliding || isTap)) return;
     event.preventDefault();
-    if (!isGliding) event.currentTarget.control.click();
+    if (isGliding) return;
+    event.currentTarget.control.click();
+    guardPlace(event);
 };

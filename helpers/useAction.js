@@ -1,7 +1,11 @@
 import {useRef, useState} from 'react';
 import {showFailure, withRetryPrompt} from '@/stores/feedback';
+import {newSubmission} from '@/stores/queries';
 
-/** Runs a button's action once at a time, and shows why it failed. Returns `[run, isBusy]`. */
+/**
+ * Runs a button's action once at a time, and shows why it failed. Returns `[run, isBusy]`.
+ * `run(...args)` calls `action(...args, submission)`.
+ */
 export const useAction = (action) => {
     const [isBusy, setIsBusy] = useState(false);
     const isRunning = useRef(false);
@@ -10,8 +14,9 @@ export const useAction = (action) => {
         if (isRunning.current) return;
         isRunning.current = true;
         setIsBusy(true);
+        const submission = newSubmission();
         try {
-            await withRetryPrompt(() => action(...args));
+            await withRetryPrompt(() => action(...args, submission));
         } catch (error) {
             showFailure(error);
         } finally {

@@ -1,23 +1,34 @@
 import {useRef} from 'react';
 import {useForm} from 'react-hook-form';
 import {checkInput} from '@/domain/inputs/check';
-import {withRetryPrompt} from '@/stores/feedback';
+import {showFailure, withRetryPrompt} from '@/stores/feedback';
+import {newSubmission} from '@/stores/queries';
 import {formatError} from './format';
 
 const asIs = (values) => values;
+
+/** An earlier try, whose reply was lost, stands in place of this one, and the user is told. */
+const settleForEarlierTry = (error) => {
+    if (error.code !== 'saved_before' || !error.details) throw error;
+    showFailure(error);
+    return error.details.record;
+};
 
 /**
  * A form whose rules are a schema of domain/inputs, the same one that the server checks.
  * - `toInput(values)` shapes the fields into the request, and `fieldOf(path)` names the field for a
  *   path of the request, where the two differ;
  * - `schema` may be a function of the values;
- * - `onSubmit(input, values)` gets the clean request; `onDone(result)` runs once it has succeeded.
+ * - `onSubmit(input, submission, values)` gets the clean request; `onDone(result)` runs once it has succeeded.
  * A refusal shows at its field, or else above the submit button, and nothing typed is lost.
+ * A form that edits a record takes `useRecordForm` instead.
  */
 export const useAppForm = ({defaults, schema, toInput = asIs, fieldOf = asIs, onSubmit, onDone}) => {
     const form = useForm({defaultValues: defaults});
     const {isDirty, isSubmitting, errors} = form.formState;
     const progress = useRef('editing');
+    const submission = useRef(null);
+    const startOver = () => (submission.current = null);
 
     const showError = (error) => {
         const problems = Object.entries(error.details?.fields ?? {}).map(([path, problem]) => [fieldOf(path), problem]);
@@ -25,14 +36,19 @@ export const useAppForm = ({defaults, schema, toInput = asIs, fieldOf = asIs, on
         placed.forEach(([name, problem]) =>
             form.setError(name, {message: formatError({code: problem.code, details: problem})}),
         );
-        form.setError('root', {message: formatError(placed.length ? {code: 'see_fields'} : error)});
+        form.setError('root', {
+            message: formatError(placed.length && error.code !== 'changed' ? {code: 'see_fields'} : error),
+        });
     };
 
     const send = async (values) => {
         progress.current = 'sending';
         try {
             const input = checkInput(typeof schema === 'function' ? schema(values) : schema, toInput(values));
-            const result = await withRetryPrompt(() => onSubmit(input, values));
+            submission.current ??= newSubmission();
+            const {current} = submission;
+            const result = await withRetryPrompt(() => onSubmit(input, current, values)).catch(settleForEarlierTry);
+            startOver();
             progress.current = 'saved';
             await onDone?.(result);
         } catch (error) {
@@ -51,6 +67,8 @@ export const useAppForm = ({defaults, schema, toInput = asIs, fieldOf = asIs, on
     return {
         ...form,
         submit,
+        /** What is submitted next is a new thing, and no retry. */
+        startOver,
         isDirty,
         isSubmitting,
         error: errors.root?.message,

@@ -19,9 +19,9 @@ const print = (contract) =>
     });
 
 /** Prints a draft on the phone and stores the PDF on it. If the phone cannot print, the backend renders it. */
-export const storePdf = async (contract) => {
+export const storePdf = async (contract, submission) => {
     const {uri} = await print(contract).catch(() => ({}));
-    if (!uri) return renderPdf(contract.id);
+    if (!uri) return renderPdf(contract.id, submission);
     const form = new FormData();
     form.append('version', String(contract.version));
     form.append('file', {uri, name: 'contract.pdf', type: 'application/pdf'});

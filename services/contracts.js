@@ -2,9 +2,9 @@ import {destroy, get, patch, post} from './http';
 
 export const fetchContracts = (query) => get('/contracts', query);
 export const fetchContract = (id) => get(`/contracts/${id}`);
-export const create = (input) => post('/contracts', input);
-export const update = (id, input) => patch(`/contracts/${id}`, input);
-export const remove = (id) => destroy(`/contracts/${id}`);
-export const renderPdf = (id) => post(`/contracts/${id}/pdf`);
-export const send = (id) => post(`/contracts/${id}/send`);
-export const agree = (id) => post(`/contracts/${id}/agree`);
+export const create = (input, submission) => post('/contracts', input, submission);
+export const update = (id, input, submission) => patch(`/contracts/${id}`, input, submission);
+export const remove = (id, submission) => destroy(`/contracts/${id}`, undefined, submission);
+export const renderPdf = (id, submission) => post(`/contracts/${id}/pdf`, undefined, submission);
+export const send = ({id, version}, submission) => post(`/contracts/${id}/send`, {expected: {version}}, submission);
+export const agree = ({id, version}, submission) => post(`/contracts/${id}/agree`, {expected: {version}}, submission);

@@ -1,6 +1,5 @@
 import {create, isCancel} from 'axios';
-import {Failure, isRefusal} from './failure';
-import {newId} from './ids';
+import {Failure} from './failure';
 
 const TIMEOUT_MS = 15_000;
 const PROBE_TIMEOUT_MS = 5000;
@@ -12,13 +11,11 @@ export const client = create({timeout: TIMEOUT_MS, transitional: {clarifyTimeout
 let session = {baseURL: '', token: null, ended: new AbortController()};
 let observer = {onReply: () => {}, onSilence: () => {}, onFailure: () => {}};
 let probe = null;
-let unanswered = null;
 
 /** Whatever the last session still has under way is cut off, and its replies are dropped. */
 export const startHttpSession = (baseURL, token = null) => {
     session.ended.abort();
     session = {baseURL, token, ended: new AbortController()};
-    unanswered = null;
     probe = null;
 };
 
@@ -47,7 +44,8 @@ const failureOf = (error) => {
     return new Failure(code && (status === 413 || headers['server-time']) ? code : 'bad_reply', {status});
 };
 
-export const request = async ({key, signal, ...config}) => {
+/** Gives axios's response. */
+export const exchange = async ({key, signal, ...config}) => {
     const {baseURL, token, ended} = session;
     const headers = {
         ...(token && {Authorization: `Bearer ${token}`}),
@@ -67,27 +65,22 @@ export const request = async ({key, signal, ...config}) => {
     // One lost or slow request is not an outage; the health check decides.
     else if (config.url === HEALTH) observer.onSilence();
     else isServerReachable();
-    if (!failure) return outcome.response.data;
+    if (!failure) return outcome.response;
     observer.onFailure(failure);
     throw failure;
 };
 
-/** A write that got no clear answer keeps its key, so that trying it again cannot double it. */
-const write = (method) => async (url, data, key) => {
-    if (key) return request({method, url, data, key});
-    const signature = JSON.stringify([method, url, data]);
-    const attempt = unanswered?.signature === signature ? unanswered : {signature, key: newId()};
-    unanswered = null;
-    try {
-        return await request({method, url, data, key: attempt.key});
-    } catch (error) {
-        if (!isRefusal(error) && error.code !== 'session_ended') unanswered = attempt;
-        throw error;
-    }
-};
+export const request = async (config) => (await exchange(config)).data;
 
 export const get = (url, params) => request({url, params});
-export const [post, patch, put, destroy] = ['post', 'patch', 'put', 'delete'].map(write);
+
+/** A write goes through the submission that it belongs to, which gives it its Idempotency-Key. */
+export const [post, patch, destroy] = ['post', 'patch', 'delete'].map(
+    (method) => (url, data, submission) => submission({method, url, data}),
+);
+
+/** A POST that takes no key, because it stores nothing or comes before signing in. */
+export const call = (url, data) => request({method: 'post', url, data});
 
 /** Every item of a list. */
 export const getAll = async (url, params, cursor) => {

@@ -1,9 +1,9 @@
 import {destroy, getAll, patch, post} from './http';
 
 export const fetchMembers = () => getAll('/members');
-export const invite = (input) => post('/invites', input);
-export const renewInvite = (id) => post(`/members/${id}/invite-code`);
-export const admit = (id) => post(`/members/${id}/admit`);
-export const update = (id, input) => patch(`/members/${id}`, input);
-export const remove = (id) => destroy(`/members/${id}`);
-export const handOver = (id, assigneeId) => post(`/members/${id}/handover`, {assigneeId});
+export const invite = (input, submission) => post('/invites', input, submission);
+export const renewInvite = (id, submission) => post(`/members/${id}/invite-code`, undefined, submission);
+export const admit = (id, submission) => post(`/members/${id}/admit`, undefined, submission);
+export const update = (id, input, submission) => patch(`/members/${id}`, input, submission);
+export const remove = (id, submission) => destroy(`/members/${id}`, undefined, submission);
+export const handOver = (id, assigneeId, submission) => post(`/members/${id}/handover`, {assigneeId}, submission);

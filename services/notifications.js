@@ -1,4 +1,4 @@
 import {get, post} from './http';
 
 export const fetchNotifications = (query) => get('/notifications', query);
-export const markRead = (ids) => post('/notifications/read', {ids});
+export const markRead = (ids, submission) => post('/notifications/read', {ids}, submission);

@@ -6,9 +6,12 @@ export const fetchRunOf = async (month) => {
     return run ? get(`/payroll-runs/${run.id}`) : null;
 };
 
-export const createRun = (month) => post('/payroll-runs', {month});
-export const recalculate = (id) => post(`/payroll-runs/${id}/recalculate`);
-export const finalize = (id) => post(`/payroll-runs/${id}/finalize`);
-export const reopen = (id, input) => post(`/payroll-runs/${id}/reopen`, input);
-export const updateLine = (id, input) => patch(`/pay-lines/${id}`, input);
+const figuresOf = ({id, minutes, gross, deductions}) => ({id, minutes, gross, deductions});
+
+export const createRun = (month, submission) => post('/payroll-runs', {month}, submission);
+export const recalculate = (id, submission) => post(`/payroll-runs/${id}/recalculate`, undefined, submission);
+export const finalize = ({id, lines}, submission) =>
+    post(`/payroll-runs/${id}/finalize`, {expected: {lines: lines.map(figuresOf)}}, submission);
+export const reopen = (id, input, submission) => post(`/payroll-runs/${id}/reopen`, input, submission);
+export const updateLine = (id, input, submission) => patch(`/pay-lines/${id}`, input, submission);
 export const fetchStatements = (page) => get('/pay-lines', page);

@@ -1,8 +1,8 @@
-import {destroy, get, patch, post} from './http';
+import {call, destroy, get, patch, post} from './http';
 
 export const fetchPostings = (page) => get('/postings', page);
 export const fetchPosting = (id) => get(`/postings/${id}`);
-export const create = (input) => post('/postings', input);
-export const update = (id, input) => patch(`/postings/${id}`, input);
-export const remove = (id) => destroy(`/postings/${id}`);
-export const polish = (text) => post('/polish', {text});
+export const create = (input, submission) => post('/postings', input, submission);
+export const update = (id, input, submission) => patch(`/postings/${id}`, input, submission);
+export const remove = (id, submission) => destroy(`/postings/${id}`, undefined, submission);
+export const polish = (text) => call('/polish', {text});

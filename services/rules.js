@@ -2,15 +2,15 @@ import {destroy, get, getAll, patch, post} from './http';
 
 export const fetchRules = (page) => get('/rules', page);
 export const fetchRule = (id) => get(`/rules/${id}`);
-export const create = (input) => post('/rules/batch', input);
-export const update = (id, input) => patch(`/rules/${id}`, input);
-export const remove = (id) => destroy(`/rules/${id}`);
-export const skip = (id, date) => post(`/rules/${id}/skips`, {date});
-export const unskip = (id, date) => destroy(`/rules/${id}/skips/${date}`);
-export const clearMissed = (id) => post(`/rules/${id}/clear-missed`);
+export const create = (input, submission) => post('/rules/batch', input, submission);
+export const update = (id, input, submission) => patch(`/rules/${id}`, input, submission);
+export const remove = (id, submission) => destroy(`/rules/${id}`, undefined, submission);
+export const skip = (id, date, submission) => post(`/rules/${id}/skips`, {date}, submission);
+export const unskip = (id, date, submission) => destroy(`/rules/${id}/skips/${date}`, undefined, submission);
+export const clearMissed = (id, submission) => post(`/rules/${id}/clear-missed`, undefined, submission);
 
 export const fetchSlots = () => getAll('/me/slots');
 
 export const fetchClosures = () => getAll('/closures');
-export const close = (input) => post('/closures', input);
-export const reopen = (id) => destroy(`/closures/${id}`);
+export const close = (input, submission) => post('/closures', input, submission);
+export const reopen = (id, submission) => destroy(`/closures/${id}`, undefined, submission);

@@ -1,19 +1,20 @@
 import {destroy, get, patch, post, upload} from './http';
 import {formWith} from './localFiles';
+import {withKey} from './submission';
 
 export const fetchHome = () => get('/home');
 export const fetchTasks = (query) => get('/tasks', query);
 export const fetchTask = (id) => get(`/tasks/${id}`);
-export const create = (input) => post('/tasks', input);
-export const update = (id, input) => patch(`/tasks/${id}`, input);
-export const remove = (id) => destroy(`/tasks/${id}`);
-export const review = (reportId, input) => post(`/reports/${reportId}/review`, input);
+export const create = (input, submission) => post('/tasks', input, submission);
+export const update = (id, input, submission) => patch(`/tasks/${id}`, input, submission);
+export const remove = (id, submission) => destroy(`/tasks/${id}`, undefined, submission);
+export const review = (reportId, input, submission) => post(`/reports/${reportId}/review`, input, submission);
 
 export const check = ({id, taskId, subItemId, checked}) =>
-    patch(`/tasks/${taskId}/sub-items/${subItemId}`, {checked}, id);
-export const complete = ({id, taskId}) => patch(`/tasks/${taskId}`, {status: 'done'}, id);
-export const report = ({id, taskId, memo, files}) =>
-    post('/reports', {taskId, memo, attachmentIds: files.map((file) => file.attachment.id)}, id);
+    patch(`/tasks/${taskId}/sub-items/${subItemId}`, {checked}, withKey(id));
+export const complete = ({id, taskId}) => patch(`/tasks/${taskId}`, {status: 'done'}, withKey(id));
+export const report = ({id, taskId, memo, files, expected}) =>
+    post('/reports', {taskId, memo, attachmentIds: files.map((file) => file.attachment.id), expected}, withKey(id));
 
 export const uploadFile = async (file, onProgress) => {
     const form = await formWith(file);

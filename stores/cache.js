@@ -1,70 +1,86 @@
-/** Keeps tasks, schedule and roster on the device, so that they open at once and without a connection. */
+/** Keeps the topics that are marked `isKept` on the device, so that they open at once and without a connection. */
 import {dehydrate, hydrate} from '@tanstack/react-query';
-import {load, remove, save} from '@/services/storage';
+import {create} from 'zustand';
+import {DAY} from '@/domain/time';
+import {TOPICS} from '@/domain/topics';
+import {loadIfReadable, remove, save} from '@/services/storage';
 import {queryClient} from './queries';
 
 const KEY = 'cache';
-const TOPICS = ['tasks', 'rules', 'events', 'members'];
+// Raise it when a kept reply changes its shape.
+const VERSION = 2;
+const LIFETIME_MS = 14 * DAY;
 const SAVE_AFTER_MS = 300;
 // Browsers allow about 5 MB and Android 2 MB a value; the queue must always find room.
-const MOST_CHARACTERS = 600_000;
+const MOST = {entries: 100, characters: 500_000, confirmedCharacters: 100_000};
 
-const firstPageOnly = (data) => (data.pages ? {pages: data.pages.slice(0, 1), pageParams: [null]} : data);
+for (const [topic, {isKept}] of Object.entries(TOPICS))
+    if (isKept) queryClient.setQueryDefaults([topic], {gcTime: LIFETIME_MS});
 
+/** Tasks by id, as the server last returned them to a write. Screens lay them over any older copy. */
+export const useConfirmed = create(() => ({}));
+
+const fitting = (entries, room) =>
+    entries.slice(0, MOST.entries).filter((entry) => {
+        const size = JSON.stringify(entry).length;
+        return size <= room && (room -= size) >= 0;
+    });
+
+const isYoung = ({state}) => Date.now() - state.dataUpdatedAt < LIFETIME_MS;
 const isEssential = ({queryKey: [topic, part]}) => topic === 'members' || part === 'home';
 
-/** Home and the roster go in first, and then the newest of the rest for as long as there is room. */
-const snapshot = () => {
-    const {queries} = dehydrate(queryClient, {
-        shouldDehydrateQuery: ({queryKey, state}) =>
-            TOPICS.includes(queryKey[0]) && state.data !== undefined && !state.error?.status,
-        serializeData: firstPageOnly,
-    });
-    let room = MOST_CHARACTERS;
-    return queries
-        .sort((a, b) => isEssential(b) - isEssential(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-        .map(({queryKey, queryHash, queryType, state}) => ({
-            queryKey,
-            queryHash,
-            queryType,
-            state: {...state, status: 'success', error: null, fetchFailureReason: null},
-        }))
-        .filter((query) => {
-            const size = JSON.stringify(query).length;
-            if (size > room) return false;
-            room -= size;
-            return true;
-        });
+/** Home and the roster go in first, and then the newest of the rest. What only failed to refresh is kept too. */
+const snapshot = () =>
+    dehydrate(queryClient, {
+        shouldDehydrateQuery: ({queryKey: [topic], state}) =>
+            TOPICS[topic]?.isKept && state.data && !state.error?.status,
+        serializeData: (data) => (data.pages ? {pages: data.pages.slice(0, 1), pageParams: [null]} : data),
+    })
+        .queries.sort((a, b) => isEssential(b) - isEssential(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+        .map((query) => ({
+            ...query,
+            state: {...query.state, status: 'success', error: null, fetchFailureReason: null},
+        }));
+
+let membershipId = null;
+let timer = null;
+
+const write = async () => {
+    timer = clearTimeout(timer);
+    if (!membershipId) return;
+    const cache = {version: VERSION, membershipId, confirmed: useConfirmed.getState()};
+    // A cache that cannot be written must not leave an older one behind.
+    await save(KEY, {...cache, queries: fitting(snapshot(), MOST.characters)}).catch(() => remove(KEY));
 };
 
-let stopSaving = () => {};
+queryClient.getQueryCache().subscribe(({action, query}) => {
+    if (action?.type === 'success' && TOPICS[query.queryKey[0]]?.isKept) timer ??= setTimeout(write, SAVE_AFTER_MS);
+});
 
-export const openCache = async (membershipId) => {
-    const stored = await load(KEY);
-    if (stored?.membershipId === membershipId) hydrate(queryClient, {queries: stored.queries});
+/** Resolves once the task is stored, so that a restart without a connection shows it as it now is. */
+export const confirmTask = (task) => {
+    const {[task.id]: known, ...others} = useConfirmed.getState();
+    const newest = known?.version > task.version ? known : task;
+    useConfirmed.setState(
+        Object.fromEntries(fitting([[task.id, newest], ...Object.entries(others)], MOST.confirmedCharacters)),
+        true,
+    );
+    return write();
+};
 
-    let timer = null;
-    const write = () => {
-        timer = null;
-        // A cache that cannot be written must not leave an older one behind.
-        save(KEY, {membershipId, queries: snapshot()}).catch(() => remove(KEY));
-    };
-    const unsubscribe = queryClient.getQueryCache().subscribe(({action, query}) => {
-        if (action?.type === 'success' && TOPICS.includes(query.queryKey[0]))
-            timer ??= setTimeout(write, SAVE_AFTER_MS);
-    });
-    stopSaving = () => {
-        unsubscribe();
-        clearTimeout(timer);
-    };
+export const openCache = async (id) => {
+    const stored = await loadIfReadable(KEY);
+    membershipId = id;
+    if (stored?.membershipId !== id || stored.version !== VERSION) return;
+    hydrate(queryClient, {queries: stored.queries.filter(isYoung)});
+    useConfirmed.setState(stored.confirmed, true);
 };
 
 export const closeCache = () => {
-    stopSaving();
+    membershipId = null;
+    timer = clearTimeout(timer);
+    useConfirmed.setState({}, true);
     queryClient.clear();
 };
 
-export const clearCache = () => {
-    closeCache();
-    return remove(KEY);
-};
+export const clearCache = () => remove(KEY);

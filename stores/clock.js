@@ -1,6 +1,6 @@
 import {create} from 'zustand';
 import {dateOf, MINUTE} from '@/domain/time';
-import {load, save} from '@/services/storage';
+import {loadIfReadable, save} from '@/services/storage';
 
 const KEY = 'clock-offset';
 
@@ -29,7 +29,7 @@ export const setServerTime = (instant) => {
 
 /** A start without a connection uses the last correction. */
 export const restoreClock = async () => {
-    offset = storedOffset = (await load(KEY)) ?? 0;
+    offset = storedOffset = (await loadIfReadable(KEY)) ?? 0;
     tickClock();
 };
 

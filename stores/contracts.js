@@ -4,7 +4,6 @@ import * as contracts from '@/services/contracts';
 import {openFile} from './files';
 import {deleting, queryClient, usePages, useRead, writing} from './queries';
 
-const TOPICS = ['contracts'];
 const detailKey = (id) => ['contracts', 'detail', id];
 
 export const useContracts = (membershipId) =>
@@ -12,19 +11,18 @@ export const useContracts = (membershipId) =>
 
 export const useContract = (id) => useRead(detailKey(id), () => contracts.fetchContract(id), {enabled: Boolean(id)});
 
-/** The reply shows at once, so that a preview never draws the terms from before a save. */
-const changing = (action) =>
-    writing(TOPICS, async (...args) => {
-        const contract = await action(...args);
-        queryClient.setQueryData(detailKey(contract.id), contract);
-        return contract;
-    });
+const changing = (action) => writing('contracts', action, detailKey);
 
-export const saveContract = changing((id, input) => (id ? contracts.update(id, input) : contracts.create(input)));
-export const generatePdf = changing(storePdf);
+export const createContract = changing(contracts.create);
+export const updateContract = changing(contracts.update);
 export const sendContract = changing(contracts.send);
 export const agreeToContract = changing(contracts.agree);
 
-export const deleteContract = deleting(TOPICS, detailKey, contracts.remove);
+/** An empty edit first brings the parties' names up to date. */
+export const generatePdf = changing(async ({id}, submission) =>
+    storePdf(await contracts.update(id, {}, submission), submission),
+);
+
+export const deleteContract = deleting('contracts', contracts.remove, detailKey);
 
 export const openPdf = (contract) => openFile({blobUrl: contract.pdfUrl, name: contractFileName(contract)});

@@ -73,13 +73,18 @@ export const resumeAttaching = async (onFound) => {
     await attach({id: draft.taskId, title: draft.title}, assets).finally(() => onFound(draft.taskId));
 };
 
-/** `task` has the queue laid over it. A todo task is completed first. */
+/** `task` has the queue laid over it. A todo task is completed first. The report answers only this round. */
 export const submitDraft = async (task) => {
     const draft = draftOf(task);
     checkInput(reportInput, {taskId: task.id, memo: draft.memo, attachmentIds: draft.files.map((file) => file.id)});
     if (task.status === 'todo') queueComplete(task);
     // Its id is its Idempotency-Key. A copy of the draft may have been sent before, and the server would ignore a repeat.
-    const report = newItem(task, {type: 'report', memo: draft.memo, files: draft.files});
+    const report = newItem(task, {
+        type: 'report',
+        memo: draft.memo,
+        files: draft.files,
+        expected: {reportCount: task.reportCount},
+    });
     // The report is queued in memory even when the device cannot store it.
     await replaceItem(draft, report).finally(() => void sendQueued(task.id));
 };
@@ -98,18 +103,30 @@ const reasonToGiveUp = async (taskId) => {
     }
 };
 
+const moveToUnsent = (draft, error) =>
+    (draft.memo.trim() || draft.files.length ? putItem({...draft, state: 'refused', error}) : dropItem(draft)).catch(
+        showFailure,
+    );
+
 /** A draft whose task was deleted or given away has no form to show in, so it moves to Unsent. */
+export const rescueDraft = (taskId, code) => {
+    const draft = storedDraft(useOutbox.getState(), taskId);
+    if (draft) moveToUnsent(draft, {code});
+};
+
+/** The same for every draft whose task is not among these, and turns out to take no report. */
 export const rescueDrafts = async (shownTasks) => {
     const isOutOfSight = (item) =>
         item.state === 'draft' && !shownTasks.some((task) => task.id === item.taskId && isOpen(task));
     for (const draft of useOutbox.getState().items.filter(isOutOfSight)) {
         const error = await reasonToGiveUp(draft.taskId);
-        if (!error || findItem(draft.id) !== draft) continue;
-        await (
-            draft.memo.trim() || draft.files.length ? putItem({...draft, state: 'refused', error}) : dropItem(draft)
-        ).catch(showFailure);
+        if (error && findItem(draft.id) === draft) await moveToUnsent(draft, error);
     }
 };
+
+const refusedReports = ({items}, taskId) => items.filter((item) => item.state === 'refused' && item.taskId === taskId);
+
+export const useHasUnsentReport = (taskId) => useOutbox((state) => refusedReports(state, taskId).length > 0);
 
 /**
  * Makes an unsent report its task's draft again, joined with any draft begun since. Its files
@@ -128,3 +145,7 @@ export const reopenAsDraft = async (item) => {
     });
     if (since) await dropItem({...since, files: []});
 };
+
+/** For a report form as it opens: what Unsent kept for its task is the draft again. */
+export const resumeDraft = (taskId) =>
+    Promise.all(refusedReports(useOutbox.getState(), taskId).slice(-1).map(reopenAsDraft)).catch(showFailure);

@@ -1,18 +1,22 @@
 import {useCallback} from 'react';
 import {Refusal} from '@/domain/errors';
+import {MINUTE} from '@/domain/time';
 import * as members from '@/services/members';
 import {useRead, writing} from './queries';
 
-const TOPICS = ['members', 'tasks', 'rules'];
-
 /** Live events keep it fresh, so the many rows that show a name do not each fetch it. */
-export const useMembers = () => useRead(['members'], members.fetchMembers, {staleTime: Infinity});
+export const useMembers = () => useRead(['members'], members.fetchMembers, {staleTime: MINUTE});
 
 /** One member of the roster, so that it opens offline too. */
 export const useMember = (id) => {
     const {data: list, error, isFetching, refetch} = useMembers();
     const data = list?.find((member) => member.id === id);
-    return {data, error: error ?? (list && !data ? new Refusal('not_found') : null), isFetching, refetch};
+    return {
+        data,
+        error: error ?? (list && !data && !isFetching ? new Refusal('not_found') : null),
+        isFetching,
+        refetch,
+    };
 };
 
 /** `nameOf(id)`, for a user's or a membership's id. */
@@ -27,9 +31,9 @@ export const useNames = () => {
 export const activeInstructors = (list = []) =>
     list.filter((member) => member.status === 'active' && member.role === 'instructor');
 
-export const inviteMember = writing(TOPICS, members.invite);
-export const renewInvite = writing(TOPICS, members.renewInvite);
-export const admitMember = writing(TOPICS, members.admit);
-export const updateMember = writing(TOPICS, members.update);
-export const removeMember = writing(TOPICS, members.remove);
-export const handOver = writing(TOPICS, members.handOver);
+export const inviteMember = writing('members', members.invite);
+export const renewInvite = writing('members', members.renewInvite);
+export const admitMember = writing('members', members.admit);
+export const updateMember = writing('members', members.update);
+export const removeMember = writing('members', members.remove);
+export const handOver = writing('members', members.handOver);

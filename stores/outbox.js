@@ -4,6 +4,7 @@ import {useShallow} from 'zustand/react/shallow';
 import {checkSubItem, complete, isOpen} from '@/domain/tasks';
 import {newId} from '@/services/ids';
 import {onStoredByOtherTab} from '@/services/otherTabs';
+import {useConfirmed} from './cache';
 import {showFailure} from './feedback';
 import {sendQueued, stopSending} from './outboxSender';
 import {isQueued, loadItems, nextSeq, putItem, reloadItem, unloadItems, useOutbox} from './outboxStore';
@@ -59,11 +60,11 @@ const applyItem = (task, item) => {
  * The server's newest copy of a task with its queued items laid over it, so that no refresh undoes
  * a check. It gains `isPending` and `queuedReport`.
  */
-export const overlay = (task, confirmed, items) =>
+export const overlay = (task, confirmed, items = []) =>
     items.reduce(applyItem, confirmed?.version > task.version ? {...task, ...confirmed} : task);
 
 export const useLiveTask = (task) => {
-    const confirmed = useOutbox((state) => state.confirmed[task.id]);
+    const confirmed = useConfirmed((tasks) => tasks[task.id]);
     const items = useOutbox(
         useShallow((state) => state.items.filter((item) => item.taskId === task.id && isQueued(item))),
     );

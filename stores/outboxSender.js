@@ -2,19 +2,10 @@
 import {isRefusal, isUnreachable} from '@/services/failure';
 import {isServerReachable} from '@/services/http';
 import {check, complete, report, uploadFile} from '@/services/tasks';
+import {confirmTask} from './cache';
 import {useConnection} from './connection';
 import {showFailure} from './feedback';
-import {
-    confirmTask,
-    dropItem,
-    findItem,
-    isQueued,
-    isStored,
-    putItem,
-    setProgress,
-    useOutbox,
-    whenStored,
-} from './outboxStore';
+import {dropItem, findItem, isQueued, isStored, putItem, setProgress, useOutbox, whenStored} from './outboxStore';
 import {refreshSoon} from './queries';
 
 const SENDERS = {check, complete, report};
@@ -43,12 +34,15 @@ const uploadNext = async (item, file, isWaiting) => {
 const deliver = async (item, isWaiting) => {
     const reply = await SENDERS[item.type](item);
     if (!isWaiting()) return;
-    confirmTask(reply.task ?? reply);
+    const task = reply.task ?? reply;
+    // The repeat of a write gives no task once that is gone.
+    if (task.version) await confirmTask(task);
     refreshSoon('tasks');
-    await dropItem(item);
+    if (isWaiting()) await dropItem(item);
 };
 
-const refuse = (item, error, file) => {
+const refuse = (item, failure, file) => {
+    const error = failure.code === 'changed' ? {code: 'report_outdated'} : failure;
     showFailure(error, item.title);
     refreshSoon('tasks');
     return item.type === 'report'

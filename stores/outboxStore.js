@@ -3,15 +3,15 @@
  * `{id, seq, type, state, taskId, title}` and
  * - type `check`: `subItemId, checked`
  * - type `complete`
- * - type `report`: `memo, files, error?`; a file is `{id, name, kind, sizeBytes, isLocal, uploadKey, attachment?}`
+ * - type `report`: `memo, files, expected?, error?`; a file is `{id, name, kind, sizeBytes, isLocal, uploadKey, attachment?}`
  * `state` is `waiting`, and for a report also `draft`, `upload_failed` or `refused`.
  */
 import {create} from 'zustand';
 import {discard} from '@/services/localFiles';
 import {load, loadAll, remove, save} from '@/services/storage';
 
-/** `confirmed` holds tasks as the server last returned them to a write; `progress` is per file. */
-const EMPTY = {owner: null, items: [], confirmed: {}, progress: {}};
+/** `progress` is per file. */
+const EMPTY = {owner: null, items: [], progress: {}};
 
 export const useOutbox = create(() => EMPTY);
 
@@ -82,11 +82,6 @@ export const dropItem = async (item) => {
     await inTurn(() => remove(key));
     await discardFiles(item.files ?? []);
 };
-
-export const confirmTask = (task) =>
-    useOutbox.setState(({confirmed}) =>
-        confirmed[task.id]?.version > task.version ? {} : {confirmed: {...confirmed, [task.id]: task}},
-    );
 
 export const setProgress = (fileId, fraction) =>
     useOutbox.setState(({progress}) => ({progress: {...progress, [fileId]: fraction}}));

@@ -2,7 +2,6 @@ import {keepPreviousData} from '@tanstack/react-query';
 import * as parents from '@/services/parents';
 import {deleting, usePages, useRead, writing} from './queries';
 
-const TOPICS = ['parents'];
 const contactKey = (id) => ['parents', 'contact', id];
 
 export const useContacts = (search) =>
@@ -17,12 +16,12 @@ export const useContact = (id) => useRead(contactKey(id), () => parents.fetchCon
 /** Newest first. */
 export const useThread = (id) => usePages([...contactKey(id), 'thread'], (page) => parents.fetchMessages(id, page));
 
-export const createContact = writing(TOPICS, parents.create);
-export const updateContact = writing(TOPICS, parents.update);
-export const deleteContact = deleting(TOPICS, contactKey, parents.remove);
+export const createContact = writing('parents', parents.create);
+export const updateContact = writing('parents', parents.update, contactKey);
+export const deleteContact = deleting('parents', parents.remove, contactKey);
 
-export const sendMessage = writing(TOPICS, parents.send);
-export const resendMessage = writing(TOPICS, parents.resend);
+export const sendMessage = writing('parents', parents.send);
+export const resendMessage = writing('parents', parents.resend);
 
 /** Each fetch signs in to the channels, so messages do not refresh it. */
 export const useChannels = () => useRead(['channels'], parents.fetchChannels);

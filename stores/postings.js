@@ -1,20 +1,19 @@
 import * as postings from '@/services/postings';
-import {usePages, useRead, writing} from './queries';
+import {deleting, usePages, useRead, writing} from './queries';
 import {useRemembered} from './remembered';
 import {checkAccount, updateProfile, useAccount} from './session';
 
 export {exportText} from '@/services/exportText';
 
-const TOPICS = ['postings'];
+export const usePostings = () => usePages(['postings', 'list'], postings.fetchPostings);
 
-export const usePostings = () => usePages(['postings'], postings.fetchPostings);
+const detailKey = (id) => ['postings', 'detail', id];
 
-/** For the editor, which must not start from a cached copy. */
-export const usePosting = (id) => useRead(['posting', id], () => postings.fetchPosting(id), {gcTime: 0});
+export const usePosting = (id) => useRead(detailKey(id), () => postings.fetchPosting(id), {gcTime: 0});
 
-export const createPosting = writing(TOPICS, postings.create);
-export const updatePosting = writing(TOPICS, postings.update);
-export const deletePosting = writing(TOPICS, postings.remove);
+export const createPosting = writing('postings', postings.create);
+export const updatePosting = writing('postings', postings.update);
+export const deletePosting = deleting('postings', postings.remove, detailKey);
 
 /** The server keeps a consent. A refusal stays on the device, so that declining makes no request. */
 export const usePolishing = () => {
@@ -23,9 +22,9 @@ export const usePolishing = () => {
     return {
         hasConsent,
         isOffered: hasConsent || (isDeclined !== undefined && !isDeclined),
-        consent: () => updateProfile({polishConsent: true}),
-        async setOffered(isOn) {
-            if (!isOn && hasConsent) await updateProfile({polishConsent: false});
+        consent: (submission) => updateProfile({polishConsent: true}, submission),
+        async setOffered(isOn, submission) {
+            if (!isOn && hasConsent) await updateProfile({polishConsent: false}, submission);
             setDeclined(!isOn);
         },
     };

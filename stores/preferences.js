@@ -2,7 +2,7 @@ import {create} from 'zustand';
 import i18n from '@/locales';
 import {declareLanguage} from '@/services/appShell';
 import {deviceLanguage} from '@/services/device';
-import {load, save} from '@/services/storage';
+import {loadIfReadable, save} from '@/services/storage';
 import {showFailure} from './feedback';
 
 const KEY = 'preferences';
@@ -17,7 +17,7 @@ const apply = (changes) => {
     declareLanguage(i18n.language);
 };
 
-export const restorePreferences = async () => apply((await load(KEY)) ?? {});
+export const restorePreferences = async () => apply((await loadIfReadable(KEY)) ?? {});
 
 export const setPreferences = (changes) => {
     apply(changes);

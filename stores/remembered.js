@@ -1,6 +1,7 @@
-import {load, save} from '@/services/storage';
+import {useQuery} from '@tanstack/react-query';
+import {loadIfReadable, save} from '@/services/storage';
 import {showFailure} from './feedback';
-import {queryClient, useRead} from './queries';
+import {queryClient} from './queries';
 import {useAccount} from './session';
 
 /**
@@ -10,7 +11,7 @@ import {useAccount} from './session';
 export const useRemembered = (name) => {
     const key = `${name}:${useAccount()?.user.id}`;
     const queryKey = ['remembered', key];
-    const {data} = useRead(queryKey, () => load(key).catch(() => null), {staleTime: Infinity});
+    const {data} = useQuery({queryKey, queryFn: () => loadIfReadable(key), staleTime: Infinity});
     const setValue = (value) => {
         queryClient.cancelQueries({queryKey}, {revert: false});
         queryClient.setQueryData(queryKey, value);

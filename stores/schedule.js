@@ -1,17 +1,17 @@
 import {create} from 'zustand';
 import {addDays} from '@/domain/time';
 import * as schedule from '@/services/schedule';
-import {useRead, writing} from './queries';
+import {deleting, useRead, writing} from './queries';
 import {useRemembered} from './remembered';
 
-const TOPICS = ['events'];
 const FIRST_VIEW = {span: 'day', layout: 'list', showsAll: false};
 
 /** A whole week at a time, so that each day of a cached week opens without a connection. */
 export const useWeek = (monday) => useRead(['events', monday], () => schedule.fetchEvents(monday, addDays(monday, 6)));
 
-/** For the editor, which must not start from a cached copy. */
-export const useEvent = (id) => useRead(['event', id], () => schedule.fetchEvent(id), {gcTime: 0});
+const detailKey = (id) => ['events', 'detail', id];
+
+export const useEvent = (id) => useRead(detailKey(id), () => schedule.fetchEvent(id), {gcTime: 0});
 
 /** The date that Home's schedule shows. With null it follows today. */
 export const useShownDate = create(() => null);
@@ -24,6 +24,6 @@ export const useScheduleView = () => {
     return [view, (changes) => save({...view, ...changes})];
 };
 
-export const createEvent = writing(TOPICS, schedule.create);
-export const updateEvent = writing(TOPICS, schedule.update);
-export const deleteEvent = writing(TOPICS, schedule.remove);
+export const createEvent = writing('events', schedule.create);
+export const updateEvent = writing('events', schedule.update);
+export const deleteEvent = deleting('events', schedule.remove, detailKey);

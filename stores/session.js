@@ -1,6 +1,7 @@
 import {create} from 'zustand';
 import * as accounts from '@/services/accounts';
 import {keepAppOffline} from '@/services/appShell';
+import {isRefusal} from '@/services/failure';
 import {observeHttp, startHttpSession} from '@/services/http';
 import {onStoredByOtherTab} from '@/services/otherTabs';
 import {forgetDownloads} from '@/services/remoteFiles';
@@ -65,7 +66,10 @@ export const refreshAccount = async () => {
     const account = {token: before.token, ...fresh};
     if (JSON.stringify(account) === JSON.stringify(before)) return;
     useSession.setState({account});
-    if (account.membership.status === 'inactive' && before.membership.status !== 'inactive') await clearCache();
+    if (account.membership.status === 'inactive' && before.membership.status !== 'inactive') {
+        closeCache();
+        await clearCache();
+    }
     await save('session', account);
 };
 
@@ -122,13 +126,24 @@ const logInAndChoose = async (input, question) => {
     return academyId && accounts.logIn({...input, academyId});
 };
 
+let unansweredEmail = null;
+
+/** When the reply to a sign-up was lost, its account may exist, and the next try signs in to it. */
+const signUpOnce = (input) =>
+    accounts.signUp(input).catch((error) => {
+        if (!isRefusal(error)) unansweredEmail = input.email;
+        if (error.code !== 'email_taken' || input.email !== unansweredEmail) throw error;
+        return accounts.logIn(input).catch(() => Promise.reject(error));
+    });
+
 export const logIn = signInWith(logInAndChoose);
-export const signUp = signInWith(accounts.signUp);
+export const signUp = signInWith(signUpOnce);
 export const join = signInWith(accounts.join);
 
-const thenRefresh = (action) => async (input) => {
-    await action(input);
+const thenRefresh = (action) => async (input, submission) => {
+    const reply = await action(input, submission);
     await refreshAccount();
+    return reply;
 };
 
 export const updateProfile = thenRefresh(accounts.updateProfile);

@@ -1,4 +1,5 @@
 /** Keeps a signed-in app in step with the server. */
+import {topicOf} from '@/domain/topics';
 import {onForeground, onNetworkChange} from '@/services/device';
 import {isServerReachable} from '@/services/http';
 import {newId} from '@/services/ids';
@@ -14,13 +15,6 @@ import {checkAccount} from './session';
 
 const PROBE_MS = 2000;
 const ADMISSION_CHECK_MS = 3000;
-
-const TOPICS_OF = {
-    'task:changed': ['tasks', 'rules'],
-    push: ['notifications'],
-    'message:new': ['parents'],
-    'message:status': ['parents'],
-};
 
 const every = (ms, work) => {
     const timer = setInterval(work, ms);
@@ -52,11 +46,9 @@ const startLive = () => {
                 );
         }
         if (message.type === 'push') PushGateway.deliver(message.notification);
-        if (message.topic === 'me') checkAccount();
-        else (TOPICS_OF[message.type] ?? (message.topic ? [message.topic] : [])).forEach(refreshSoon);
-        // The director's Home lists the members too.
-        if (message.topic === 'members') refreshSoon('tasks');
-        if (message.topic === 'rules') refreshSoon('slots');
+        const topic = topicOf(message);
+        if (topic === 'me') checkAccount();
+        if (topic) refreshSoon(topic);
     };
     return connectLive({onMessage, onRefused: checkAccount});
 };

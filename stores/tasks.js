@@ -2,15 +2,15 @@ import {useEffect, useMemo} from 'react';
 import {groupHome} from '@/domain/home';
 import {MINUTE, startOfDay} from '@/domain/time';
 import * as tasks from '@/services/tasks';
+import {confirmTask, useConfirmed} from './cache';
 import {useClock, useToday} from './clock';
 import {useIsOnline} from './connection';
 import {rescueDrafts} from './drafts';
-import {confirmTask} from './outboxStore';
+import {overlay} from './outbox';
 import {deleting, pagesOf, queryClient, usePages, useRead, writing} from './queries';
 import {useAccount} from './session';
 
 const HOME = ['tasks', 'home'];
-const TOPICS = ['tasks', 'rules'];
 const KEEP_LIST_EVERY_MS = 5 * MINUTE;
 const detailKey = (id) => ['tasks', 'detail', id];
 
@@ -18,11 +18,16 @@ export const useHome = (options) => useRead(HOME, tasks.fetchHome, options);
 
 const prefetchTask = (id) => queryClient.prefetchQuery({queryKey: detailKey(id), queryFn: () => tasks.fetchTask(id)});
 
+const asConfirmed = (task) => overlay(task, useConfirmed.getState()[task.id]);
+
 /** The sections of an instructor's Home for today, also from yesterday's cache. */
 export const useTodos = () => {
     const {data: home, error, isFetching, refetch} = useHome();
     const today = useToday();
-    const data = useMemo(() => home && groupHome(Object.values(home).flat(), startOfDay(today)), [home, today]);
+    const data = useMemo(
+        () => home && groupHome(Object.values(home).flat().map(asConfirmed), startOfDay(today)),
+        [home, today],
+    );
     useEffect(() => {
         if (home) rescueDrafts(Object.values(home).flat());
     }, [home]);
@@ -71,13 +76,14 @@ export const useTask = (id) => {
     return {data, error, isFetching, refetch};
 };
 
-export const createTask = writing(TOPICS, tasks.create);
-export const updateTask = writing(TOPICS, tasks.update);
-export const deleteTask = deleting(TOPICS, detailKey, tasks.remove);
+export const createTask = writing('tasks', tasks.create);
+export const updateTask = writing('tasks', tasks.update, detailKey);
+export const deleteTask = deleting('tasks', tasks.remove, detailKey);
 
 /** Decides on a report, and gives the id of the next task that waits for review. */
-export const reviewReport = writing(TOPICS, async (report, decision) => {
-    confirmTask((await tasks.review(report.id, decision)).task);
+export const reviewReport = writing('tasks', async (report, decision, submission) => {
+    const {task} = await tasks.review(report.id, decision, submission);
+    if (task) confirmTask(task);
     const queue = queryClient.getQueryData(HOME)?.toReview ?? [];
     const place = Math.max(
         0,

@@ -17,7 +17,7 @@ const SignUp = ({route}) => {
         defaults: {mode: route.params?.mode === 'join' ? 'join' : 'create', displayName: '', academyName: '', code: ''},
         address: route.params?.address,
         schemaOf: ({mode}) => (mode === 'join' ? joinInput : signupInput),
-        onSubmit: (input, {mode}) => (mode === 'join' ? join : signUp)(input),
+        onSubmit: (input, _submission, {mode}) => (mode === 'join' ? join : signUp)(input),
     });
     const mode = useWatch({control: form.control, name: 'mode'});
     const modes = ['create', 'join'].map((value) => ({value, label: t(`account.${value}`)}));

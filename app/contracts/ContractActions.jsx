@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import Button from '@/components/Button';
 import FieldPair from '@/components/FieldPair';
 import {useAction} from '@/helpers/useAction';
-import {agreeToContract, generatePdf, openPdf, saveContract, sendContract} from '@/stores/contracts';
+import {agreeToContract, generatePdf, openPdf, sendContract} from '@/stores/contracts';
 import {confirm} from '@/stores/feedback';
 
 const ContractActions = ({contract, mayAgree}) => {
@@ -15,11 +15,14 @@ const ContractActions = ({contract, mayAgree}) => {
             label: t(`contracts.${step}`),
             variant: 'primary',
         });
-    // Saving first brings the parties' names up to date.
-    const [generate, isGenerating] = useAction(async () => generatePdf(await saveContract(contract.id, {})));
+    const [generate, isGenerating] = useAction((submission) => generatePdf(contract, submission));
     const [open, isOpening] = useAction(() => openPdf(contract));
-    const [send, isSending] = useAction(async () => (await isConfirmed('send')) && sendContract(contract.id));
-    const [agree, isAgreeing] = useAction(async () => (await isConfirmed('agree')) && agreeToContract(contract.id));
+    const [send, isSending] = useAction(
+        async (submission) => (await isConfirmed('send')) && sendContract(contract, submission),
+    );
+    const [agree, isAgreeing] = useAction(
+        async (submission) => (await isConfirmed('agree')) && agreeToContract(contract, submission),
+    );
 
     if (!contract.pdfUrl) return <Button label={t('contracts.generate')} isBusy={isGenerating} onPress={generate} />;
     return (

@@ -25,9 +25,9 @@ const ContractDetail = ({navigation, route}) => {
 
     const edit = () => navigation.navigate('ContractEditor', {contractId});
     const [remove] = useAction(
-        async () =>
+        async (submission) =>
             (await confirm({title: t('contracts.deleteTitle'), label: t('common.delete')})) &&
-            deleteContract(contractId, navigation.goBack),
+            deleteContract(contractId, navigation.goBack, submission),
     );
 
     const describeStatus = ({status, pdfUrl, sentAt, signedAt}) => {

@@ -12,12 +12,12 @@ import Screen from '@/components/Screen';
 import Segmented from '@/components/Segmented';
 import SubmitButton from '@/components/SubmitButton';
 import {CONTRACT_LANGUAGES, startingTerms} from '@/domain/contracts';
-import {contractInput} from '@/domain/inputs/contracts';
-import {useAppForm} from '@/helpers/useAppForm';
+import {contractInput, contractPatchInput} from '@/domain/inputs/contracts';
+import {useAction} from '@/helpers/useAction';
+import {useRecordForm} from '@/helpers/useRecordForm';
 import {useLeaveGuard} from '@/helpers/useLeaveGuard';
 import {useToday} from '@/stores/clock';
-import {generatePdf, saveContract} from '@/stores/contracts';
-import {showFailure, withRetryPrompt} from '@/stores/feedback';
+import {createContract, generatePdf, updateContract} from '@/stores/contracts';
 import PayFields, {payValues} from '../roster/PayFields';
 
 const valuesOf = (contract) => ({
@@ -38,15 +38,25 @@ const ContractForm = ({title, draft, instructors, membershipId}) => {
     const wantsPdf = useRef(false);
     const payOf = (id) => payValues(instructors.find((member) => member.id === id));
 
+    const [generate] = useAction(generatePdf);
+
     // The draft is saved by now. If its PDF fails, the preview offers Generate PDF again.
     const handleDone = async (contract) => {
-        if (wantsPdf.current) await withRetryPrompt(() => generatePdf(contract)).catch(showFailure);
+        if (wantsPdf.current) await generate(contract);
         if (navigation.isFocused()) navigation.popTo('ContractDetail', {contractId: contract.id});
     };
-    const form = useAppForm({
-        defaults: valuesOf(draft ?? {membershipId, ...payOf(membershipId), startDate: today, language: i18n.language}),
+    const form = useRecordForm({
+        record: draft,
+        blank: valuesOf({membershipId, ...payOf(membershipId), startDate: today, language: i18n.language}),
+        valuesOf,
         schema: contractInput,
-        onSubmit: (input) => saveContract(draft?.id, input),
+        editSchema: contractPatchInput,
+        create: createContract,
+        update: updateContract,
+        describe: {
+            payType: (type) => t(`roster.payTypes.${type}`),
+            language: (language) => t(`more.languages.${language}`),
+        },
         onDone: handleDone,
     });
     useLeaveGuard(form);

@@ -26,7 +26,7 @@ const AcademySettings = () => {
             <NameForm
                 name="name"
                 label={t('account.academyName')}
-                value={academy.name}
+                record={academy}
                 schema={academyInput}
                 onSubmit={renameAcademy}
             />

@@ -3,21 +3,22 @@ import {useTranslation} from 'react-i18next';
 import Column from '@/components/Column';
 import FormField from '@/components/FormField';
 import SubmitButton from '@/components/SubmitButton';
-import {useAppForm} from '@/helpers/useAppForm';
+import {useRecordForm} from '@/helpers/useRecordForm';
 import {useLeaveGuard} from '@/helpers/useLeaveGuard';
 import {showBanner} from '@/stores/feedback';
 
 /** One name with its own Save, on a screen that stays open afterwards. */
-const NameForm = ({name, label, value, schema, onSubmit}) => {
+const NameForm = ({name, label, record, schema, onSubmit}) => {
     const {t} = useTranslation();
     const handleDone = () => {
         form.reset(form.getValues());
         showBanner({title: t('common.saved')});
     };
-    const form = useAppForm({
-        defaults: {[name]: value},
-        schema,
-        onSubmit: (input) => onSubmit(input),
+    const form = useRecordForm({
+        record,
+        valuesOf: (seen) => ({[name]: seen[name]}),
+        editSchema: schema,
+        update: (_id, changes, submission) => onSubmit(changes, submission),
         onDone: handleDone,
     });
     useLeaveGuard(form);
@@ -32,7 +33,7 @@ const NameForm = ({name, label, value, schema, onSubmit}) => {
 NameForm.propTypes = {
     name: PropTypes.string.isRequired,
     label: PropTypes.string.isRequired,
-    value: PropTypes.string.isRequired,
+    record: PropTypes.object.isRequired,
     schema: PropTypes.object.isRequired,
     onSubmit: PropTypes.func.isRequired,
 };

@@ -19,7 +19,7 @@ const Password = ({navigation}) => {
     const form = useAppForm({
         defaults: {currentPassword: '', newPassword: ''},
         schema: passwordInput,
-        onSubmit: (input) => changePassword(input),
+        onSubmit: changePassword,
         onDone: handleDone,
     });
     return (

@@ -20,7 +20,7 @@ const Profile = ({navigation}) => {
             <NameForm
                 name="displayName"
                 label={t('account.yourName')}
-                value={user.displayName}
+                record={user}
                 schema={profileInput}
                 onSubmit={updateProfile}
             />

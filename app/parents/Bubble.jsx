@@ -24,7 +24,7 @@ const Bubble = ({message: {id, direction, senderLabel, body, channel, status, fa
     const styles = useStyles(makeStyles);
     const today = useToday();
     const [isOpen, setIsOpen] = useState(false);
-    const [resend, isResending] = useAction(() => resendMessage(id));
+    const [resend, isResending] = useAction((submission) => resendMessage(id, submission));
     const isOurs = direction === 'out';
     const start = startOf(body);
     const isLong = start !== body;

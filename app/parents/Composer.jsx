@@ -35,8 +35,9 @@ const Composer = ({contact, onAddAddress}) => {
     const [chosen, setChosen] = useState(usable.find((name) => name === contact.lastMessage?.channel) ?? usable[0]);
     const channel = channels.includes(chosen) ? chosen : (usable[0] ?? channels[0]);
 
-    // What was typed while the message was on its way stays.
-    const handleSent = (sent) => {
+    // What was typed while the message was on its way stays, and so does a text that an earlier try stood in for.
+    const send = async (input, submission, {body: sent}) => {
+        await sendMessage(contact.id, input, submission);
         const typed = form.getValues('body');
         form.setValue('body', typed.startsWith(sent) ? typed.slice(sent.length) : typed, {shouldDirty: true});
     };
@@ -44,10 +45,14 @@ const Composer = ({contact, onAddAddress}) => {
         defaults: {body: ''},
         schema: messageInput,
         toInput: ({body}) => ({body, channel, language: i18n.language}),
-        onSubmit: (input, {body}) => sendMessage(contact.id, input).then(() => body),
-        onDone: handleSent,
+        onSubmit: send,
     });
     const body = useWatch({control: form.control, name: 'body'});
+    const handleChange = (text) => {
+        if (!text) form.startOver();
+        form.setValue('body', text, {shouldDirty: true});
+        form.clearErrors();
+    };
     useLeaveGuard(form);
 
     if (!channel)
@@ -73,6 +78,7 @@ const Composer = ({contact, onAddAddress}) => {
                     <FormField
                         form={form}
                         name="body"
+                        onChange={handleChange}
                         multiline
                         rows={rowsFor(body)}
                         isLabelHidden

@@ -4,29 +4,36 @@ import Button from '@/components/Button';
 import FormField from '@/components/FormField';
 import Sheet from '@/components/Sheet';
 import SubmitButton from '@/components/SubmitButton';
-import {contactInput} from '@/domain/inputs/parents';
+import {contactChanges, contactInput} from '@/domain/inputs/parents';
 import {useAction} from '@/helpers/useAction';
-import {useAppForm} from '@/helpers/useAppForm';
+import {useRecordForm} from '@/helpers/useRecordForm';
 import {confirm} from '@/stores/feedback';
 import {createContact, deleteContact, updateContact} from '@/stores/parents';
 import {useAccount, useIsDirector} from '@/stores/session';
 import {addressesOf} from './addresses';
+
+const valuesOf = ({name = '', studentName = '', ...addresses}) => ({name, studentName, ...addressesOf(addresses)});
 
 /** Adds a parent, or edits `contact`. */
 const ContactSheet = ({contact, onSaved, onDeleted, onClose}) => {
     const {t} = useTranslation();
     const userId = useAccount()?.user.id;
     const mayDelete = useIsDirector() || contact?.createdBy === userId;
-    const form = useAppForm({
-        defaults: {name: contact?.name ?? '', studentName: contact?.studentName ?? '', ...addressesOf(contact ?? {})},
+    const form = useRecordForm({
+        record: contact,
+        blank: valuesOf({}),
+        valuesOf,
         schema: contactInput,
-        onSubmit: (input) => (contact ? updateContact(contact.id, input) : createContact(input)),
+        editSchema: contactChanges,
+        create: createContact,
+        update: updateContact,
+        describe: {phone: (phone) => addressesOf({phone}).phone || t('common.nothing')},
         onDone: (saved) => {
             onClose();
             onSaved?.(saved);
         },
     });
-    const [remove, isRemoving] = useAction(() => deleteContact(contact.id, onDeleted));
+    const [remove, isRemoving] = useAction((submission) => deleteContact(contact.id, onDeleted, submission));
     const handleDelete = async () => {
         const title = t('parents.deleteTitle', {name: contact.name});
         if (await confirm({title, message: t('parents.deleteNote'), label: t('common.delete')})) await remove();

@@ -14,7 +14,7 @@ import StatusLine from './StatusLine';
 const InviteDeliveries = ({membershipId, onRenewed}) => {
     const {t} = useTranslation();
     const query = useInviteDeliveries(membershipId);
-    const [renew, isRenewing] = useAction(async () => onRenewed(await renewInvite(membershipId)));
+    const [renew, isRenewing] = useAction(async (submission) => onRenewed(await renewInvite(membershipId, submission)));
 
     const draw = (deliveries) => {
         const isAllFailed = deliveries.every(({status}) => status === 'failed');

@@ -8,22 +8,24 @@ import SubmitButton from '@/components/SubmitButton';
 import {payLineInput} from '@/domain/inputs/payroll';
 import {afterDeductions} from '@/domain/pay';
 import {formatWon} from '@/helpers/format';
-import {useAppForm} from '@/helpers/useAppForm';
+import {useRecordForm} from '@/helpers/useRecordForm';
 import {updatePayLine} from '@/stores/payroll';
 
 const asTyped = (amount) => amount.toLocaleString('en-US');
 
+const valuesOf = ({gross, deductions, deductionsTyped, note}) => ({
+    gross: asTyped(gross),
+    deductions: deductionsTyped ? asTyped(deductions) : '',
+    note,
+});
+
 const LineSheet = ({line, onClose}) => {
     const {t} = useTranslation();
-    const form = useAppForm({
-        defaults: {
-            gross: asTyped(line.gross),
-            deductions: line.deductionsTyped ? asTyped(line.deductions) : '',
-            note: line.note,
-        },
-        schema: payLineInput,
-        // A gross that was left alone is not sent: after a recalculation it would become an adjustment.
-        onSubmit: ({gross, ...rest}) => updatePayLine(line.id, gross === line.gross ? rest : {gross, ...rest}),
+    const form = useRecordForm({
+        record: line,
+        valuesOf,
+        editSchema: payLineInput,
+        update: updatePayLine,
         onDone: onClose,
     });
     const {data: typed} = payLineInput.safeParse(useWatch({control: form.control}));

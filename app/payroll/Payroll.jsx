@@ -1,5 +1,4 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '@/components/Button';
 import EmptyState from '@/components/EmptyState';
@@ -23,11 +22,8 @@ const Payroll = () => {
     const month = chosenMonth ?? today.slice(0, 7);
     const [editing, setEditing] = useState(null);
     const query = useRunOf(month);
-    const {data: run, refetch} = query;
-    const [calculate, isCalculating] = useAction(() => createRun(month));
-
-    // Pay is set on another screen, and may have outdated the run.
-    useFocusEffect(useCallback(() => void refetch({cancelRefetch: false}), [refetch]));
+    const run = query.data;
+    const [calculate, isCalculating] = useAction((submission) => createRun(month, submission));
 
     return (
         <Screen

@@ -12,7 +12,7 @@ const ReopenSheet = ({runId, onClose}) => {
     const form = useAppForm({
         defaults: {reason: ''},
         schema: reopenInput,
-        onSubmit: (input) => reopenRun(runId, input),
+        onSubmit: (input, submission) => reopenRun(runId, input, submission),
         onDone: onClose,
     });
     return (

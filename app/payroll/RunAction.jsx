@@ -12,8 +12,8 @@ import ReopenSheet from './ReopenSheet';
 const RunAction = ({run}) => {
     const {t} = useTranslation();
     const [isReopening, setIsReopening] = useState(false);
-    const [recalculate, isRecalculating] = useAction(() => recalculateRun(run.id));
-    const [finalize, isFinalizing] = useAction(async () => {
+    const [recalculate, isRecalculating] = useAction((submission) => recalculateRun(run.id, submission));
+    const [finalize, isFinalizing] = useAction(async (submission) => {
         const isConfirmed = await confirm({
             title: t('payroll.finalizeTitle', {month: formatMonth(run.month)}),
             message: [
@@ -23,7 +23,7 @@ const RunAction = ({run}) => {
             label: t('payroll.finalize'),
             variant: 'primary',
         });
-        if (isConfirmed) await finalizeRun(run.id);
+        if (isConfirmed) await finalizeRun(run, submission);
     });
 
     if (run.status === 'finalized')

@@ -19,8 +19,9 @@ const BodyField = ({form}) => {
     const {isOffered, hasConsent, consent, setOffered} = usePolishing();
     const [suggestion, setSuggestion] = useState(null);
 
-    const [polish, isPolishing] = useAction(async (original) => {
-        if (!hasConsent) await consent();
+    const [decline] = useAction((submission) => setOffered(false, submission));
+    const [polish, isPolishing] = useAction(async (original, submission) => {
+        if (!hasConsent) await consent(submission);
         setSuggestion({original, ...(await polishText(original))});
     });
 
@@ -42,7 +43,7 @@ const BodyField = ({form}) => {
         }
         Keyboard.dismiss();
         if (hasConsent || (await askConsent())) return polish(original);
-        await setOffered(false);
+        await decline();
         return showBanner({tone: 'accent', title: t('polish.declined')});
     };
 

@@ -6,21 +6,28 @@ import FormField from '@/components/FormField';
 import LoadingScreen from '@/components/LoadingScreen';
 import Screen from '@/components/Screen';
 import SubmitButton from '@/components/SubmitButton';
-import {postingInput} from '@/domain/inputs/postings';
-import {useAppForm} from '@/helpers/useAppForm';
+import {postingInput, postingPatchInput} from '@/domain/inputs/postings';
+import {useRecordForm} from '@/helpers/useRecordForm';
 import {useLeaveGuard} from '@/helpers/useLeaveGuard';
 import {createPosting, deletePosting, updatePosting, usePosting} from '@/stores/postings';
 import BodyField from './BodyField';
 import {FACTS} from './postingText';
 import TextActions from './TextActions';
 
+const valuesOf = (posting) =>
+    Object.fromEntries(Object.keys(postingInput.shape).map((name) => [name, posting[name] ?? '']));
+
 const PostingForm = ({posting}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
-    const form = useAppForm({
-        defaults: Object.fromEntries(Object.keys(postingInput.shape).map((name) => [name, posting?.[name] ?? ''])),
+    const form = useRecordForm({
+        record: posting,
+        blank: valuesOf({}),
+        valuesOf,
         schema: postingInput,
-        onSubmit: (input) => (posting ? updatePosting(posting.id, input) : createPosting(input)),
+        editSchema: postingPatchInput,
+        create: createPosting,
+        update: updatePosting,
         onDone: () => navigation.popTo('Postings'),
     });
     useLeaveGuard(form);
@@ -34,7 +41,8 @@ const PostingForm = ({posting}) => {
                         form={form}
                         title={t('postings.delete')}
                         message={posting.title}
-                        onDelete={() => deletePosting(posting.id)}
+                        id={posting.id}
+                        onDelete={deletePosting}
                     />
                 )
             }
@@ -61,7 +69,7 @@ PostingForm.propTypes = {posting: PropTypes.object};
 const StoredPosting = ({id}) => {
     const {t} = useTranslation();
     return (
-        <LoadingScreen title={t('postings.edit')} query={usePosting(id)}>
+        <LoadingScreen isEditor title={t('postings.edit')} query={usePosting(id)}>
             {(posting) => <PostingForm posting={posting} />}
         </LoadingScreen>
     );

@@ -6,7 +6,7 @@ import {admitMember} from '@/stores/members';
 
 const AdmitButton = ({member, ...rest}) => {
     const {t} = useTranslation();
-    const [admit, isBusy] = useAction(() => admitMember(member.id));
+    const [admit, isBusy] = useAction((submission) => admitMember(member.id, submission));
     return <Button label={t('roster.admit')} isBusy={isBusy} onPress={admit} {...rest} />;
 };
 

@@ -1,19 +1,21 @@
 import PropTypes from 'prop-types';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import FormField from '@/components/FormField';
 import Sheet from '@/components/Sheet';
 import SubmitButton from '@/components/SubmitButton';
 import {memberInput} from '@/domain/inputs/accounts';
-import {useAppForm} from '@/helpers/useAppForm';
+import {useRecordForm} from '@/helpers/useRecordForm';
 import {updateMember} from '@/stores/members';
 
 /** The field starts with the masked account, which cannot be saved again; emptying it removes the account. */
 const BankSheet = ({title, member, onClose}) => {
     const {t} = useTranslation();
-    const form = useAppForm({
-        defaults: {bankAccount: member.bankMasked ?? ''},
-        schema: memberInput,
-        onSubmit: (input) => updateMember(member.id, input),
+    const form = useRecordForm({
+        record: useMemo(() => ({id: member.id, bankAccount: member.bankMasked}), [member]),
+        valuesOf: ({bankAccount}) => ({bankAccount: bankAccount ?? ''}),
+        editSchema: memberInput,
+        update: updateMember,
         onDone: onClose,
     });
     return (

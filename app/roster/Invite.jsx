@@ -24,7 +24,7 @@ const Invite = ({navigation}) => {
     const form = useAppForm({
         defaults: {name: '', phone: '', email: ''},
         schema: inviteInput,
-        onSubmit: (input) => inviteMember({...input, language: i18n.language}),
+        onSubmit: (input, submission) => inviteMember({...input, language: i18n.language}, submission),
         onDone: handleDone,
     });
     useLeaveGuard(form);

@@ -18,9 +18,9 @@ const OpenInvite = ({member}) => {
     const {t} = useTranslation();
     const today = useToday();
     const isExpired = useIsExpired(member);
-    const [renew, isRenewing] = useAction(async () => {
+    const [renew, isRenewing] = useAction(async (submission) => {
         const question = {title: t('roster.renewTitle'), message: t('roster.renewNote'), label: t('roster.renew')};
-        if (isExpired || (await confirm(question))) await renewInvite(member.id);
+        if (isExpired || (await confirm(question))) await renewInvite(member.id, submission);
     });
 
     return (

@@ -8,8 +8,8 @@ import Stepper from '@/components/Stepper';
 import SubmitButton from '@/components/SubmitButton';
 import {memberInput} from '@/domain/inputs/accounts';
 import {addMonths} from '@/domain/time';
-import {formatMonth} from '@/helpers/format';
-import {useAppForm} from '@/helpers/useAppForm';
+import {formatMonth, formatWon} from '@/helpers/format';
+import {useRecordForm} from '@/helpers/useRecordForm';
 import {useToday} from '@/stores/clock';
 import {updateMember} from '@/stores/members';
 import PayFields, {payValues} from './PayFields';
@@ -17,10 +17,16 @@ import PayFields, {payValues} from './PayFields';
 const PaySheet = ({title, member, onClose}) => {
     const {t} = useTranslation();
     const today = useToday();
-    const form = useAppForm({
-        defaults: {...payValues(member), payFrom: today.slice(0, 7)},
-        schema: memberInput,
-        onSubmit: (input) => updateMember(member.id, input),
+    const form = useRecordForm({
+        record: member,
+        valuesOf: (seen) => ({...payValues(seen), payFrom: today.slice(0, 7)}),
+        editSchema: memberInput,
+        restsOn: ({payRates}) => ({payRates}),
+        // The three fields make one entry, so all of them go.
+        update: (id, {expected: {payRates}}, submission) =>
+            updateMember(id, {...form.getValues(), expected: {payRates}}, submission),
+        describe: {payRates: (rates) => rates.map((rate) => formatWon(rate.payAmount)).join(' → ')},
+        fieldOf: (path) => (path === 'payRates' ? 'payAmount' : path),
         onDone: onClose,
     });
     const {field, fieldState} = useController({control: form.control, name: 'payFrom'});

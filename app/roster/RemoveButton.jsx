@@ -15,10 +15,10 @@ const RemoveButton = ({member}) => {
     const navigation = useNavigation();
     const verb = VERBS[standingOf(member)];
     const label = t(`roster.${verb}`);
-    const [remove, isBusy] = useAction(async () => {
+    const [remove, isBusy] = useAction(async (submission) => {
         const title = t(`roster.${verb}Title`, {name: member.displayName});
         if (!(await confirm({title, message: t(`roster.${verb}Note`), label}))) return;
-        await removeMember(member.id);
+        await removeMember(member.id, submission);
         if (verb !== 'remove' && navigation.isFocused()) navigation.goBack();
     });
     return <Button variant="danger" label={label} isBusy={isBusy} onPress={remove} />;

@@ -18,8 +18,8 @@ export const describeClosure = (t, {from, to}, today) =>
 const ClosureRow = ({closure}) => {
     const {t} = useTranslation();
     const what = describeClosure(t, closure, useToday());
-    const undo = async () => {
-        await reopenDays(closure.id);
+    const undo = async (submission) => {
+        await reopenDays(closure.id, submission);
         showBanner({title: t('closures.undone'), message: what});
     };
     return (

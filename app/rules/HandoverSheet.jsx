@@ -25,8 +25,8 @@ const HandoverSheet = ({handover, onClose}) => {
     const form = useAppForm({
         defaults: {assigneeId: options.length === 1 ? options[0].value : ''},
         schema: handoverInput,
-        async onSubmit({assigneeId}) {
-            const moved = await handOver(handover.membershipId, assigneeId);
+        async onSubmit({assigneeId}, submission) {
+            const moved = await handOver(handover.membershipId, assigneeId, submission);
             showBanner({title: t('handover.done', {name: nameOf(assigneeId)}), message: describeWork(t, moved)});
         },
         onDone: onClose,

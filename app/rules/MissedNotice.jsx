@@ -8,8 +8,8 @@ import {clearMissed} from '@/stores/rules';
 
 const MissedNotice = ({rule: {id, missedCount: count}}) => {
     const {t} = useTranslation();
-    const [clear, isBusy] = useAction(async () => {
-        const {cleared} = await clearMissed(id);
+    const [clear, isBusy] = useAction(async (submission) => {
+        const {cleared} = await clearMissed(id, submission);
         showBanner({title: t('rules.cleared', {count: cleared})});
     });
     const handleClear = async () => {

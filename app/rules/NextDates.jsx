@@ -29,12 +29,12 @@ const NextDates = ({rule}) => {
                   note: t('rules.skipped'),
                   label: t('rules.undo'),
                   spokenLabel: t('rules.undoNamed', {what: day}),
-                  action: () => unskipDate(rule.id, date),
+                  action: (submission) => unskipDate(rule.id, date, submission),
               }
             : {
                   label: t('rules.skip'),
                   spokenLabel: t('rules.skipNamed', {date: day}),
-                  action: () => skipDate(rule.id, date),
+                  action: (submission) => skipDate(rule.id, date, submission),
               };
         return <ActionRow key={date} title={day} {...offer} />;
     };

@@ -10,7 +10,7 @@ import PauseSheet from './PauseSheet';
 const PauseButtons = ({rule}) => {
     const {t} = useTranslation();
     const [isPausing, setIsPausing] = useState(false);
-    const [resume, isResuming] = useAction(() => updateRule(rule.id, {active: true}));
+    const [resume, isResuming] = useAction((submission) => updateRule(rule.id, {active: true}, submission));
     return (
         <>
             <FieldPair leastWidth={120}>

@@ -20,7 +20,7 @@ const PauseSheet = ({rule, onClose}) => {
         defaults: {hasEnd: !rule.active, resumeOn: rule.resumeOn ?? addDays(today, 7)},
         schema: pauseInput,
         toInput: ({hasEnd, resumeOn}) => ({active: false, resumeOn: hasEnd ? resumeOn : null}),
-        onSubmit: (input) => updateRule(rule.id, input),
+        onSubmit: (input, submission) => updateRule(rule.id, input, submission),
         onDone: onClose,
     });
     const hasEnd = useWatch({control: form.control, name: 'hasEnd'});

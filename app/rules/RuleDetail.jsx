@@ -18,7 +18,7 @@ import {formatRepeat} from '@/helpers/format';
 import {useAction} from '@/helpers/useAction';
 import {confirm, showBanner} from '@/stores/feedback';
 import {useNames} from '@/stores/members';
-import {stopRule, useRule} from '@/stores/rules';
+import {deleteRule, useRule} from '@/stores/rules';
 import MissedNotice from './MissedNotice';
 import NextDates from './NextDates';
 import PauseButtons from './PauseButtons';
@@ -35,11 +35,11 @@ const RulePage = ({rule}) => {
     const {title, description, subItems} = rule.template;
     const edit = () => navigation.navigate('TaskEditor', {ruleId: rule.id});
 
-    const [remove] = useAction(async () => {
-        await stopRule(rule.id);
+    const handleDeleted = () => {
         navigation.goBack();
         showBanner({title: t('rules.deleted'), message: title});
-    });
+    };
+    const [remove] = useAction((submission) => deleteRule(rule.id, handleDeleted, submission));
     const handleDelete = async () => {
         if (await confirm({title: t('rules.deleteTitle'), message: t('rules.deleteNote'), label: t('common.delete')}))
             await remove();

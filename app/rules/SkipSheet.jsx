@@ -15,7 +15,7 @@ const SkipSheet = ({rule, onClose}) => {
     const form = useAppForm({
         defaults: {date: ''},
         schema: skipInput,
-        onSubmit: ({date}) => skipDate(rule.id, date),
+        onSubmit: ({date}, submission) => skipDate(rule.id, date, submission),
         onDone: onClose,
     });
     return (

@@ -9,10 +9,10 @@ import LoadingScreen from '@/components/LoadingScreen';
 import Screen from '@/components/Screen';
 import Segmented from '@/components/Segmented';
 import SubmitButton from '@/components/SubmitButton';
-import {eventInput} from '@/domain/inputs/schedule';
+import {eventInput, eventPatchInput} from '@/domain/inputs/schedule';
 import {EVENT_TYPES} from '@/domain/schedule';
 import {dateOf} from '@/domain/time';
-import {useAppForm} from '@/helpers/useAppForm';
+import {useRecordForm} from '@/helpers/useRecordForm';
 import {useLeaveGuard} from '@/helpers/useLeaveGuard';
 import {useToday} from '@/stores/clock';
 import {showBanner} from '@/stores/feedback';
@@ -45,12 +45,18 @@ const EventForm = ({event}) => {
         showBanner({title: copies ? t('schedule.savedWeeks', {weeks: copies + 1}) : t('common.saved')});
         navigation.goBack();
     };
-    const form = useAppForm({
-        defaults: valuesOf(event ?? blankEvent(shownDate)),
+    const form = useRecordForm({
+        record: event,
+        blank: valuesOf(blankEvent(shownDate)),
+        valuesOf,
         schema: eventInput,
+        editSchema: eventPatchInput,
         toInput: inputOf,
         fieldOf,
-        onSubmit: (input) => (event ? updateEvent(event.id, input) : createEvent(input)),
+        create: createEvent,
+        update: updateEvent,
+        canCorrect: ({copies}) => !copies,
+        describe: {type: (type) => t(`schedule.types.${type}`)},
         onDone: showSaved,
     });
     useLeaveGuard(form);
@@ -70,7 +76,8 @@ const EventForm = ({event}) => {
                         form={form}
                         title={t('schedule.delete')}
                         message={`${event.title}\n${formatSpan(event)}`}
-                        onDelete={() => deleteEvent(event.id)}
+                        id={event.id}
+                        onDelete={deleteEvent}
                     />
                 )
             }
@@ -107,7 +114,7 @@ EventForm.propTypes = {event: PropTypes.object};
 const StoredEvent = ({id}) => {
     const {t} = useTranslation();
     return (
-        <LoadingScreen title={t('schedule.edit')} query={useEvent(id)}>
+        <LoadingScreen isEditor title={t('schedule.edit')} query={useEvent(id)}>
             {(event) => <EventForm event={event} />}
         </LoadingScreen>
     );

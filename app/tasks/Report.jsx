@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import PropTypes from 'prop-types';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppText from '@/components/AppText';
 import Attachments from '@/components/Attachments';
@@ -8,18 +8,18 @@ import Button from '@/components/Button';
 import Chip from '@/components/Chip';
 import Column from '@/components/Column';
 import FieldPair from '@/components/FieldPair';
-import LoadingScreen from '@/components/LoadingScreen';
 import Notice from '@/components/Notice';
 import Row from '@/components/Row';
 import Screen from '@/components/Screen';
 import Section from '@/components/Section';
 import TextField from '@/components/TextField';
 import {LIMITS} from '@/domain/limits';
+import {isOpen} from '@/domain/tasks';
 import {formatError} from '@/helpers/format';
 import {useAction} from '@/helpers/useAction';
-import {attachFrom, openDeviceSettings, removeFile, setMemo, submitDraft, useDraft} from '@/stores/drafts';
+import {attachFrom, openDeviceSettings, removeFile, resumeDraft, setMemo, submitDraft, useDraft} from '@/stores/drafts';
 import {useLiveTask} from '@/stores/outbox';
-import {useTask} from '@/stores/tasks';
+import TaskLoader from './TaskLoader';
 
 const SOURCES = {camera: 'camera-outline', library: 'images-outline', files: 'attach-outline'};
 
@@ -32,6 +32,10 @@ const ReportForm = ({task: stored}) => {
     const [fileError, setFileError] = useState(null);
     const [busySource, setBusySource] = useState(null);
     const [remove] = useAction((file) => removeFile(task, file));
+    const takesReport = isOpen(task);
+    useEffect(() => {
+        if (takesReport) resumeDraft(task.id);
+    }, [task.id, takesReport]);
 
     const handleMemo = (text) => {
         setMemoError(null);
@@ -144,9 +148,9 @@ ReportForm.propTypes = {task: PropTypes.object.isRequired};
 const Report = ({route}) => {
     const {t} = useTranslation();
     return (
-        <LoadingScreen title={t('report.title')} query={useTask(route.params.taskId)}>
+        <TaskLoader title={t('report.title')} taskId={route.params.taskId}>
             {(task) => <ReportForm task={task} />}
-        </LoadingScreen>
+        </TaskLoader>
     );
 };
 

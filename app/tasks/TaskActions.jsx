@@ -14,9 +14,9 @@ const TaskActions = ({task}) => {
     const navigation = useNavigation();
     const choice = (value) => ({value, label: t(`tasks.delete.${value}`), variant: 'danger'});
 
-    const [remove] = useAction(async (scope) => {
-        if (scope === 'series') await stopRule(task.recurringRuleId);
-        await deleteTask(task.id, navigation.goBack);
+    const [remove] = useAction(async (scope, submission) => {
+        if (scope === 'series') await stopRule(task.recurringRuleId, submission);
+        await deleteTask(task.id, navigation.goBack, submission);
     });
 
     const handleDelete = async () => {

@@ -6,7 +6,6 @@ import Button from '@/components/Button';
 import Card from '@/components/Card';
 import Column from '@/components/Column';
 import FieldPair from '@/components/FieldPair';
-import LoadingScreen from '@/components/LoadingScreen';
 import Notice from '@/components/Notice';
 import Screen from '@/components/Screen';
 import Section from '@/components/Section';
@@ -19,10 +18,10 @@ import {useToday} from '@/stores/clock';
 import {useNames} from '@/stores/members';
 import {queueComplete, useLiveTask} from '@/stores/outbox';
 import {useAccount, useIsDirector} from '@/stores/session';
-import {useTask} from '@/stores/tasks';
 import ReportContent from './ReportContent';
 import ReviewActions from './ReviewActions';
 import TaskActions from './TaskActions';
+import TaskLoader from './TaskLoader';
 import Timeline from './Timeline';
 import UnsentReport from './UnsentReport';
 
@@ -102,9 +101,9 @@ TaskPage.propTypes = {task: PropTypes.object.isRequired};
 const TaskDetail = ({route}) => {
     const {t} = useTranslation();
     return (
-        <LoadingScreen title={t('tasks.detail')} query={useTask(route.params.taskId)}>
+        <TaskLoader title={t('tasks.detail')} taskId={route.params.taskId}>
             {(task) => <TaskPage key={task.id} task={task} />}
-        </LoadingScreen>
+        </TaskLoader>
     );
 };
 

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import PropTypes from 'prop-types';
-import {Suspense, useState} from 'react';
+import {Suspense} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import FormField from '@/components/FormField';
@@ -11,37 +11,42 @@ import Screen from '@/components/Screen';
 import Segmented from '@/components/Segmented';
 import Spinner from '@/components/Spinner';
 import SubmitButton from '@/components/SubmitButton';
-import {useAppForm} from '@/helpers/useAppForm';
+import {ruleBatchInput, rulePatchInput} from '@/domain/inputs/rules';
+import {taskInput, taskPatchInput} from '@/domain/inputs/tasks';
+import {formatWeekday} from '@/helpers/format';
+import {useRecordForm} from '@/helpers/useRecordForm';
 import {useLeaveGuard} from '@/helpers/useLeaveGuard';
 import {serverNow} from '@/stores/clock';
 import {createRules, updateRule, useRule} from '@/stores/rules';
 import {createTask, updateTask, useTask} from '@/stores/tasks';
 import AssigneeField from './AssigneeField';
 import DeadlineFields from './DeadlineFields';
-import {defaultsFor, fieldOf, inputFor, schemaFor, subItemRow} from './editorForm';
+import {blankValues, fieldOf, ruleValues, subItemRow, taskValues, toInput} from './editorForm';
 import RepeatFields from './RepeatFields';
 
 const EditorForm = ({task, rule, assigneeId, repeat: firstRepeat}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
-    const [defaults] = useState(() => defaultsFor({task, rule, assigneeId, repeat: firstRepeat, now: serverNow()}));
 
-    const save = (input, values) => {
-        if (task) return updateTask(task.id, input);
-        if (rule) return updateRule(rule.id, input);
-        return values.repeat === 'none' ? createTask(input) : createRules(input);
-    };
     const showSaved = (saved) => {
         if (task || rule) navigation.goBack();
         else if (saved.items) navigation.replace('RuleDetail', {ruleId: saved.items[0].id});
         else navigation.replace('TaskDetail', {taskId: saved.id});
     };
-    const form = useAppForm({
-        defaults,
-        schema: (values) => schemaFor(values, rule),
-        toInput: (values) => inputFor(values, task),
+    const form = useRecordForm({
+        record: task ?? rule,
+        blank: blankValues({assigneeId, repeat: firstRepeat, now: serverNow()}),
+        valuesOf: rule ? ruleValues : taskValues,
+        schema: (values) => (values.repeat === 'none' ? taskInput : ruleBatchInput),
+        editSchema: rule ? rulePatchInput : taskPatchInput,
+        toInput,
         fieldOf,
-        onSubmit: save,
+        create: (input, submission) => (input.template ? createRules : createTask)(input, submission),
+        update: rule ? updateRule : updateTask,
+        describe: {
+            frequency: (value) => t(`editor.repeats.${value}`),
+            weekdays: (days) => days.map(formatWeekday).join(', '),
+        },
         onDone: showSaved,
     });
     useLeaveGuard(form);
@@ -93,7 +98,7 @@ const StoredEditor = ({kind, id}) => {
     const {t} = useTranslation();
     const useStored = kind === 'task' ? useTask : useRule;
     return (
-        <LoadingScreen title={t('common.edit')} query={useStored(id)}>
+        <LoadingScreen isEditor title={t('common.edit')} query={useStored(id)}>
             {(stored) => <EditorForm {...{[kind]: stored}} />}
         </LoadingScreen>
     );

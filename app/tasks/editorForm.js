@@ -1,59 +1,58 @@
 /** One form edits tasks and rules. This maps its fields to and from each. */
-import {ruleBatchInput, ruleInput} from '@/domain/inputs/rules';
-import {taskInput} from '@/domain/inputs/tasks';
+import {contentOf} from '@/domain/taskFields';
 import {dateOf, HOUR, timeOf} from '@/domain/time';
 import {deadlineOf} from './DeadlineFields';
 
 let lastKey = 0;
 
-/** `key` tells rows apart while they are moved; `id` is the stored sub-item's. */
-export const subItemRow = (text = '', id = undefined) => ({key: `row-${(lastKey += 1)}`, text, id});
+/** `key` tells rows apart while they are moved. */
+export const subItemRow = (text = '') => ({key: `row-${(lastKey += 1)}`, text});
 
-export const defaultsFor = ({task, rule, assigneeId, repeat = 'none', now}) => {
-    const source = task ?? rule?.template ?? {title: '', description: '', subItems: []};
-    const assignee = (task ?? rule)?.assigneeId ?? assigneeId;
-    return {
-        title: source.title,
-        description: source.description,
-        assigneeIds: assignee ? [assignee] : [],
-        repeat: rule?.frequency ?? repeat,
-        dueDate: dateOf(task?.dueAt ?? now + 2 * HOUR),
-        dueTime: task ? timeOf(task.dueAt) : '22:00',
-        weekdays: rule?.weekdays ?? [],
-        timeOfDay: rule?.timeOfDay ?? '14:00',
-        startToday: false,
-        subItems: source.subItems.map((item) => subItemRow(item.text ?? item, item.id)),
-    };
-};
+const storedRow = (item, index) => ({key: item.id ?? `stored-${index}`, id: item.id, text: item.text ?? item});
 
-export const schemaFor = ({repeat}, rule) => (repeat === 'none' ? taskInput : rule ? ruleInput : ruleBatchInput);
+const valuesOf = (content, assigneeId) => ({
+    ...contentOf(content),
+    subItems: (content.subItems ?? []).map(storedRow),
+    assigneeIds: assigneeId ? [assigneeId] : [],
+    repeat: 'none',
+    weekdays: [],
+    timeOfDay: '14:00',
+    startToday: false,
+});
 
-const filledRows = (subItems) => subItems.filter((row) => row.text.trim());
+export const blankValues = ({assigneeId, repeat = 'none', now}) => ({
+    ...valuesOf({}, assigneeId),
+    repeat,
+    dueDate: dateOf(now + 2 * HOUR),
+    dueTime: '22:00',
+});
 
-export const inputFor = (values, task) => {
-    const {title, description, assigneeIds, repeat, weekdays, timeOfDay, startToday} = values;
-    const rows = filledRows(values.subItems);
+export const taskValues = (task) => ({
+    ...valuesOf(task, task.assigneeId),
+    dueDate: dateOf(task.dueAt),
+    dueTime: timeOf(task.dueAt),
+});
+
+export const ruleValues = ({template, assigneeId, frequency, weekdays, timeOfDay}) => ({
+    ...valuesOf(template, assigneeId),
+    repeat: frequency,
+    weekdays,
+    timeOfDay,
+});
+
+export const toInput = (values) => {
+    const {assigneeIds, repeat, weekdays, timeOfDay, startToday} = values;
+    const rows = values.subItems.filter((row) => row.text.trim());
     const assigneeId = assigneeIds[0] ?? '';
-    if (repeat !== 'none') {
+    if (repeat === 'none')
         return {
-            template: {title, description, subItems: rows.map((row) => row.text)},
+            ...contentOf(values),
+            subItems: rows.map(({id, text}) => ({id, text})),
             assigneeId,
-            assigneeIds,
-            frequency: repeat,
-            weekdays,
-            timeOfDay,
-            startToday,
+            dueAt: deadlineOf(values),
         };
-    }
-    // An untouched deadline keeps its seconds, such as an occurrence's 23:59:59.999.
-    const isSameDeadline = task && values.dueDate === dateOf(task.dueAt) && values.dueTime === timeOf(task.dueAt);
-    return {
-        title,
-        description,
-        assigneeId,
-        dueAt: isSameDeadline ? task.dueAt : deadlineOf(values),
-        subItems: rows.map(({id, text}) => ({id, text})),
-    };
+    const template = {...contentOf(values), subItems: rows.map((row) => row.text)};
+    return {template, assigneeId, assigneeIds, frequency: repeat, weekdays, timeOfDay, startToday};
 };
 
 /** Errors of single sub-items show under the list. */

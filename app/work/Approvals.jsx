@@ -8,6 +8,7 @@ import EmptyState from '@/components/EmptyState';
 import PagedList from '@/components/PagedList';
 import {SPACE} from '@/constants/tokens';
 import {timeOf} from '@/domain/time';
+import {figuresOf} from '@/domain/work';
 import {formatDate} from '@/helpers/format';
 import {useAction} from '@/helpers/useAction';
 import {showBanner} from '@/stores/feedback';
@@ -16,6 +17,8 @@ import {approveRecords, useRecords} from '@/stores/work';
 import RecordRow from './RecordRow';
 import RecordSheet from './RecordSheet';
 
+const tickOf = (record) => JSON.stringify([record.id, figuresOf(record)]);
+
 const Approvals = () => {
     const {t} = useTranslation();
     const nameOf = useNames();
@@ -23,22 +26,27 @@ const Approvals = () => {
     const [ticked, setTicked] = useState([]);
     const [editing, setEditing] = useState(null);
 
-    const approvable = (records.data ?? []).filter((record) => record.clockOut).map((record) => record.id);
-    const chosen = approvable.filter((id) => ticked.includes(id));
-    const [approve, isBusy] = useAction(async () => {
-        await approveRecords(chosen);
+    // A tick holds for the figures that it was given to.
+    const approvable = (records.data ?? []).filter((record) => record.clockOut);
+    const chosen = approvable.filter((record) => ticked.includes(tickOf(record)));
+    const [approve, isBusy] = useAction(async (submission) => {
+        await approveRecords(chosen, submission);
         setTicked([]);
         showBanner({title: t('work.approvedCount', {count: chosen.length})});
     });
 
     const renderRecord = (record) => {
-        const {id, membershipId, date, clockIn, clockOut} = record;
+        const {membershipId, date, clockIn, clockOut} = record;
         const tick = clockOut && (
             <Checkbox
                 isLabelHidden
                 label={`${nameOf(membershipId)}, ${formatDate(date)} ${timeOf(clockIn)}`}
-                value={chosen.includes(id)}
-                onChange={(isOn) => setTicked((ids) => (isOn ? [...ids, id] : ids.filter((other) => other !== id)))}
+                value={chosen.includes(record)}
+                onChange={(isOn) =>
+                    setTicked((ticks) =>
+                        isOn ? [...ticks, tickOf(record)] : ticks.filter((other) => other !== tickOf(record)),
+                    )
+                }
             />
         );
         return <RecordRow isNamed record={record} trailing={tick} onEdit={setEditing} />;
@@ -54,7 +62,7 @@ const Approvals = () => {
                         <Checkbox
                             label={t(records.hasMore ? 'work.selectShown' : 'work.selectAll')}
                             value={chosen.length === approvable.length}
-                            onChange={(isOn) => setTicked(isOn ? approvable : [])}
+                            onChange={(isOn) => setTicked(isOn ? approvable.map(tickOf) : [])}
                         />
                     ) : undefined
                 }

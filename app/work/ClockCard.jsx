@@ -17,7 +17,7 @@ const ClockCard = ({onEdit}) => {
     const now = useNow();
     const today = useToday();
     const query = useLatestRecords({open: true, limit: 1});
-    const [punch, isBusy] = useAction((open) => (open ? clockOut() : clockIn()));
+    const [punch, isBusy] = useAction((open, submission) => (open ? clockOut : clockIn)(submission));
 
     const drawClock = ([open]) => {
         const since = open && formatInstant(open.clockIn, today);

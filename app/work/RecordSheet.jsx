@@ -7,24 +7,30 @@ import PickerField from '@/components/PickerField';
 import Sheet from '@/components/Sheet';
 import SubmitButton from '@/components/SubmitButton';
 import {recordInput, recordPatchInput} from '@/domain/inputs/work';
-import {useAppForm} from '@/helpers/useAppForm';
+import {figuresOf} from '@/domain/work';
+import {useRecordForm} from '@/helpers/useRecordForm';
 import {useToday} from '@/stores/clock';
 import {useIsDirector} from '@/stores/session';
-import {removeRecord, saveRecord} from '@/stores/work';
+import {createRecord, removeRecord, updateRecord} from '@/stores/work';
 import SheetDelete from './SheetDelete';
 import InstructorField from './InstructorField';
 import MemberName from './MemberName';
-import {recordDefaults, toRecordInput} from './recordForm';
+import {toRecordInput, valuesOf} from './recordForm';
 
 /** Edits `record`, or adds one. `membershipId` is the instructor whom a director's new record starts with. */
 const RecordSheet = ({record, membershipId, onSaved, onClose}) => {
     const {t} = useTranslation();
     const isDirector = useIsDirector();
-    const form = useAppForm({
-        defaults: recordDefaults(record, {today: useToday(), membershipId}),
-        schema: record ? recordPatchInput : recordInput,
-        toInput: (values) => toRecordInput(values, record, isDirector),
-        onSubmit: (input) => saveRecord(record?.id, input),
+    const form = useRecordForm({
+        record,
+        blank: valuesOf({date: useToday(), membershipId}),
+        valuesOf,
+        schema: recordInput,
+        editSchema: recordPatchInput,
+        toInput: (values) => toRecordInput(values, isDirector),
+        create: createRecord,
+        update: updateRecord,
+        restsOn: (seen, changes) => changes.approved && figuresOf(seen),
         onDone: (saved) => {
             onSaved?.(saved);
             onClose();
@@ -51,7 +57,10 @@ const RecordSheet = ({record, membershipId, onSaved, onClose}) => {
                 <FormField form={form} name="approved" as={Checkbox} label={t('work.states.approved')} />
             )}
             {record && (
-                <SheetDelete question={t('work.deleteTitle')} onDelete={() => removeRecord(record.id).then(onClose)} />
+                <SheetDelete
+                    question={t('work.deleteTitle')}
+                    onDelete={(submission) => removeRecord(record.id, onClose, submission)}
+                />
             )}
         </Sheet>
     );

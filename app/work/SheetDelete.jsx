@@ -7,8 +7,8 @@ import {confirm} from '@/stores/feedback';
 /** Asks, then deletes. */
 const SheetDelete = ({question, onDelete}) => {
     const {t} = useTranslation();
-    const [remove, isBusy] = useAction(async () => {
-        if (await confirm({title: question, label: t('common.delete')})) await onDelete();
+    const [remove, isBusy] = useAction(async (submission) => {
+        if (await confirm({title: question, label: t('common.delete')})) await onDelete(submission);
     });
     return <Button isCompact variant="danger" label={t('common.delete')} isBusy={isBusy} onPress={remove} />;
 };

@@ -6,22 +6,29 @@ import FormField from '@/components/FormField';
 import PickerField from '@/components/PickerField';
 import Sheet from '@/components/Sheet';
 import SubmitButton from '@/components/SubmitButton';
-import {shiftInput} from '@/domain/inputs/work';
+import {shiftInput, shiftPatchInput} from '@/domain/inputs/work';
 import {WEEKDAYS_MONDAY_FIRST} from '@/domain/time';
 import {formatWeekday} from '@/helpers/format';
-import {useAppForm} from '@/helpers/useAppForm';
-import {removeShift, saveShift} from '@/stores/work';
+import {useRecordForm} from '@/helpers/useRecordForm';
+import {createShift, removeShift, updateShift} from '@/stores/work';
 import SheetDelete from './SheetDelete';
 import MemberName from './MemberName';
+
+const valuesOf = ({membershipId, weekday, start = '', end = ''}) => ({membershipId, weekday, start, end});
 
 /** A `shift` without an id is a new one. */
 const ShiftSheet = ({shift, onClose}) => {
     const {t} = useTranslation();
-    const {id, membershipId, weekday, start = '', end = ''} = shift;
-    const form = useAppForm({
-        defaults: {membershipId, weekday, start, end},
+    const {id, membershipId} = shift;
+    const form = useRecordForm({
+        record: id && shift,
+        blank: valuesOf(shift),
+        valuesOf,
         schema: shiftInput,
-        onSubmit: (input) => saveShift(id, input),
+        editSchema: shiftPatchInput,
+        create: createShift,
+        update: updateShift,
+        describe: {weekday: formatWeekday},
         onDone: onClose,
     });
     const days = WEEKDAYS_MONDAY_FIRST.map((value) => ({value, label: formatWeekday(value)}));
@@ -40,7 +47,10 @@ const ShiftSheet = ({shift, onClose}) => {
                 <FormField form={form} name="end" as={PickerField} mode="time" label={t('work.shifts.end')} />
             </FieldPair>
             {Boolean(id) && (
-                <SheetDelete question={t('work.shifts.deleteTitle')} onDelete={() => removeShift(id).then(onClose)} />
+                <SheetDelete
+                    question={t('work.shifts.deleteTitle')}
+                    onDelete={(submission) => removeShift(id, onClose, submission)}
+                />
             )}
         </Sheet>
     );

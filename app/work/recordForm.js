@@ -1,27 +1,21 @@
-import {checkInput} from '@/domain/inputs/check';
-import {recordTimesInput} from '@/domain/inputs/work';
-import {addDays, dateOf, instantAt, timeOf} from '@/domain/time';
+import {date as dateRule} from '@/domain/inputs/fields';
+import {addDays, dateOf, timeOf} from '@/domain/time';
 
-export const recordDefaults = (record, {today, membershipId = ''}) => ({
-    membershipId: record?.membershipId ?? membershipId,
-    date: record?.date ?? today,
-    clockIn: record ? timeOf(record.clockIn) : '',
-    clockOut: record?.clockOut ? timeOf(record.clockOut) : '',
-    endsNextDay: Boolean(record?.clockOut) && dateOf(record.clockOut) !== record.date,
-    breakMinutes: record?.breakMinutes ? String(record.breakMinutes) : '',
-    approved: record?.approved ?? false,
+export const valuesOf = ({membershipId = '', date, clockIn, clockOut, breakMinutes, approved = false}) => ({
+    membershipId,
+    date: clockIn ? dateOf(clockIn) : date,
+    clockIn: clockIn ? timeOf(clockIn) : '',
+    clockOut: clockOut ? timeOf(clockOut) : '',
+    endsNextDay: Boolean(clockOut) && dateOf(clockOut) !== dateOf(clockIn),
+    breakMinutes: breakMinutes ? String(breakMinutes) : '',
+    approved,
 });
 
-/** A time that was left alone keeps the seconds that the clock gave it. */
-const instantOf = (date, time, before) =>
-    before && dateOf(before) === date && timeOf(before) === time ? before : instantAt(date, time);
+const instantOf = (date, time) => time && `${date}T${time}+09:00`;
 
-export const toRecordInput = (values, record, isDirector) => {
-    const {date, clockIn, clockOut} = checkInput(recordTimesInput, values);
-    return {
-        clockIn: instantOf(date, clockIn, record?.clockIn),
-        clockOut: instantOf(addDays(date, values.endsNextDay ? 1 : 0), clockOut, record?.clockOut),
-        breakMinutes: values.breakMinutes.trim() || 0,
-        ...(isDirector && {membershipId: values.membershipId, approved: values.approved}),
-    };
-};
+export const toRecordInput = ({date, endsNextDay, ...values}, isDirector) => ({
+    clockIn: instantOf(date, values.clockIn),
+    clockOut: instantOf(endsNextDay && dateRule().safeParse(date).success ? addDays(date, 1) : date, values.clockOut),
+    breakMinutes: values.breakMinutes.trim() || 0,
+    ...(isDirector && {membershipId: values.membershipId, approved: values.approved}),
+});

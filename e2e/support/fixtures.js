@@ -109,3 +109,17 @@ export const expectAccessible = async (page) => {
     );
     expect(cutOff).toEqual([]);
 };
+
+/** Two touches at the middle of a control, the second on whatever is there by then. */
+export const doubleTap = async (control, gapMs) => {
+    await control.tap({trial: true});
+    const {x, y, width, height} = await control.boundingBox();
+    const page = control.page();
+    // The page's clock stands still, so that the gap is the same on a busy machine.
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+    await page.touchscreen.tap(x + width / 2, y + height / 2);
+    for (let step = 0; step < 5; step += 1) await Promise.all([page.clock.runFor(gapMs / 5), page.waitForTimeout(100)]);
+    await page.touchscreen.tap(x + width / 2 + 3, y + height / 2 + 3);
+    await page.clock.resume();
+    await page.waitForTimeout(500);
+};

@@ -48,6 +48,13 @@ export default {
         due: 'Due {{when}}',
         complete: 'Complete',
         completeNamed: 'Complete {{title}}',
+        gone: {
+            deleted: 'This task was deleted.',
+            deletedByDirector: 'The director deleted this task.',
+            givenAway: 'The director gave this task to someone else.',
+            reportKept: 'Your report is in Unsent.',
+            openUnsent: 'Open Unsent',
+        },
         otherDays: 'Other days of this task',
         openRule: 'Open the recurring task',
         delete: {

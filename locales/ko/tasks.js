@@ -48,6 +48,13 @@ export default {
         due: '{{when}}까지',
         complete: '완료',
         completeNamed: '{{title}} 완료',
+        gone: {
+            deleted: '삭제된 업무입니다.',
+            deletedByDirector: '원장님이 이 업무를 삭제했습니다.',
+            givenAway: '원장님이 이 업무를 다른 선생님에게 배정했습니다.',
+            reportKept: '작성한 보고는 보내지 못한 보고에 있습니다.',
+            openUnsent: '보내지 못한 보고 열기',
+        },
         otherDays: '이 업무의 다른 날짜',
         openRule: '반복 업무 보기',
         delete: {

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, cleanup, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
 import App from '@/app/App';
 import {navigationRef} from '@/app/RootNavigator';
+import PickerInput from '@/components/PickerInput';
 import {startHttpSession} from '@/services/http';
 import {closeCache} from '@/stores/cache';
 import {closeOutbox} from '@/stores/outbox';
@@ -65,3 +66,10 @@ export const press = async (name, role = 'button') => {
 };
 
 export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+/** Stands in for the system's picker. */
+export const pick = async (label, value) => {
+    await screen.findByLabelText(label);
+    const input = screen.UNSAFE_getAllByType(PickerInput).find(({props}) => props.label === label);
+    await act(async () => fireEvent(input, 'change', value));
+};

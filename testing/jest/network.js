@@ -48,3 +48,7 @@ export const interceptRequests = (fateOf) => {
 export const restoreRequests = () => {
     client.defaults.adapter = send;
 };
+
+/** The next writes meet these fates, in turn. Registering the device is not counted. */
+export const failWrites = (...fates) =>
+    interceptRequests(({method, url}) => (method === 'get' || url === '/me/push-tokens' ? 'pass' : fates.shift()));

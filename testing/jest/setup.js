@@ -1,7 +1,9 @@
 /** Stand-ins for native modules, and Node's network in place of the phone's. */
 import {setMaxListeners} from 'node:events';
 import {readFileSync} from 'node:fs';
+import timers from 'node:timers';
 import {runInThisContext} from 'node:vm';
+import {timeoutManager} from '@tanstack/react-query';
 import {configure} from '@testing-library/react-native';
 import WebSocket from 'ws';
 import {pathOf} from './fileSystem';
@@ -58,5 +60,13 @@ for (const [name, value] of Object.entries({...node, FormData: PhoneFormData, We
 
 // A session's requests share one abort signal, which only Node warns of.
 setMaxListeners(0);
+
+// A cached query's lifetime must not keep the test process alive.
+timeoutManager.setTimeoutProvider({
+    setTimeout: (callback, ms) => timers.setTimeout(callback, ms).unref(),
+    clearTimeout: timers.clearTimeout,
+    setInterval: timers.setInterval,
+    clearInterval: timers.clearInterval,
+});
 
 configure({asyncUtilTimeout: 30_000});

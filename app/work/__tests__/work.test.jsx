@@ -1,19 +1,11 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import PickerInput from '@/components/PickerInput';
+import {screen, waitFor} from '@testing-library/react-native';
 import {seoulIso} from '@/testing/academy';
-import {goTo, launch, press, setUpApp, type} from '@/testing/jest/app';
+import {goTo, launch, pick, press, setUpApp, type} from '@/testing/jest/app';
 import {worked} from '@/testing/work';
 
 const world = setUpApp();
 
 beforeEach(() => world.backend.advance('2027-03-01 08:00'));
-
-/** Stands in for the system's picker. */
-const pick = async (label, value) => {
-    await screen.findByLabelText(label);
-    const input = screen.UNSAFE_getAllByType(PickerInput).find(({props}) => props.label === label);
-    await act(async () => fireEvent(input, 'change', value));
-};
 
 const openWork = async (account, params) => {
     await launch(account);

@@ -1,0 +1,131 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {cleanup, render, screen, waitFor} from '@testing-library/react-native';
+import {DAY} from '@/domain/time';
+import {closeCache, openCache} from '@/stores/cache';
+import {useOutbox} from '@/stores/outboxStore';
+import {queryClient} from '@/stores/queries';
+import {useSession} from '@/stores/session';
+import {assignTask, reportTask, seoulIso} from '@/testing/academy';
+import {goTo, killAndReopen, launch, press, setUpApp, type} from '@/testing/jest/app';
+import {interceptRequests, restoreRequests} from '@/testing/jest/network';
+import App from '../App';
+
+const world = setUpApp();
+afterEach(restoreRequests);
+
+const goOffline = () => interceptRequests(() => 'droppedRequest');
+const readCache = async () => JSON.parse(await AsyncStorage.getItem('cache'));
+
+const startReport = async (fields) => {
+    const task = await assignTask(world.director, world.instructor, fields);
+    await launch(world.instructor);
+    await screen.findByText(task.title);
+    await goTo('Report', {taskId: task.id});
+    await type('Memo', 'Marked all 30');
+    return task;
+};
+
+it('should not let a report that waited offline answer a redo that its author never saw', async () => {
+    const {director, instructor} = world;
+    const task = await startReport();
+    goOffline();
+    await press('Submit report');
+    const first = await reportTask(instructor, task);
+    await director.post(`/reports/${first.id}/review`, {result: 'redo', comment: 'Add the scores'});
+    restoreRequests();
+
+    await screen.findByText('1 report was not sent');
+    expect(await director.get(`/tasks/${task.id}`)).toMatchObject({status: 'redo', reports: [{id: first.id}]});
+
+    await goTo('Report', {taskId: task.id});
+    await screen.findByText('Add the scores');
+    await screen.findByDisplayValue('Marked all 30');
+    await press('Submit report');
+    await waitFor(async () => expect((await director.get(`/tasks/${task.id}`)).reports[1]?.memo).toBe('Marked all 30'));
+});
+
+it('should say that a task was deleted and where its report is, with no Retry', async () => {
+    const task = await startReport();
+    await world.director.delete(`/tasks/${task.id}`);
+    await screen.findByText('The director deleted this task. Your report is in Unsent.');
+    expect(screen.queryByRole('button', {name: 'Retry'})).toBeNull();
+    await press('Open Unsent');
+    expect(await screen.findByText('Marked all 30')).toBeOnTheScreen();
+});
+
+it('should pick up the kept memo when a task is given away and back', async () => {
+    const task = await startReport();
+    await world.director.patch(`/tasks/${task.id}`, {assigneeId: world.colleague.id});
+    await screen.findByText('The director gave this task to someone else. Your report is in Unsent.');
+    await world.director.patch(`/tasks/${task.id}`, {assigneeId: world.instructor.id});
+    expect(await screen.findByDisplayValue('Marked all 30')).toBeOnTheScreen();
+});
+
+it('should show a reported task as submitted after a restart without a connection', async () => {
+    const task = await startReport({dueAt: seoulIso('2027-02-26 22:00')});
+    await press('Submit report');
+    await waitFor(() => expect(useOutbox.getState().items).toEqual([]));
+    goOffline();
+    await killAndReopen(world.instructor);
+
+    for (const place of [
+        ['Tabs', {screen: 'Tasks'}],
+        ['TaskDetail', {taskId: task.id}],
+    ]) {
+        await goTo(...place);
+        await screen.findByText('Submitted');
+        expect(screen.queryByText('To do')).toBeNull();
+    }
+});
+
+it('should fetch only the screen in view at a live event, and the one beneath on return', async () => {
+    const task = await assignTask(world.director, world.instructor);
+    await launch(world.instructor);
+    await screen.findByText(task.title);
+    await goTo('TaskDetail', {taskId: task.id});
+    await screen.findByText('History');
+    const fetched = [];
+    interceptRequests(({url}) => void fetched.push(url));
+
+    await world.director.patch(`/tasks/${task.id}`, {title: 'Renamed'});
+    await screen.findAllByText('Renamed');
+    expect([...new Set(fetched.filter((url) => /^\/(home|tasks)/.test(url)))]).toEqual([`/tasks/${task.id}`]);
+    await press('Back');
+    expect(await screen.findByRole('checkbox', {name: 'Complete Renamed'})).toBeOnTheScreen();
+});
+
+it('should open a cache only of this version, and only what is younger than two weeks', async () => {
+    await launch(world.instructor);
+    await waitFor(async () => expect(JSON.stringify(await readCache())).toContain('"home"'));
+    cleanup();
+    const cache = await readCache();
+    const aged = (days) =>
+        cache.queries.map((query) => ({...query, state: {...query.state, dataUpdatedAt: Date.now() - days * DAY}}));
+    const opensHome = async (changes) => {
+        closeCache();
+        await AsyncStorage.setItem('cache', JSON.stringify({...cache, ...changes}));
+        await openCache(cache.membershipId);
+        return Boolean(queryClient.getQueryData(['tasks', 'home']));
+    };
+
+    expect(await opensHome({queries: aged(13)})).toBe(true);
+    expect(await opensHome({queries: aged(15)})).toBe(false);
+    expect(await opensHome({version: cache.version - 1})).toBe(false);
+});
+
+it('should offer Retry when storage cannot be read at the start, and pass over a damaged record', async () => {
+    const task = await startReport();
+    cleanup();
+    await AsyncStorage.multiSet(
+        ['cache', 'preferences', `outbox/${world.instructor.membership.id}/damaged`].map((key) => [key, '{"cut']),
+    );
+    useSession.setState({isReady: false, account: null});
+    AsyncStorage.getAllKeys.mockRejectedValueOnce(new Error('database is locked'));
+    render(<App />);
+
+    await screen.findByText(/^What is saved on this device could not be read/);
+    await press('Retry');
+    await screen.findByText(task.title);
+    await goTo('Report', {taskId: task.id});
+    expect(await screen.findByDisplayValue('Marked all 30')).toBeOnTheScreen();
+});
