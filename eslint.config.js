@@ -67,6 +67,7 @@ export default defineConfig([
         settings: {'import/resolver': {typescript: {project: './jsconfig.json'}}},
         rules: {
             'no-unused-vars': ['error', {argsIgnorePattern: '^_', varsIgnorePattern: '^_'}],
+            'import/named': 'error',
             'prefer-const': 'error',
             'react/prop-types': 'error',
             'react/no-unused-prop-types': 'error',

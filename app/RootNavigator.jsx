@@ -10,7 +10,7 @@ import {onAlert} from '@/stores/notifications';
 import {onReminderTapped} from '@/stores/reminders';
 import {useAccount} from '@/stores/session';
 import {startSync} from '@/stores/sync';
-import {describeAlert, openAlert, openHome} from './home/alerts';
+import {describeAlert, openAlert, openHome} from './alerts/alerts';
 import {roleOf, screensFor} from './screens';
 import TabNavigator from './TabNavigator';
 

@@ -3,8 +3,9 @@ import PropTypes from 'prop-types';
 import {useTranslation} from 'react-i18next';
 import TabBar from '@/components/TabBar';
 import {MenuContext} from '@/context/menu';
+import {useHome} from '@/stores/home';
 import {useIsDirector} from '@/stores/session';
-import {useHome, useTaskListKept} from '@/stores/tasks';
+import {useTaskListKept} from '@/stores/taskList';
 
 const Tab = createBottomTabNavigator();
 

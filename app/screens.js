@@ -1,5 +1,7 @@
 import account from './account/screens';
+import alerts from './alerts/screens';
 import contracts from './contracts/screens';
+import editor from './editor/screens';
 import home from './home/screens';
 import more from './more/screens';
 import parents from './parents/screens';
@@ -8,6 +10,7 @@ import postings from './postings/screens';
 import roster from './roster/screens';
 import rules from './rules/screens';
 import schedule from './schedule/screens';
+import taskList from './taskList/screens';
 import tasks from './tasks/screens';
 import work from './work/screens';
 
@@ -19,7 +22,9 @@ import work from './work/screens';
 export const SCREENS = [
     account,
     home,
+    taskList,
     tasks,
+    editor,
     rules,
     schedule,
     roster,
@@ -28,6 +33,7 @@ export const SCREENS = [
     payroll,
     parents,
     postings,
+    alerts,
     more,
 ].flat();
 

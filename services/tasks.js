@@ -2,8 +2,6 @@ import {destroy, get, patch, post, upload} from './http';
 import {formWith} from './localFiles';
 import {withKey} from './submission';
 
-export const fetchHome = () => get('/home');
-export const fetchTasks = (query) => get('/tasks', query);
 export const fetchTask = (id) => get(`/tasks/${id}`);
 export const create = (input, submission) => post('/tasks', input, submission);
 export const update = (id, input, submission) => patch(`/tasks/${id}`, input, submission);

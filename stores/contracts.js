@@ -2,7 +2,7 @@ import {contractFileName} from '@/domain/contracts';
 import {storePdf} from '@/services/contractPdf';
 import * as contracts from '@/services/contracts';
 import {openFile} from './files';
-import {deleting, queryClient, usePages, useRead, writing} from './queries';
+import {deleting, usePages, useRead, writing} from './queries';
 
 const detailKey = (id) => ['contracts', 'detail', id];
 

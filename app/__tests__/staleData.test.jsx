@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {cleanup, render, screen, waitFor} from '@testing-library/react-native';
+import {cleanupAsync, render, screen, waitFor} from '@testing-library/react-native';
 import {DAY} from '@/domain/time';
 import {closeCache, openCache} from '@/stores/cache';
 import {useOutbox} from '@/stores/outboxStore';
@@ -97,7 +97,7 @@ it('should fetch only the screen in view at a live event, and the one beneath on
 it('should open a cache only of this version, and only what is younger than two weeks', async () => {
     await launch(world.instructor);
     await waitFor(async () => expect(JSON.stringify(await readCache())).toContain('"home"'));
-    cleanup();
+    await cleanupAsync();
     const cache = await readCache();
     const aged = (days) =>
         cache.queries.map((query) => ({...query, state: {...query.state, dataUpdatedAt: Date.now() - days * DAY}}));
@@ -115,7 +115,7 @@ it('should open a cache only of this version, and only what is younger than two 
 
 it('should offer Retry when storage cannot be read at the start, and pass over a damaged record', async () => {
     const task = await startReport();
-    cleanup();
+    await cleanupAsync();
     await AsyncStorage.multiSet(
         ['cache', 'preferences', `outbox/${world.instructor.membership.id}/damaged`].map((key) => [key, '{"cut']),
     );

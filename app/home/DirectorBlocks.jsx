@@ -4,7 +4,7 @@ import EmptyState from '@/components/EmptyState';
 import Loaded from '@/components/Loaded';
 import Section from '@/components/Section';
 import {useNames} from '@/stores/members';
-import {useHome} from '@/stores/tasks';
+import {useHome} from '@/stores/home';
 import HandoverNotice from '../rules/HandoverNotice';
 import ProgressCard from './ProgressCard';
 import ReviewCard from './ReviewCard';

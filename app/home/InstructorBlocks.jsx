@@ -7,7 +7,7 @@ import Notice from '@/components/Notice';
 import Section from '@/components/Section';
 import TaskRow from '@/components/TaskRow';
 import {useUnsentReports} from '@/stores/outbox';
-import {useTodos} from '@/stores/tasks';
+import {useTodos} from '@/stores/home';
 import SomeOf from './SomeOf';
 import TodoCard from './TodoCard';
 

@@ -6,7 +6,7 @@ import Button from '@/components/Button';
 import Loaded from '@/components/Loaded';
 import Section from '@/components/Section';
 import TaskRow from '@/components/TaskRow';
-import {useTaskList} from '@/stores/tasks';
+import {useTaskList} from '@/stores/taskList';
 
 const SHOWN = 5;
 

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import Button from '@/components/Button';
 import Notice from '@/components/Notice';
 import {useNames} from '@/stores/members';
-import {useHome} from '@/stores/tasks';
+import {useHome} from '@/stores/home';
 import HandoverSheet, {describeWork} from './HandoverSheet';
 
 /** For the director: each removed instructor who left work behind, or only the one of `membershipId`. */

@@ -5,7 +5,7 @@ import ChoiceField from '@/components/ChoiceField';
 import FormField from '@/components/FormField';
 import Sheet from '@/components/Sheet';
 import SubmitButton from '@/components/SubmitButton';
-import {handoverInput} from '@/domain/inputs/accounts';
+import {handoverInput} from '@/domain/inputs/rules';
 import {useAppForm} from '@/helpers/useAppForm';
 import {showBanner} from '@/stores/feedback';
 import {activeInstructors, handOver, useMembers, useNames} from '@/stores/members';

@@ -7,7 +7,7 @@ import Button from '@/components/Button';
 import FieldPair from '@/components/FieldPair';
 import {useAction} from '@/helpers/useAction';
 import {useIsOnline} from '@/stores/connection';
-import {reviewReport, useHome} from '@/stores/tasks';
+import {reviewReport, useHome} from '@/stores/home';
 import RedoSheet from './RedoSheet';
 
 const ReviewActions = ({report}) => {

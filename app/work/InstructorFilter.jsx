@@ -24,7 +24,7 @@ const InstructorFilter = ({value, onChange}) => {
                 onPress={() => setIsOpen(true)}
             />
             {isOpen && (
-                <Sheet title={t('tasks.filter')} onClose={() => setIsOpen(false)}>
+                <Sheet title={t('taskList.filter')} onClose={() => setIsOpen(false)}>
                     <InstructorField hasAll value={value} onChange={choose} />
                 </Sheet>
             )}

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {LIMITS} from '../limits.js';
 import {CONTENT_RULES} from '../taskFields.js';
 import {TASK_STATUSES} from '../tasks.js';
-import {clearable, date, failWith, filled, id, ids, instant, isDistinct, listQuery, text} from './fields.js';
+import {clearable, failWith, filled, id, ids, instant, isDistinct, text} from './fields.js';
 
 const subItems = z
     .array(z.object({id: id().optional(), text: filled()}))
@@ -18,14 +18,6 @@ export const taskInput = z.object({
 
 export const taskPatchInput = taskInput.partial().extend({status: z.enum(TASK_STATUSES).optional()});
 
-export const taskListQuery = listQuery({
-    status: z.enum(TASK_STATUSES).optional(),
-    assigneeId: id().optional(),
-    date: date().optional(),
-    ruleId: id().optional(),
-    overdue: z.literal('true').optional(),
-});
-
 export const checkMarkInput = z.object({checked: z.boolean()});
 
 export const reportInput = z
@@ -35,7 +27,5 @@ export const reportInput = z
 export const reviewInput = z
     .object({result: z.enum(['accepted', 'redo']), comment: clearable(text()), dueAt: clearable(instant())})
     .refine((review) => review.result === 'accepted' || review.comment, failWith('comment_required', {}, ['comment']));
-
-export const readNotificationsInput = z.object({ids: ids(LIMITS.pageSize).optional()});
 
 export const uploadInput = z.object({name: filled(LIMITS.fileName)});

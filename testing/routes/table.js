@@ -5,7 +5,9 @@
  */
 import accounts from './cases/accounts.js';
 import contracts from './cases/contracts.js';
+import home from './cases/home.js';
 import members from './cases/members.js';
+import notifications from './cases/notifications.js';
 import parents from './cases/parents.js';
 import payroll from './cases/payroll.js';
 import postings from './cases/postings.js';
@@ -14,7 +16,20 @@ import schedule from './cases/schedule.js';
 import tasks from './cases/tasks.js';
 import work from './cases/work.js';
 
-const AREAS = {accounts, members, tasks, rules, schedule, postings, contracts, work, payroll, parents};
+const AREAS = {
+    accounts,
+    members,
+    home,
+    tasks,
+    notifications,
+    rules,
+    schedule,
+    postings,
+    contracts,
+    work,
+    payroll,
+    parents,
+};
 
 /** Words after a route tell apart its several cases. */
 export const CASES = Object.entries(AREAS).flatMap(([area, rows]) =>

@@ -1,5 +1,5 @@
 import {listQuery} from '../../../domain/inputs/fields.js';
-import {readNotificationsInput} from '../../../domain/inputs/tasks.js';
+import {readNotificationsInput} from '../../../domain/inputs/notifications.js';
 import {each, paginate} from '../../db/queries.js';
 import {presentNotification} from './present.js';
 

@@ -1,40 +1,13 @@
-import {checkMarkInput, taskInput, taskListQuery, taskPatchInput} from '../../../domain/inputs/tasks.js';
-import {checkSubItem, complete, OPEN_STATUSES, requireDeletable} from '../../../domain/tasks.js';
-import {endOfDay, startOfDay} from '../../../domain/time.js';
-import {each, found, paginate} from '../../db/queries.js';
+import {checkMarkInput, taskInput, taskPatchInput} from '../../../domain/inputs/tasks.js';
+import {checkSubItem, complete, requireDeletable} from '../../../domain/tasks.js';
+import {found} from '../../db/queries.js';
 import {allow, isDirector} from '../../http/access.js';
 import {requireAssignable} from '../members/store.js';
 import {alertAbout, notify} from '../notifications/store.js';
 import fileRoutes from './fileRoutes.js';
 import {presentReport, presentTask, showTask} from './present.js';
 import reportRoutes from './reportRoutes.js';
-import {
-    changeTask,
-    createTask,
-    editTask,
-    loadHistory,
-    loadOwnTask,
-    loadReports,
-    loadTask,
-    selectTasks,
-    toTask,
-} from './store.js';
-
-const listTasks = ({db, now, caller, query}) => {
-    const {status, assigneeId, date, ruleId, overdue} = query;
-    const tasks = selectTasks(db, caller.academyId)
-        .selectAll()
-        .$if(!isDirector(caller), (own) => own.where('assigneeId', '=', caller.userId))
-        .where((eb) => eb.and({status, assigneeId, recurringRuleId: ruleId}))
-        .$if(Boolean(date), (due) => due.where('dueAt', '>=', startOfDay(date)).where('dueAt', '<=', endOfDay(date)))
-        .$if(Boolean(overdue), (late) => late.where('status', 'in', OPEN_STATUSES).where('dueAt', '<', now));
-    return paginate(
-        tasks,
-        query,
-        {by: ['dueAt', 'id'], direction: 'desc'},
-        each((row) => presentTask(toTask(row), now)),
-    );
-};
+import {changeTask, createTask, editTask, loadHistory, loadOwnTask, loadReports, loadTask} from './store.js';
 
 const completeTask = async (ctx) => {
     const task = await loadOwnTask(ctx, ctx.params.id);
@@ -71,13 +44,6 @@ export default [
                 ctx.now,
             );
         },
-    },
-    {
-        route: 'GET /tasks',
-        summary: 'Tasks, latest deadline first; an instructor gets only their own',
-        access: 'staff',
-        query: taskListQuery,
-        handle: listTasks,
     },
     {
         route: 'GET /tasks/:id',

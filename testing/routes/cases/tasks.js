@@ -1,17 +1,8 @@
 import {assignTask, reportTask} from '../../academy.js';
-import {
-    ASSIGNING,
-    DIRECTORS_RECORD,
-    EMPTY,
-    OWN_LIST,
-    OWN_RECORD,
-    OWNERS_STEP,
-    PERSONAL_LIST,
-    STAFF,
-} from '../outcomes.js';
-import {DAY, DUE, listing, MEMO, on, PDF, PHOTO, plain} from './tools.js';
+import {ASSIGNING, DIRECTORS_RECORD, OWN_RECORD, OWNERS_STEP, STAFF} from '../outcomes.js';
+import {DUE, MEMO, on, PDF, PHOTO, plain} from './tools.js';
 
-const task = ({director, owner}) => assignTask(director, owner);
+export const task = ({director, owner}) => assignTask(director, owner);
 const taskFields = ({owner}, existing) => ({
     title: 'Tidy up',
     description: 'Room 3',
@@ -20,13 +11,10 @@ const taskFields = ({owner}, existing) => ({
     subItems: [{id: existing?.subItems[0].id, text: 'Desks'}, {text: 'Board'}],
 });
 const upload = ({owner}) => owner.upload(PHOTO.name, PHOTO.bytes);
-const report = async (cast, fields) => reportTask(cast.owner, await task(cast), {memo: MEMO, ...fields});
+export const report = async (cast, fields) => reportTask(cast.owner, await task(cast), {memo: MEMO, ...fields});
 const attachment = async (cast) => (await report(cast, {attachmentIds: [(await upload(cast)).id]})).attachments[0];
 
 export default {
-    'GET /home': [PERSONAL_LIST, listing(task)],
-    'GET /home with a report': [{...OWN_LIST, owner: EMPTY}, listing(report)],
-    'GET /tasks': [OWN_LIST, listing(task, ({owner}) => ({status: 'todo', assigneeId: owner.id, date: DAY}))],
     'GET /tasks/:id': [OWN_RECORD, on(task)],
     'POST /tasks': [ASSIGNING, plain(taskFields)],
     'PATCH /tasks/:id': [DIRECTORS_RECORD, on(task, taskFields)],
@@ -39,8 +27,6 @@ export default {
             return {params: {id, subItemId: subItems[0].id}, body: {checked: true}};
         },
     ],
-    'GET /notifications': [PERSONAL_LIST, listing(task)],
-    'POST /notifications/read': [STAFF, plain({ids: ['unknown']})],
     'POST /reports': [
         OWNERS_STEP,
         plain(async (cast) => {

@@ -1,7 +1,7 @@
 /** One form edits tasks and rules. This maps its fields to and from each. */
 import {contentOf} from '@/domain/taskFields';
 import {dateOf, HOUR, timeOf} from '@/domain/time';
-import {deadlineOf} from './DeadlineFields';
+import {deadlineOf} from '../tasks/DeadlineFields';
 
 let lastKey = 0;
 

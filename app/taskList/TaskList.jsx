@@ -44,14 +44,14 @@ const TaskList = ({navigation, route}) => {
         status || assigneeId || date || ruleId ? (
             <EmptyState
                 icon="funnel-outline"
-                message={t('tasks.noMatch')}
-                actionLabel={t('tasks.clearFilters')}
+                message={t('taskList.noMatch')}
+                actionLabel={t('taskList.clearFilters')}
                 onAction={() => navigation.setParams(NO_FILTERS)}
             />
         ) : (
             <EmptyState
                 icon="checkbox-outline"
-                message={t(isDirector ? 'tasks.empty' : 'tasks.emptyForInstructor')}
+                message={t(isDirector ? 'taskList.empty' : 'taskList.emptyForInstructor')}
                 actionLabel={t('tasks.create')}
                 onAction={isDirector ? create : undefined}
             />

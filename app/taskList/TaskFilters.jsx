@@ -7,7 +7,7 @@ import ChoiceField from '@/components/ChoiceField';
 import PickerField from '@/components/PickerField';
 import Row from '@/components/Row';
 import Sheet from '@/components/Sheet';
-import {taskListQuery} from '@/domain/inputs/tasks';
+import {taskListQuery} from '@/domain/inputs/taskList';
 import {TASK_STATUSES} from '@/domain/tasks';
 import {addDays} from '@/domain/time';
 import {formatDay} from '@/helpers/format';
@@ -38,7 +38,7 @@ const TaskFilters = ({filters, onChange}) => {
         <Row wraps>
             {Object.entries(fields).map(([name, options]) => {
                 const chosen = options.find((option) => option.value === filters[name])?.label;
-                const title = t(`tasks.filters.${name}`);
+                const title = t(`taskList.filters.${name}`);
                 return (
                     <Chip
                         key={name}
@@ -54,23 +54,23 @@ const TaskFilters = ({filters, onChange}) => {
                 <Chip
                     isOn
                     icon="close"
-                    label={t('tasks.filters.ruleId')}
+                    label={t('taskList.filters.ruleId')}
                     onPress={() => onChange({ruleId: undefined})}
                 />
             )}
             {open && (
-                <Sheet title={t('tasks.filter')} onClose={() => setOpen(null)}>
+                <Sheet title={t('taskList.filter')} onClose={() => setOpen(null)}>
                     <ChoiceField
-                        label={t(`tasks.filters.${open}`)}
+                        label={t(`taskList.filters.${open}`)}
                         options={[{value: undefined, label: t('common.all')}, ...fields[open]]}
                         value={filters[open]}
                         onChange={choose}
                     />
                     {open === 'date' && (
                         <>
-                            <PickerField label={t('tasks.otherDate')} value={otherDate} onChange={setOtherDate} />
+                            <PickerField label={t('taskList.otherDate')} value={otherDate} onChange={setOtherDate} />
                             <Button
-                                label={t('tasks.showDate')}
+                                label={t('taskList.showDate')}
                                 isDisabled={!taskListQuery.safeParse({date: otherDate}).success}
                                 onPress={() => choose(otherDate)}
                             />

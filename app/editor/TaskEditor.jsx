@@ -20,7 +20,7 @@ import {serverNow} from '@/stores/clock';
 import {createRules, updateRule, useRule} from '@/stores/rules';
 import {createTask, updateTask, useTask} from '@/stores/tasks';
 import AssigneeField from './AssigneeField';
-import DeadlineFields from './DeadlineFields';
+import DeadlineFields from '../tasks/DeadlineFields';
 import {blankValues, fieldOf, ruleValues, subItemRow, taskValues, toInput} from './editorForm';
 import RepeatFields from './RepeatFields';
 

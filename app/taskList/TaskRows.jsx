@@ -4,7 +4,7 @@ import PagedList from '@/components/PagedList';
 import TaskRow from '@/components/TaskRow';
 import {useNames} from '@/stores/members';
 import {useIsDirector} from '@/stores/session';
-import {useTaskList} from '@/stores/tasks';
+import {useTaskList} from '@/stores/taskList';
 
 const KeptList = memo(PagedList);
 
