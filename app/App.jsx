@@ -1,9 +1,8 @@
 import {QueryClientProvider} from '@tanstack/react-query';
 import {StatusBar} from 'expo-status-bar';
-import {StyleSheet, useColorScheme, View} from 'react-native';
+import {useColorScheme} from 'react-native';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import FeedbackHost from '@/components/FeedbackHost';
-import {SIZE} from '@/constants/tokens';
 import {PaletteContext, paletteFor} from '@/context/theme';
 import {usePreferences} from '@/stores/preferences';
 import {queryClient} from '@/stores/queries';
@@ -17,24 +16,21 @@ const App = () => {
     const colors = paletteFor({isDark: isDark ?? isDeviceDark, isColourBlind});
 
     return (
-        <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{backgroundColor: colors.well}}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{backgroundColor: colors.page}}>
             <PaletteContext value={colors}>
                 <QueryClientProvider client={queryClient}>
                     <StatusBar style={colors.scheme === 'dark' ? 'light' : 'dark'} />
-                    <View style={[styles.column, {backgroundColor: colors.page}]}>
-                        <CrashGuard>
-                            <Startup>
-                                <RootNavigator />
-                            </Startup>
-                        </CrashGuard>
-                        <FeedbackHost />
-                    </View>
+
+                    <CrashGuard>
+                        <Startup>
+                            <RootNavigator />
+                        </Startup>
+                    </CrashGuard>
+                    <FeedbackHost />
                 </QueryClientProvider>
             </PaletteContext>
         </SafeAreaProvider>
     );
 };
-
-const styles = StyleSheet.create({column: {flex: 1, width: '100%', maxWidth: SIZE.column, alignSelf: 'center'}});
 
 export default App;

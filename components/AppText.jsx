@@ -12,7 +12,7 @@ AppText.propTypes = {variant: PropTypes.oneOf(Object.keys(TYPE)), tone: PropType
 
 const variants = StyleSheet.create(TYPE);
 
-const makeTones = ({scheme: _scheme, ...colors}) =>
+const makeTones = ({scheme: _scheme, people: _people, ...colors}) =>
     StyleSheet.create(Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, {color}])));
 
 export default AppText;

@@ -25,8 +25,13 @@ const OfflineBanner = () => {
 
 const makeStyles = (colors) =>
     StyleSheet.create({
-        banner: {paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.small, backgroundColor: colors.warningSoft},
-        text: {flex: 1},
+        banner: {
+            justifyContent: 'center',
+            paddingHorizontal: SPACE.gutter,
+            paddingVertical: SPACE.small,
+            backgroundColor: colors.warningSoft,
+        },
+        text: {flexShrink: 1},
     });
 
 export default OfflineBanner;

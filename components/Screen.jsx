@@ -4,7 +4,7 @@ import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {SPACE} from '@/constants/tokens';
+import {SIZE, SPACE} from '@/constants/tokens';
 import {useStyles} from '@/context/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -13,6 +13,7 @@ import OfflineBanner from './OfflineBanner';
 /**
  * A page: header band, scrolling body and a footer that stays above the keyboard.
  * `isRoot` pages (tabs, sign-in) have no Back. `heading` replaces the title, and `band` goes below it.
+ * In a wide window its content keeps to a centred column, unless it `isWide`.
  * When `topKey` changes, the body scrolls to its top. A `key` would do that too, but close any open sheet.
  */
 const Screen = ({
@@ -23,6 +24,7 @@ const Screen = ({
     footer,
     isRoot = false,
     isScrolling = true,
+    isWide = false,
     topKey,
     onBack,
     children,
@@ -32,6 +34,7 @@ const Screen = ({
     const insets = useSafeAreaInsets();
     const navigation = useNavigation();
     const bottom = isRoot ? 0 : insets.bottom;
+    const column = [styles.column, isWide && styles.wide];
     const body = useRef(null);
     useEffect(() => {
         if (topKey) body.current?.scrollTo({y: 0, animated: false});
@@ -40,7 +43,7 @@ const Screen = ({
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.page}>
             <View style={[styles.band, {paddingTop: insets.top}]}>
-                <View style={[styles.header, !isRoot && styles.headerWithBack]}>
+                <View style={[column, styles.header, !isRoot && styles.headerWithBack]}>
                     {!isRoot && (
                         <IconButton
                             icon="chevron-back"
@@ -55,7 +58,7 @@ const Screen = ({
                     )}
                     {actions}
                 </View>
-                {band && <View style={styles.below}>{band}</View>}
+                {band && <View style={[column, styles.below]}>{band}</View>}
             </View>
             <OfflineBanner />
             {isScrolling ? (
@@ -63,14 +66,18 @@ const Screen = ({
                     ref={body}
                     tabIndex={0}
                     keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={[styles.content, !footer && {paddingBottom: SPACE.gutter + bottom}]}
+                    contentContainerStyle={[column, styles.content, !footer && {paddingBottom: SPACE.gutter + bottom}]}
                 >
                     {children}
                 </ScrollView>
             ) : (
-                <View style={[styles.fills, !footer && {paddingBottom: bottom}]}>{children}</View>
+                <View style={[column, styles.fills, !footer && {paddingBottom: bottom}]}>{children}</View>
             )}
-            {footer && <View style={[styles.footer, {paddingBottom: Math.max(bottom, SPACE.gap)}]}>{footer}</View>}
+            {footer && (
+                <View style={[styles.footer, {paddingBottom: Math.max(bottom, SPACE.gap)}]}>
+                    <View style={[column, styles.buttons]}>{footer}</View>
+                </View>
+            )}
         </KeyboardAvoidingView>
     );
 };
@@ -83,6 +90,7 @@ Screen.propTypes = {
     footer: PropTypes.node,
     isRoot: PropTypes.bool,
     isScrolling: PropTypes.bool,
+    isWide: PropTypes.bool,
     topKey: PropTypes.string,
     onBack: PropTypes.func,
     children: PropTypes.node,
@@ -92,6 +100,8 @@ const makeStyles = (colors) =>
     StyleSheet.create({
         page: {flex: 1, backgroundColor: colors.page},
         fills: {flex: 1},
+        column: {width: '100%', maxWidth: SIZE.column, alignSelf: 'center'},
+        wide: {maxWidth: SIZE.wide},
         band: {backgroundColor: colors.band, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.border},
         header: {
             flexDirection: 'row',
@@ -101,17 +111,11 @@ const makeStyles = (colors) =>
             paddingHorizontal: SPACE.gutter,
             paddingVertical: SPACE.gap,
         },
-        headerWithBack: {paddingHorizontal: SPACE.small},
+        headerWithBack: {paddingLeft: SPACE.tiny},
         below: {paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gap, gap: SPACE.small},
         content: {padding: SPACE.gutter, gap: SPACE.gutter},
-        footer: {
-            gap: SPACE.small,
-            paddingHorizontal: SPACE.gutter,
-            paddingTop: SPACE.gap,
-            borderTopWidth: 1,
-            borderColor: colors.border,
-            backgroundColor: colors.card,
-        },
+        footer: {borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.card},
+        buttons: {gap: SPACE.small, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.gap},
     });
 
 export default Screen;

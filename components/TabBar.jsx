@@ -57,13 +57,14 @@ const makeStyles = (colors) =>
     StyleSheet.create({
         bar: {
             flexDirection: 'row',
+            justifyContent: 'center',
             paddingTop: SPACE.small,
             borderTopLeftRadius: RADIUS.sheet,
             borderTopRightRadius: RADIUS.sheet,
             backgroundColor: colors.card,
             boxShadow: SHADOW.upward,
         },
-        tab: {flex: 1, alignItems: 'center', gap: 2},
+        tab: {flex: 1, maxWidth: SIZE.column / 5, alignItems: 'center', gap: 2},
         icon: {width: SIZE.touch + SPACE.tiny, alignItems: 'center', paddingTop: 2},
         label: {fontWeight: '500'},
         activeLabel: {fontWeight: '700'},

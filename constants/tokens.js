@@ -2,7 +2,17 @@ export const RADIUS = {small: 8, input: 10, card: 12, button: 16, sheet: 20, pil
 
 export const SPACE = {tiny: 4, small: 8, gap: 12, card: 15, gutter: 20};
 
-export const SIZE = {touch: 44, button: 56, timeColumn: 70, stripe: 4, thumbnail: 72, column: 640};
+export const SIZE = {
+    touch: 44,
+    button: 56,
+    timeColumn: 70,
+    stripe: 4,
+    thumbnail: 72,
+    logo: 64,
+    column: 640,
+    twoColumns: 900,
+    wide: 1200,
+};
 
 export const TYPE = {
     day: {fontSize: 44, lineHeight: 52, fontWeight: '700'},

@@ -20,6 +20,9 @@ export const formatDay = (date, today, pattern = 'date') => {
 
 export const formatInstant = (instant, today) => `${formatDay(dateOf(instant), today)} ${timeOf(instant)}`;
 
+/** Two dates or times, already formatted, with the language's range sign. `to` may be left open. */
+export const formatRange = (from, to) => i18n.t('common.range', {from, to: to ?? ''});
+
 export const formatMonth = (month) => formatDate(`${month}-01`, 'month');
 
 export const formatWeekday = (weekday) => moment.localeData(i18n.language).weekdaysShort()[weekday];

@@ -23,6 +23,11 @@ const below = (least, colors, pairs) => pairs.filter(([ink, ground]) => contrast
 describe.each(Object.entries(PALETTES))('the %s palette', (_name, colors) => {
     it('should give all text a contrast of 4.5', () => expect(below(4.5, colors, TEXT_PAIRS)).toEqual([]));
 
+    it('should give each instructor’s colour a contrast of 4.5 with its ink and with text', () =>
+        expect(
+            colors.people.filter(({fill, ink}) => Math.min(contrast(fill, ink), contrast(fill, colors.text)) < 4.5),
+        ).toEqual([]));
+
     it('should give an input’s outline a contrast of 3', () =>
         expect(
             below(3, colors, [
