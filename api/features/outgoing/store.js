@@ -1,5 +1,5 @@
 /** The send queue's rows. A delivery is one try: Resend makes another, with an id of its own. */
-import {LANGUAGES} from '../../../domain/messages.js';
+import {CHANNELS, LANGUAGES} from '../../../domain/messages.js';
 import {newId} from '../../db/queries.js';
 import {channelsFor} from '../../gateways/channels.js';
 import {changed, toDirectorsAnd} from '../../gateways/events.js';
@@ -12,10 +12,17 @@ export const languageOf = ({body, req}) => body.language ?? (req.acceptsLanguage
 export const academyNameOf = async ({db, caller}) =>
     (await db.selectFrom('academies').select('name').where('id', '=', caller.academyId).executeTakeFirstOrThrow()).name;
 
-/** Queues `content` for a `contactId` or an `inviteId`. Without its channel, it fails at once. */
-export const queueDelivery = async ({db, caller: {academyId}, services}, {content, ...fields}) => {
+/** The channels through which an academy can send. */
+export const channelsSetUp = (services, academyId) =>
+    CHANNELS.filter((channel) => channelsFor(services.channels, academyId).senders[channel]);
+
+/**
+ * Queues `content`, `{to, fromName, subject, text}`, on a `channel` and in a `language`: for a `contactId`, for an
+ * `inviteId`, or with neither for someone on the staff. Without its channel, it fails at once.
+ */
+export const queueDelivery = async ({db, caller, services}, {content, academyId = caller.academyId, ...fields}) => {
     const deliveryId = newId();
-    const isSetUp = Boolean(channelsFor(services.channels, academyId).senders[fields.channel]);
+    const isSetUp = channelsSetUp(services, academyId).includes(fields.channel);
     const state = isSetUp ? {status: 'queued', failure: null} : {status: 'failed', failure: notSetUp(fields.channel)};
     await db
         .insertInto('deliveries')

@@ -1,9 +1,8 @@
 import {contactChanges, contactInput, contactQuery} from '../../../domain/inputs/parents.js';
-import {CHANNELS} from '../../../domain/messages.js';
 import {loadRow, newId, paginate, updateRow} from '../../db/queries.js';
-import {channelsFor} from '../../gateways/channels.js';
 import {changed, toStaff} from '../../gateways/events.js';
 import {allow, isDirector} from '../../http/access.js';
+import {channelsSetUp} from '../outgoing/store.js';
 import messageRoutes from './messageRoutes.js';
 import {presentContacts} from './present.js';
 import {matching, searchTextOf} from './store.js';
@@ -60,9 +59,8 @@ export default [
         summary: 'One contact, with the channels that the academy has set up',
         access: 'staff',
         async handle(ctx) {
-            const {senders} = channelsFor(ctx.services.channels, ctx.caller.academyId);
             const contact = await showContact(ctx, ctx.params.id);
-            return {...contact, channelsSetUp: CHANNELS.filter((channel) => senders[channel])};
+            return {...contact, channelsSetUp: channelsSetUp(ctx.services, contact.academyId)};
         },
     },
     {
