@@ -1,6 +1,15 @@
 import {hire, signUpDirector} from '../../testing/academy.js';
 
-const INSTRUCTORS = {lee: '이서연', park: '박지훈', choi: '최유나', jung: '정민호'};
+const INSTRUCTORS = {
+    lee: '이서연',
+    park: '박지훈',
+    choi: '최유나',
+    jung: '정민호',
+    kang: '강하늘',
+    han: '한지우',
+    seo: '서준영',
+    lim: '임수빈',
+};
 
 /** Sample people; none of them exists. */
 export const createStaff = async (url) => {

@@ -27,11 +27,12 @@ const report = async (instructor, task, turn, photos) => {
     return reportTask(instructor, task, {memo: MEMOS[turn % MEMOS.length], attachmentIds});
 };
 
-const setRules = async (director, [lee, park, choi, jung]) => {
+const setRules = async (director, [lee, park, choi, jung, ...others]) => {
     const weekly = (weekdays, timeOfDay) => ({frequency: 'weekly', weekdays, timeOfDay});
-    for (const instructor of [lee, park, choi])
+    for (const instructor of [lee, park, choi, ...others])
         await setRule(director, instructor, {template: ATTENDANCE, timeOfDay: '00:00'});
-    await setRule(director, lee, {template: MARKING, ...weekly([1, 3, 5], '14:00')});
+    for (const instructor of [lee, choi, ...others])
+        await setRule(director, instructor, {template: MARKING, timeOfDay: '14:00'});
     await setRule(director, jung, {template: CLOSING, timeOfDay: '09:00'});
     return setRule(director, park, {template: REVIEW, ...weekly([5], '17:00')});
 };
@@ -44,10 +45,10 @@ const playDay = async ({director, instructors, today, travel}, daysAgo) => {
     for (const [turn, task] of tasks.entries()) {
         const instructor = instructors.find(({id}) => id === task.assigneeId);
         if (instructor === instructors.at(-1) && daysAgo <= 3) continue;
-        const isRecent = daysAgo === 1;
-        const {id} = await report(instructor, task, turn + daysAgo, isRecent ? 2 : 0);
+        const isRecent = daysAgo <= 2;
+        const {id} = await report(instructor, task, turn + daysAgo, isRecent && turn % 4 === 0 ? 2 : 0);
         if (!isRecent) await director.post(`/reports/${id}/review`, {result: 'accepted'});
-        else if (instructor === instructors[0] && task.title === ATTENDANCE.title)
+        else if (daysAgo === 1 && instructor === instructors[0] && task.title === ATTENDANCE.title)
             await director.post(`/reports/${id}/review`, {
                 result: 'redo',
                 comment: '결석생 연락 결과도 메모에 적어 주세요.',
