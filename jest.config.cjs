@@ -15,7 +15,7 @@ const projectFor = (platform) => {
             '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
             '^ws$': '<rootDir>/node_modules/ws/index.js',
         },
-        transformIgnorePatterns: [untransformed.replace('(?!(', '(?!(uuid|'), ...others],
+        transformIgnorePatterns: [untransformed.replace('(?!(', '(?!(uuid|@hyunbinseo|'), ...others],
         setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
         setupFilesAfterEnv: [...(preset.setupFilesAfterEnv ?? []), '<rootDir>/testing/jest/setup.js'],
     };
