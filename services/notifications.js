@@ -1,4 +1,6 @@
 import {get, post} from './http';
 
 export const fetchNotifications = (query) => get('/notifications', query);
-export const markRead = (ids, submission) => post('/notifications/read', {ids}, submission);
+export const fetchUnread = () => get('/notifications/unread');
+/** `which` is `{ids}`, `{subjectId}`, or `{}` for all. */
+export const markRead = (which, submission) => post('/notifications/read', which, submission);

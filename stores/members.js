@@ -1,11 +1,15 @@
 import {useCallback} from 'react';
 import {Refusal} from '@/domain/errors';
+import {withLabels} from '@/domain/namesakes';
 import {MINUTE} from '@/domain/time';
 import * as members from '@/services/members';
 import {useRead, writing} from './queries';
 
-/** Live events keep it fresh, so the many rows that show a name do not each fetch it. */
-export const useMembers = () => useRead(['members'], members.fetchMembers, {staleTime: MINUTE});
+/**
+ * Each member has a `label`, which tells namesakes apart. Live events keep the list fresh, so the many rows that show a
+ * name do not each fetch it.
+ */
+export const useMembers = () => useRead(['members'], members.fetchMembers, {staleTime: MINUTE, select: withLabels});
 
 /** One member of the roster, so that it opens offline too. */
 export const useMember = (id) => {
@@ -22,10 +26,7 @@ export const useMember = (id) => {
 /** `nameOf(id)`, for a user's or a membership's id. */
 export const useNames = () => {
     const {data} = useMembers();
-    return useCallback(
-        (id) => data?.find((member) => member.userId === id || member.id === id)?.displayName ?? '',
-        [data],
-    );
+    return useCallback((id) => data?.find((member) => member.userId === id || member.id === id)?.label ?? '', [data]);
 };
 
 export const activeInstructors = (list = []) =>

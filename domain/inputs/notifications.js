@@ -1,5 +1,5 @@
 import * as z from 'zod';
 import {LIMITS} from '../limits.js';
-import {ids} from './fields.js';
+import {id, ids} from './fields.js';
 
-export const readNotificationsInput = z.object({ids: ids(LIMITS.pageSize).optional()});
+export const readNotificationsInput = z.object({ids: ids(LIMITS.pageSize).optional(), subjectId: id().optional()});

@@ -16,6 +16,10 @@ export const selectMembers = (db, academyId) =>
 export const loadMember = async ({db, caller}, id) =>
     found(await selectMembers(db, caller.academyId).where('m.id', '=', id).executeTakeFirst());
 
+/** The user id of an academy's director. */
+export const ownerOf = async (db, academyId) =>
+    (await db.selectFrom('academies').select('ownerId').where('id', '=', academyId).executeTakeFirstOrThrow()).ownerId;
+
 export const requireAssignable = async ({db, caller}, userId, field = 'assigneeId') => {
     const member = await db
         .selectFrom('memberships')

@@ -1,3 +1,5 @@
 import {pick} from '../../db/queries.js';
 
-export const presentNotification = pick('id', 'type', 'taskId', 'title', 'count', 'createdAt', 'readAt');
+const fieldsOf = pick('id', 'type', 'taskId', 'subjectId', 'title', 'count', 'actorName', 'createdAt', 'readAt');
+
+export const presentNotification = (row) => ({...fieldsOf(row), details: JSON.parse(row.details)});

@@ -2,6 +2,7 @@ import {listQuery} from '../../../domain/inputs/fields.js';
 import {readNotificationsInput} from '../../../domain/inputs/notifications.js';
 import {each, paginate} from '../../db/queries.js';
 import {presentNotification} from './present.js';
+import {markRead} from './store.js';
 
 const ownedBy =
     ({userId, academyId}) =>
@@ -23,19 +24,34 @@ export default [
             ),
     },
     {
-        route: 'POST /notifications/read',
-        summary: 'Marks the given alerts, or all, as read',
+        route: 'GET /notifications/unread',
+        summary: 'How many of the caller’s alerts are unread',
         access: 'staff',
-        body: readNotificationsInput,
-        async write({db, now, caller, body: {ids}}) {
-            if (ids?.length === 0) return;
-            await db
-                .updateTable('notifications')
-                .set({readAt: now})
+        async handle({db, caller}) {
+            const {count} = await db
+                .selectFrom('notifications')
+                .select((eb) => eb.fn.countAll().as('count'))
                 .where(ownedBy(caller))
                 .where('readAt', 'is', null)
-                .$if(Boolean(ids), (query) => query.where('id', 'in', ids))
-                .execute();
+                .executeTakeFirstOrThrow();
+            return {count: Number(count)};
+        },
+    },
+    {
+        route: 'POST /notifications/read',
+        summary: 'Marks the given alerts, those of one subject, or all, as read',
+        access: 'staff',
+        body: readNotificationsInput,
+        async write(ctx) {
+            const {ids, subjectId} = ctx.body;
+            if (ids?.length === 0) return;
+            await markRead(ctx, (eb) =>
+                eb.and([
+                    ownedBy(ctx.caller)(eb),
+                    ...(ids ? [eb('id', 'in', ids)] : []),
+                    ...(subjectId ? [eb('subjectId', '=', subjectId)] : []),
+                ]),
+            );
         },
     },
 ];

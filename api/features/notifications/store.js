@@ -1,24 +1,36 @@
-import {newId, prepared} from '../../db/queries.js';
-import {toUser} from '../../gateways/events.js';
+import {excerptOf, isPressing} from '../../../domain/alerts.js';
+import {groupBy, newId, prepared} from '../../db/queries.js';
+import {changed, toUser} from '../../gateways/events.js';
 import {presentNotification} from './present.js';
 
-const insertNotification = prepared((db, $) =>
-    db.insertInto('notifications').values({
-        id: $.id,
-        academyId: $.academyId,
-        userId: $.userId,
-        type: $.type,
-        taskId: $.taskId,
-        title: $.title,
-        count: $.count,
-        createdAt: $.createdAt,
-    }),
-);
+const BLANK = {taskId: null, title: null, count: null, readAt: null, awaitsFallback: 0};
+const COLUMNS = ['id', 'academyId', 'userId', 'type', 'subjectId', 'actorName', 'details', 'createdAt'];
 
-/** Stores alerts, each `{academyId, userId, type, taskId?, title?, count?}`, and pushes them after the commit. */
-export const notify = async ({db, now, emit}, alerts) => {
-    for (const alert of alerts) {
-        const row = {id: newId(), taskId: null, title: null, count: null, createdAt: now, readAt: null, ...alert};
+const insertNotification = prepared((db, $) =>
+    db
+        .insertInto('notifications')
+        .values(Object.fromEntries([...COLUMNS, ...Object.keys(BLANK)].map((column) => [column, $[column]]))),
+);
+const selectName = prepared((db, $) => db.selectFrom('users').select('displayName').where('id', '=', $.userId));
+
+/**
+ * Stores alerts, each `{academyId, userId, type, taskId?, subjectId?, title?, count?, details?, readAt?}`, and pushes
+ * them after the commit. They name the caller, who is never told of their own doing. `details` holds what the type's
+ * wording needs, and `text`, the words that came with it.
+ */
+export const notify = async ({db, now, emit, caller}, alerts) => {
+    const actorName = caller ? (await selectName(db, caller))[0].displayName : null;
+    for (const {details, ...alert} of alerts) {
+        if (alert.userId === caller?.userId) continue;
+        const row = {
+            ...BLANK,
+            subjectId: alert.taskId ?? null,
+            ...alert,
+            id: newId(),
+            actorName,
+            details: JSON.stringify({...details, text: details?.text ? excerptOf(details.text) : undefined}),
+            createdAt: now,
+        };
         await insertNotification(db, row);
         emit(toUser(row.academyId, row.userId, {type: 'push', notification: presentNotification(row)}));
     }
@@ -30,4 +42,30 @@ export const alertAbout = (task, type, userId = task.assigneeId) => ({
     type,
     taskId: task.id,
     title: task.title,
+    awaitsFallback: Number(isPressing(type, task)),
 });
+
+const about =
+    ({taskId, subjectId = taskId, userId, types}) =>
+    (eb) =>
+        eb.and([
+            eb('subjectId', '=', subjectId),
+            ...(userId ? [eb('userId', '=', userId)] : []),
+            ...(types ? [eb('type', 'in', types)] : []),
+        ]);
+
+/** Runs an update or a deletion of alerts, and tells every device of those whose alerts it changed. */
+const announce = async ({emit}, query) => {
+    const rows = await query.returning(['academyId', 'userId']).execute();
+    for (const [{academyId, userId}] of groupBy(rows, 'userId').values())
+        emit(toUser(academyId, userId, changed('notifications')));
+};
+
+export const markRead = (tx, filter) =>
+    announce(tx, tx.db.updateTable('notifications').set({readAt: tx.now}).where(filter).where('readAt', 'is', null));
+
+/** Marks the alerts of `{taskId | subjectId, userId?, types?}` as read, because their subject was dealt with. */
+export const settleAlerts = (tx, subject) => markRead(tx, about(subject));
+
+/** For a subject that is erased, or that should never have been. */
+export const eraseAlerts = (tx, subject) => announce(tx, tx.db.deleteFrom('notifications').where(about(subject)));

@@ -4,5 +4,6 @@ import {listing, plain} from './tools.js';
 
 export default {
     'GET /notifications': [PERSONAL_LIST, listing(task)],
-    'POST /notifications/read': [STAFF, plain({ids: ['unknown']})],
+    'GET /notifications/unread': [STAFF, plain()],
+    'POST /notifications/read': [STAFF, plain({ids: ['unknown'], subjectId: 'unknown'})],
 };

@@ -1,0 +1,13 @@
+export const up = async ({addColumn, index}, db) => {
+    await addColumn('notifications', 'subjectId', 'text?');
+    await addColumn('notifications', 'actorName', 'text?');
+    await addColumn('notifications', 'details', 'text', '{}');
+    await addColumn('notifications', 'awaitsFallback', 'int', 0);
+    await db
+        .updateTable('notifications')
+        .set((eb) => ({subjectId: eb.ref('taskId')}))
+        .execute();
+    await index('notifications', ['subjectId']);
+    await index('notifications', ['createdAt']);
+    await index('notifications', ['academyId'], {where: '"awaitsFallback" = 1'});
+};

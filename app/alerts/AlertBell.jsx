@@ -1,0 +1,19 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import IconButton from '@/components/IconButton';
+import {useUnreadCount} from '@/stores/notifications';
+
+const AlertBell = () => {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    return (
+        <IconButton
+            icon="notifications-outline"
+            label={t('alerts.title')}
+            count={useUnreadCount()}
+            onPress={() => navigation.navigate('Notifications')}
+        />
+    );
+};
+
+export default AlertBell;
