@@ -1,5 +1,10 @@
 /** A task's fields, listed once. A new one takes a line here, a column, and its control in the editor. */
-import {clearable, filled, text} from './inputs/fields.js';
+import * as z from 'zod';
+import {clearable, filled, ids, text} from './inputs/fields.js';
+import {LIMITS} from './limits.js';
+
+/** What finishes a task: a report, a report with a photo, or only a check. */
+export const NEEDS = ['report', 'photo', 'check'];
 
 /**
  * What the director writes, which a task and a recurring task's template share: each field's value when
@@ -14,6 +19,8 @@ const CONTENT = {
             .optional(),
     },
     subItems: {blank: []},
+    needs: {blank: 'report', rule: z.enum(NEEDS).optional()},
+    attachmentIds: {blank: [], rule: ids(LIMITS.attachments).optional()},
 };
 
 const column = (name) =>
@@ -41,6 +48,17 @@ export const BLANK_TASK = {
     reportCount: 0,
     redoComment: null,
     needsReassignment: false,
+    commentCount: 0,
+    // When it became this assignee's.
+    assignedAt: null,
+    // When the assignee saw it, since it was last assigned, edited or sent back.
+    seenAt: null,
+    // The device's time of this assignee's first report, or of done for a check-only task.
+    finishedAt: null,
+    // The deadline at that report, which a redo may move afterwards.
+    firstDueAt: null,
+    // When a redo was last requested.
+    redoAt: null,
 };
 
 /** The content among a task's, a template's or a form's values. */

@@ -1,9 +1,12 @@
-/** The task status flow. Each step returns the fields that change, or throws a Refusal. */
+/**
+ * The task status flow. Each step returns the fields that change, or throws a Refusal.
+ * `at` is when the assignee took the step, as `madeAtOf` gives it.
+ */
 import {Refusal, refusalAt} from './errors/index.js';
 import {toMillis} from './time.js';
 
 export const TASK_STATUSES = ['todo', 'done', 'submitted', 'redo', 'accepted'];
-/** The assignee still has something to do. */
+/** The task can be checked, edited and reported. */
 export const OPEN_STATUSES = ['todo', 'done', 'redo'];
 /** Open, and never reported. */
 export const UNREPORTED_STATUSES = ['todo', 'done'];
@@ -11,44 +14,80 @@ export const UNREPORTED_STATUSES = ['todo', 'done'];
 export const PROGRESS_STATUSES = ['done', 'submitted', 'accepted'];
 
 export const isOpen = (task) => OPEN_STATUSES.includes(task.status);
-export const isOverdue = (task, now) => isOpen(task) && toMillis(now) > toMillis(task.dueAt);
 
-const requireOpen = (task) => {
-    if (!isOpen(task)) throw new Refusal(task.status === 'accepted' ? 'task_accepted' : 'task_submitted');
+const isCheckedOff = ({status, needs}) => status === 'done' && needs === 'check';
+
+/** The assignee still has something to do. A check-only task is finished at done. */
+export const isUnfinished = (task) => isOpen(task) && !isCheckedOff(task);
+export const isOverdue = (task, now) => isUnfinished(task) && toMillis(now) > toMillis(task.dueAt);
+
+/** Nothing is checked or written, so moving or withdrawing it loses nobody's work. */
+export const isUntouched = (task) =>
+    task.status === 'todo' && !task.commentCount && !task.subItems.some((item) => item.checked);
+
+/** The device's time for a step, kept between the task's arrival or last redo, and now. All are ISO instants. */
+export const madeAtOf = ({assignedAt, redoAt}, claimed, now) => {
+    const latest = [claimed ?? now, assignedAt, redoAt].filter(Boolean).sort().at(-1);
+    return latest < now ? latest : now;
 };
 
-export const checkSubItem = (task, subItemId, checked) => {
+export const requireUnaccepted = (task) => {
+    if (task.status === 'accepted') throw new Refusal('task_accepted');
+};
+
+const requireOpen = (task) => {
+    requireUnaccepted(task);
+    if (!isOpen(task)) throw new Refusal('task_submitted');
+};
+
+const requireUnreported = (task) => {
+    requireOpen(task);
+    if (task.status === 'redo') throw new Refusal('task_in_redo');
+};
+
+const BACK_TO_DO = {status: 'todo', finishedAt: null};
+const doneAt = (needs, at) => ({status: 'done', finishedAt: needs === 'check' ? at : null});
+const areAllChecked = (subItems) => subItems.length > 0 && subItems.every((item) => item.checked);
+
+export const checkSubItem = (task, subItemId, checked, at) => {
     requireOpen(task);
     const target = task.subItems.find((item) => item.id === subItemId);
     if (!target) throw new Refusal('not_found');
 
     const subItems = task.subItems.map((item) => (item === target ? {...item, checked} : item));
-    if (task.status === 'todo' && subItems.every((item) => item.checked)) return {subItems, status: 'done'};
-    if (task.status === 'done' && target.checked && !checked) return {subItems, status: 'todo'};
+    if (task.status === 'todo' && areAllChecked(subItems)) return {subItems, ...doneAt(task.needs, at)};
+    if (task.status === 'done' && target.checked && !checked) return {subItems, ...BACK_TO_DO};
     return {subItems};
 };
 
-export const complete = (task) => {
-    requireOpen(task);
-    if (task.status === 'redo') throw new Refusal('task_in_redo');
-    return {status: 'done'};
+export const complete = (task, at) => {
+    requireUnreported(task);
+    return task.status === 'done' ? {} : doneAt(task.needs, at);
 };
 
-export const submit = (task) => {
+/** Takes Complete back. The checks stay. */
+export const reopen = (task) => {
+    requireUnreported(task);
+    return BACK_TO_DO;
+};
+
+export const submit = (task, at) => {
     requireOpen(task);
     if (task.status === 'todo') throw new Refusal('task_not_done');
-    return {status: 'submitted', redoComment: null, reportCount: task.reportCount + 1};
+    return {
+        status: 'submitted',
+        redoComment: null,
+        reportCount: task.reportCount + 1,
+        finishedAt: task.finishedAt ?? at,
+        firstDueAt: task.firstDueAt ?? task.dueAt,
+    };
 };
 
-export const decide = (task, {result, comment, dueAt}) => {
+export const decide = (task, {result, comment, dueAt}, now) => {
     if (task.status !== 'submitted') throw new Refusal('already_reviewed');
     return result === 'accepted'
         ? {status: 'accepted'}
-        : {status: 'redo', redoComment: comment, dueAt: dueAt ?? task.dueAt};
-};
-
-export const requireDeletable = (task) => {
-    if (task.status === 'accepted') throw new Refusal('task_accepted');
+        : {status: 'redo', redoComment: comment, dueAt: dueAt ?? task.dueAt, redoAt: now, seenAt: null};
 };
 
 export const freshSubItems = (taskId, texts, newId) =>
@@ -61,17 +100,35 @@ const mergeSubItems = (task, wanted, newId) =>
         return {id: id ?? newId(), taskId: task.id, text, checked: kept?.checked ?? false, order};
     });
 
-/** Sub-items that stay keep their ids and checks. A new sub-item or assignee reopens a done task. */
-export const edit = (task, {subItems, ...fields}, newId) => {
+const lastDoneAt = (history) => {
+    const {at, madeAt} = history.findLast(({status}, i) => status === 'done' && history[i - 1].status !== 'done');
+    return madeAt ?? at;
+};
+
+/** Where an edit leaves a task that was never reported. */
+const statusAfterEdit = (task, {needs, subItems}, hasNewWork, now) => {
+    if (hasNewWork) return BACK_TO_DO;
+    if (task.status === 'done') return needs === task.needs ? {} : doneAt(needs, lastDoneAt(task.history));
+    return areAllChecked(subItems) && !areAllChecked(task.subItems) ? doneAt(needs, now) : {};
+};
+
+/**
+ * Sub-items that stay keep their ids and checks. A new sub-item or assignee reopens a done task, and removing
+ * the last unchecked sub-item completes it. A new assignee is judged by their own work. A done task comes
+ * with its `history`.
+ */
+export const edit = (task, {subItems, ...fields}, {newId, now}) => {
     requireOpen(task);
     const isReassigned = fields.assigneeId !== undefined && fields.assigneeId !== task.assigneeId;
     const hasNewWork = isReassigned || subItems?.some((item) => !item.id);
-    return {
+    const changes = {
         ...fields,
         ...(subItems && {subItems: mergeSubItems(task, subItems, newId)}),
-        ...(isReassigned && {needsReassignment: false}),
-        ...(task.status === 'done' && hasNewWork && {status: 'todo'}),
+        ...(isReassigned && {needsReassignment: false, assignedAt: now, finishedAt: null, firstDueAt: null}),
+        seenAt: null,
     };
+    if (task.status === 'redo') return changes;
+    return {...changes, ...statusAfterEdit(task, {...task, ...changes}, hasNewWork, now)};
 };
 
 /** The history, with each submission's `report` and each decision's `comment`. */

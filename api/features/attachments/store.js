@@ -39,18 +39,33 @@ export const storeUpload = async (files, id, file, fields) => {
     };
 };
 
-/** Ties the caller's uploads to a task. A later report on the same task may take them again. */
-export const takeAttachments = async ({db, caller}, ids, taskId) => {
-    if (!ids.length) return [];
-    const rows = await db
-        .selectFrom('attachments')
-        .selectAll()
-        .where('id', 'in', ids)
-        .where('academyId', '=', caller.academyId)
-        .execute();
-    if (rows.length < ids.length) throw refusalAt('attachmentIds', 'attachment_unknown');
-    if (rows.some((row) => row.uploaderId !== caller.userId)) throw refusalAt('attachmentIds', 'attachment_not_yours');
+const selectAttachments = (db, ids) => db.selectFrom('attachments').selectAll().where('id', 'in', ids);
+
+const inOrder = (ids, rows) => ids.map((id) => presentAttachment(rows.find((row) => row.id === id)));
+
+/** The attachments that a task or a template names, as replies show them. */
+export const loadAttachments = async (db, ids) =>
+    ids.length ? inOrder(ids, await selectAttachments(db, ids).execute()) : [];
+
+const loadOwnUploads = async ({db, caller}, ids, field) => {
+    const rows = await selectAttachments(db, ids).where('academyId', '=', caller.academyId).execute();
+    if (rows.length < ids.length) throw refusalAt(field, 'attachment_unknown');
+    if (rows.some((row) => row.uploaderId !== caller.userId)) throw refusalAt(field, 'attachment_not_yours');
+    return rows;
+};
+
+/** Keeps the caller's uploads for good, as files to work from. Any number of tasks and templates may name them. */
+export const requireAttachable = async (ctx, ids, field = 'attachmentIds') => {
+    if (!ids?.length) return;
+    await loadOwnUploads(ctx, ids, field);
+    await ctx.db.updateTable('attachments').set({isKept: 1}).where('id', 'in', ids).execute();
+};
+
+/** Ties the caller's uploads to a task, for a report or a comment. A later one on the same task may take them again. */
+export const takeAttachments = async (ctx, ids, taskId) => {
+    if (!ids?.length) return [];
+    const rows = await loadOwnUploads(ctx, ids, 'attachmentIds');
     if (rows.some((row) => row.taskId && row.taskId !== taskId)) throw refusalAt('attachmentIds', 'attachment_taken');
-    await db.updateTable('attachments').set({taskId}).where('id', 'in', ids).execute();
-    return ids.map((id) => presentAttachment(rows.find((row) => row.id === id)));
+    await ctx.db.updateTable('attachments').set({taskId}).where('id', 'in', ids).execute();
+    return inOrder(ids, rows);
 };

@@ -27,7 +27,7 @@ export default [
         async write(ctx) {
             const {db, now, caller, body} = ctx;
             const before = await loadOwnTask(ctx, body.taskId);
-            const task = await changeTask(ctx, before, submit(before));
+            const task = await changeTask(ctx, before, submit(before, now));
             const report = {
                 id: newId(),
                 academyId: caller.academyId,
@@ -67,7 +67,7 @@ export default [
                 .where('m.userId', '=', before.assigneeId)
                 .executeTakeFirstOrThrow();
             const needsReassignment = body.result === 'redo' && assignee.status !== 'active';
-            const task = await changeTask(ctx, before, {...decide(before, body), needsReassignment});
+            const task = await changeTask(ctx, before, {...decide(before, body, now), needsReassignment});
             const decision = {reviewResult: body.result, reviewComment: body.comment ?? null, reviewedAt: now};
             await updateRow(db, 'reports', report.id, decision);
             await notify(ctx, [alertAbout(task, `task:${body.result}`)]);

@@ -1,5 +1,5 @@
 import {checkMarkInput, taskInput, taskPatchInput} from '../../../domain/inputs/tasks.js';
-import {checkSubItem, complete, requireDeletable} from '../../../domain/tasks.js';
+import {checkSubItem, complete, requireUnaccepted} from '../../../domain/tasks.js';
 import {found} from '../../db/queries.js';
 import {allow, isDirector} from '../../http/access.js';
 import {requireAssignable} from '../members/store.js';
@@ -12,7 +12,7 @@ import {changeTask, createTask, editTask, loadHistory, loadOwnTask, loadReports,
 const completeTask = async (ctx) => {
     const task = await loadOwnTask(ctx, ctx.params.id);
     allow(ctx.body.status === 'done' && Object.keys(ctx.body).length === 1);
-    return changeTask(ctx, task, complete(task));
+    return changeTask(ctx, task, complete(task, ctx.now));
 };
 
 const editAsDirector = async (ctx) => {
@@ -40,7 +40,7 @@ export default [
         async write(ctx) {
             const task = await loadOwnTask(ctx, ctx.params.id);
             return presentTask(
-                await changeTask(ctx, task, checkSubItem(task, ctx.params.subItemId, ctx.body.checked)),
+                await changeTask(ctx, task, checkSubItem(task, ctx.params.subItemId, ctx.body.checked, ctx.now)),
                 ctx.now,
             );
         },
@@ -92,7 +92,7 @@ export default [
         access: 'director',
         async write(ctx) {
             const task = await loadTask(ctx, ctx.params.id);
-            requireDeletable(task);
+            requireUnaccepted(task);
             await changeTask(ctx, task, {deletedAt: ctx.now});
         },
     },

@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {BLANK_TASK, newTask} from '../../../domain/taskFields.js';
 import {edit, freshSubItems} from '../../../domain/tasks.js';
 import {codecOf} from '../../db/codec.js';
@@ -11,6 +12,9 @@ export const maySee = (caller, task) => isDirector(caller) || task.assigneeId ==
 
 export const selectTasks = (db, academyId) =>
     db.selectFrom('tasks').where('academyId', '=', academyId).where('deletedAt', 'is', null);
+
+/** The condition for a task that is still to be done; `isUnfinished` in domain/tasks.js is its twin. */
+export const isUnfinished = sql`(status in ('todo', 'done', 'redo') and (status <> 'done' or needs <> 'check'))`;
 
 const selectTask = prepared((db, $) => selectTasks(db, $.academyId).selectAll().where('id', '=', $.id));
 
@@ -30,7 +34,7 @@ const valuesOf = (columns, $) => Object.fromEntries(columns.map((column) => [col
 
 const insertTask = prepared((db, $) => db.insertInto('tasks').values(valuesOf(Object.keys(BLANK_TASK), $)));
 const insertStatusChange = prepared((db, $) =>
-    db.insertInto('status_changes').values(valuesOf(['taskId', 'version', 'status', 'actorId', 'at'], $)),
+    db.insertInto('status_changes').values(valuesOf(['taskId', 'version', 'status', 'actorId', 'at', 'details'], $)),
 );
 
 /** `subItems` are texts. */
@@ -40,6 +44,7 @@ export const createTask = async (tx, {subItems = [], ...fields}) => {
         ...fields,
         id,
         createdAt: tx.now,
+        assignedAt: tx.now,
         updatedAt: tx.now,
         subItems: freshSubItems(id, subItems, newId),
     });
@@ -60,34 +65,51 @@ const updateOf = (columns) => {
     return updates.get(key);
 };
 
-/** Saves the changes that a step of the status flow gave, with the history and the live event. */
-export const changeTask = async (tx, task, changes) => {
+const moveOf = (field, task, next) => (next[field] === task[field] ? undefined : {from: task[field], to: next[field]});
+
+/**
+ * Saves the changes that a step of the status flow gave, with the history and the live event.
+ * `madeAt` is when the step was taken on the device. Without a caller, the task's creator has acted.
+ */
+export const changeTask = async (tx, task, changes, madeAt) => {
     const next = {...task, ...changes, version: task.version + 1, updatedAt: tx.now};
     await updateOf(Object.keys(next).filter((column) => next[column] !== task[column]))(tx.db, toRow(next));
-    if (next.status !== task.status) {
+    const [assignee, deadline] = [moveOf('assigneeId', task, next), moveOf('dueAt', task, next)];
+    if (next.status !== task.status || assignee || deadline) {
         await insertStatusChange(tx.db, {
             taskId: task.id,
             version: next.version,
             status: next.status,
-            actorId: tx.caller.userId,
+            actorId: tx.caller?.userId ?? task.creatorId,
             at: tx.now,
+            details: JSON.stringify({madeAt, assignee, deadline}),
         });
     }
     announce(tx, next, [task.assigneeId, next.assigneeId]);
     return next;
 };
 
-export const editTask = (tx, task, fields) => changeTask(tx, task, edit(task, fields, newId));
-
-export const loadHistory = async (db, task) => [
-    {status: 'todo', actorId: task.creatorId, at: task.createdAt},
-    ...(await db
+export const loadHistory = async (db, task) => {
+    const rows = await db
         .selectFrom('status_changes')
-        .select(['status', 'actorId', 'at'])
+        .select(['status', 'actorId', 'at', 'details'])
         .where('taskId', '=', task.id)
         .orderBy('version')
-        .execute()),
-];
+        .execute();
+    return [
+        {status: 'todo', actorId: task.creatorId, at: task.createdAt},
+        ...rows.map(({details, ...entry}) => ({...entry, ...JSON.parse(details)})),
+    ];
+};
+
+/** Edits a task and tells nobody. */
+export const editTask = async (tx, task, fields) => {
+    const history = task.status === 'done' ? await loadHistory(tx.db, task) : [];
+    return changeTask(tx, task, edit({...task, history}, fields, {newId, now: tx.now}));
+};
 
 export const loadReports = (db, taskId) =>
     db.selectFrom('reports').selectAll().where('taskId', '=', taskId).orderBy('submittedAt').orderBy('id').execute();
+
+export const loadComments = (db, taskId) =>
+    db.selectFrom('comments').selectAll().where('taskId', '=', taskId).orderBy('createdAt').orderBy('id').execute();
