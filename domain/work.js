@@ -4,31 +4,43 @@ import {addDays, dateOf, HOUR, instantAt, MINUTE, timeOf, toIso, toMillis} from 
 export const LONGEST_RECORD_HOURS = 24;
 const NIGHT_ENDS = '05:00';
 
-const lengthOf = ({clockIn, clockOut}) => toMillis(clockOut) - toMillis(clockIn);
+/** Times count as they are shown, without their seconds. */
+const shown = (instant) => Math.floor(toMillis(instant) / MINUTE) * MINUTE;
+
+const minutesBetween = ({clockIn, clockOut}) => (shown(clockOut) - shown(clockIn)) / MINUTE;
+
+const isBreakTooLong = (record) => record.breakMinutes > 0 && record.breakMinutes >= minutesBetween(record);
 
 /** Whole minutes, less the break. A record without a clock-out has none yet. */
-export const workedMinutes = (record) =>
-    record.clockOut ? Math.floor(lengthOf(record) / MINUTE) - record.breakMinutes : 0;
+export const workedMinutes = (record) => (record.clockOut ? minutesBetween(record) - record.breakMinutes : 0);
 
-export const requireSoundRecord = (record) => {
+export const requireSoundRecord = (record, now) => {
+    const ahead = ['clockIn', 'clockOut'].find((field) => record[field] && shown(record[field]) > shown(now));
+    if (ahead) throw refusalAt(ahead, 'record_in_future');
     if (!record.clockOut) {
         if (record.approved) throw refusalAt('clockOut', 'record_open');
         return;
     }
-    const length = lengthOf(record);
-    if (length <= 0) throw refusalAt('clockOut', 'clock_out_too_early');
-    if (length > LONGEST_RECORD_HOURS * HOUR)
+    if (toMillis(record.clockOut) <= toMillis(record.clockIn)) throw refusalAt('clockOut', 'clock_out_too_early');
+    if (minutesBetween(record) > LONGEST_RECORD_HOURS * 60)
         throw refusalAt('clockOut', 'record_too_long', {max: LONGEST_RECORD_HOURS});
-    if (record.breakMinutes * MINUTE >= length) throw refusalAt('breakMinutes', 'break_too_long');
+    if (isBreakTooLong(record)) throw refusalAt('breakMinutes', 'break_too_long');
+};
+
+/** The `{clockOut, breakMinutes}` that end a running record now, or as near to now as a sound record can. */
+export const cutShort = (record, now) => {
+    const start = toMillis(record.clockIn);
+    const clockOut = toIso(Math.min(Math.max(toMillis(now), start + 1), start + LONGEST_RECORD_HOURS * HOUR));
+    return {clockOut, breakMinutes: isBreakTooLong({...record, clockOut}) ? 0 : record.breakMinutes};
 };
 
 /** The first of `others` that shares time with `span`. Back-to-back spans share none. */
 export const findOverlap = (span, others) => others.find(({start, end}) => start < span.end && span.start < end);
 
-/** A record without a clock-out lasts until now, and holds at least its first instant. */
+/** A record without a clock-out lasts until now, and holds at least its first minute. */
 const spanOf = ({clockIn, clockOut}, now) => ({
-    start: toMillis(clockIn),
-    end: clockOut ? toMillis(clockOut) : Math.max(toMillis(now), toMillis(clockIn) + 1),
+    start: shown(clockIn),
+    end: clockOut ? shown(clockOut) : Math.max(shown(now), shown(clockIn) + MINUTE),
     isOpen: !clockOut,
 });
 
@@ -42,8 +54,7 @@ export const requireFreeTime = (record, others, now) => {
     const field = taken.start > span.start && !span.isOpen ? 'clockOut' : 'clockIn';
     const from = `${dateOf(taken.start)} ${timeOf(taken.start)}`;
     if (taken.isOpen) throw refusalAt(field, 'overlaps_open_record', {from});
-    // Rounded up, so that the message names a minute that is free.
-    throw refusalAt(field, 'record_overlaps', {from, to: timeOf(Math.ceil(taken.end / MINUTE) * MINUTE)});
+    throw refusalAt(field, 'record_overlaps', {from, to: timeOf(taken.end)});
 };
 
 /** No record with a clock-out that began by this instant can reach `clockIn`. */
