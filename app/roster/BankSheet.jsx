@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import FormField from '@/components/FormField';
 import Sheet from '@/components/Sheet';
 import SubmitButton from '@/components/SubmitButton';
-import {memberInput} from '@/domain/inputs/accounts';
+import {memberPayInput} from '@/domain/inputs/pay';
 import {useRecordForm} from '@/helpers/useRecordForm';
 import {updateMember} from '@/stores/members';
 
@@ -14,7 +14,7 @@ const BankSheet = ({title, member, onClose}) => {
     const form = useRecordForm({
         record: useMemo(() => ({id: member.id, bankAccount: member.bankMasked}), [member]),
         valuesOf: ({bankAccount}) => ({bankAccount: bankAccount ?? ''}),
-        editSchema: memberInput,
+        editSchema: memberPayInput,
         update: updateMember,
         onDone: onClose,
     });

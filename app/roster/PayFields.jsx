@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import {useTranslation} from 'react-i18next';
 import FormField from '@/components/FormField';
 import Segmented from '@/components/Segmented';
-import {PAY_TYPES} from '@/domain/inputs/accounts';
+import {PAY_TYPES} from '@/domain/members';
 
 /** What the fields start with, for a member or a contract. */
 export const payValues = ({payType, payAmount} = {}) => ({

@@ -6,7 +6,7 @@ import Labelled from '@/components/Labelled';
 import Sheet from '@/components/Sheet';
 import Stepper from '@/components/Stepper';
 import SubmitButton from '@/components/SubmitButton';
-import {memberInput} from '@/domain/inputs/accounts';
+import {memberPayInput} from '@/domain/inputs/pay';
 import {addMonths} from '@/domain/time';
 import {formatMonth, formatWon} from '@/helpers/format';
 import {useRecordForm} from '@/helpers/useRecordForm';
@@ -20,7 +20,7 @@ const PaySheet = ({title, member, onClose}) => {
     const form = useRecordForm({
         record: member,
         valuesOf: (seen) => ({...payValues(seen), payFrom: today.slice(0, 7)}),
-        editSchema: memberInput,
+        editSchema: memberPayInput,
         restsOn: ({payRates}) => ({payRates}),
         // The three fields make one entry, so all of them go.
         update: (id, {expected: {payRates}}, submission) =>

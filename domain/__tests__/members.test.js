@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import * as fc from 'fast-check';
-import {FROM_THE_START, maskBankAccount, rateIn} from '../members.js';
+import {FROM_THE_START, hasAccountNumber, maskBankAccount, rateIn} from '../members.js';
 import {addMonths} from '../time.js';
 
 const SEEDED = {seed: 7};
@@ -33,4 +33,23 @@ test('should leave only the last four digits of an account, however it is groupe
         SEEDED,
     );
     assert.equal(maskBankAccount('１２３４５６７８９'), '*****6789');
+});
+
+test('should take the last digits from the account’s number, and not from a note beside it', () => {
+    for (const note of [
+        '(2월부터)',
+        '2월부터',
+        '/ 2027년 2월 10일부터',
+        '3/1부터',
+        '2027.3.1부터',
+        '(from 1 Feb)',
+        '월급통장',
+    ])
+        for (const gap of ['-', ' ', ' – ', '\u202D']) {
+            const typed = `신한 ${['110', '987', '654321'].join(gap)} ${note}`;
+            assert.ok(hasAccountNumber(typed), typed);
+            assert.equal(maskBankAccount(typed), `신한 ${['***', '***', '**4321'].join(gap)} ${note}`);
+        }
+    for (const typed of ['110-987-654321 (010-1234-5678)', '110-987-654321 010-1234-5678', '123-4567 (2월부터)'])
+        assert.equal(hasAccountNumber(typed), false, typed);
 });

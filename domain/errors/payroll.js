@@ -1,4 +1,9 @@
 export default {
+    pay_month_taken: [
+        409,
+        'A pay already starts then. Correct that entry instead.',
+        '같은 달부터 적용되는 급여가 이미 있습니다. 그 항목을 수정해 주세요.',
+    ],
     run_exists: [409, 'This month already has a payroll run.', '이미 정산을 시작한 달입니다.'],
     run_finalized: [
         409,

@@ -6,8 +6,9 @@ export default {
         'A record can last at most {max} hours. Enter the real clock-out.',
         '근무 기록은 {max}시간을 넘을 수 없습니다. 실제 퇴근 시간을 입력해 주세요.',
     ],
+    record_in_future: [400, 'This time has not come yet.', '아직 지나지 않은 시간은 기록할 수 없습니다.'],
     break_too_long: [400, 'The break must be shorter than the record.', '휴게 시간은 근무 시간보다 짧아야 합니다.'],
-    record_overlaps: [409, 'This overlaps the record of {from}–{to}.', '{from}–{to} 근무 기록과 겹칩니다.'],
+    record_overlaps: [409, 'This overlaps the record of {from}–{to}.', '{from}~{to} 근무 기록과 겹칩니다.'],
     overlaps_open_record: [
         409,
         'This overlaps the record of {from}, which has no clock-out yet.',
@@ -26,5 +27,5 @@ export default {
         'This record is in a finalized payroll. Re-open that month to change it.',
         '확정된 급여에 포함된 기록입니다. 그달 정산을 다시 열어야 바꿀 수 있습니다.',
     ],
-    shift_overlaps: [409, 'This overlaps the shift {from}–{to}.', '{from}–{to} 근무와 겹칩니다.'],
+    shift_overlaps: [409, 'This overlaps the shift {from}–{to}.', '{from}~{to} 근무와 겹칩니다.'],
 };

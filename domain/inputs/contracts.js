@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import {CONTRACT_LANGUAGES} from '../contracts.js';
-import {PAY_TYPES} from './accounts.js';
+import {PAY_TYPES} from '../members.js';
 import {clearable, date, failWith, id, listQuery, text, typed, wholeNumber, won} from './fields.js';
 
 const HOURS_IN_A_WEEK = 168;

@@ -4,7 +4,7 @@ import {groupBy, insertRows, newId} from '../../db/queries.js';
 import {loadRates} from '../members/store.js';
 import {boundsOf, inMonth} from '../work/store.js';
 
-const NOTHING_ENTERED = {adjustment: 0, typedDeductions: null, note: ''};
+const NOTHING_ENTERED = {adjustment: 0, droppedAdjustment: 0, typedDeductions: null, note: ''};
 
 const loadActiveInstructorIds = async (db, {academyId, month}) => {
     const [start, end] = boundsOf(month);

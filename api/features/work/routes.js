@@ -91,7 +91,7 @@ export default [
         async write(ctx) {
             const {ids} = ctx.body;
             const records = await loadChosen(ctx);
-            records.forEach((record) => requireSoundRecord({...record, approved: true}));
+            records.forEach((record) => requireSoundRecord({...record, approved: true}, ctx.now));
             await ctx.db.updateTable('work_records').set({approved: 1}).where('id', 'in', ids).execute();
             await announceRecords(ctx, [...new Set(records.map((record) => record.membershipId))]);
             return {approved: ids.length};

@@ -60,7 +60,7 @@ export const loadChangeableRecord = async (ctx, id) => {
 };
 
 const requireFit = async ({db, now}, record) => {
-    requireSoundRecord(record);
+    requireSoundRecord(record, now);
     const open = await findOpenRecord(db, record.membershipId);
     const otherOpen = open && open.id !== record.id ? [open] : [];
     allow(record.clockOut || !otherOpen.length, 'already_clocked_in');
@@ -71,7 +71,7 @@ const requireFit = async ({db, now}, record) => {
         .where('membershipId', '=', record.membershipId)
         .where('id', '!=', record.id)
         .where('clockIn', '>', earliestNeighbour(record.clockIn))
-        .where('clockIn', '<=', record.clockOut ?? (now > record.clockIn ? now : record.clockIn))
+        .where('clockIn', '<=', record.clockOut ?? now)
         .execute();
     requireFreeTime(record, [...neighbours, ...otherOpen], now);
 };

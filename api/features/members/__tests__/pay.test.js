@@ -23,13 +23,15 @@ test('should hold the first pay from the start, and a change from its month', as
     assert.equal((await director.get(path)).payAmount, 2500000);
 });
 
-test('should let a change replace those of its own and later months', async (t) => {
+test('should let a change replace that of its own month, and keep a scheduled one', async (t) => {
     const {change} = await setUp(t);
     await change({payType: 'hourly', payAmount: 15000});
-    await change({payAmount: 170000, payFrom: '2027-05'});
+    await change({payAmount: 18000, payFrom: '2027-05'});
+    await change({payAmount: 170000, payFrom: '2027-04'});
     assert.deepEqual(ratesOf(await change({payAmount: 17000, payFrom: '2027-04'})), [
         '0000-01 hourly 15000',
         '2027-04 hourly 17000',
+        '2027-05 hourly 18000',
     ]);
 });
 

@@ -54,15 +54,16 @@ test('should list who was active in the month, at that month’s pay', async (t)
     const {backend, director, instructor, colleague} = await setUp(t);
     await director.post('/invites', {name: 'Never joined'});
     await director.patch(`/members/${colleague.membership.id}`, {payType: 'monthly', payAmount: '2,500,000원'});
+    backend.setTime('2027-03-31 23:59');
+    await director.delete(`/members/${colleague.membership.id}`);
+    backend.setTime('2027-04-01 00:00');
+    await hire(director, 'Teacher Choi');
+    backend.setTime('2027-04-01 02:00');
     await addApproved(director, instructor, {
         clockIn: seoulIso('2027-03-31 23:00'),
         clockOut: seoulIso('2027-04-01 01:00'),
     });
     await addApproved(director, instructor, worked('2027-04-01', '01:00', '02:00'));
-    backend.setTime('2027-03-31 23:59');
-    await director.delete(`/members/${colleague.membership.id}`);
-    backend.setTime('2027-04-01 00:00');
-    await hire(director, 'Teacher Choi');
     await payHourly(director, instructor, 20_000);
 
     const grossIn = async (month) =>
@@ -129,6 +130,7 @@ test('should refuse to finalize, with the cause, until a change is recalculated'
     const {body} = await director.send('POST', `${path}/finalize`);
     assert.deepEqual([body.error.code, body.error.details.name], ['pay_missing', 'Teacher Park']);
 
+    backend.setTime('2027-03-01 08:00');
     await payHourly(director, colleague, 20_000);
     await act('recalculate');
     await payHourly(director, instructor, 30_000, {payFrom: '2027-03'});

@@ -51,7 +51,7 @@ test('should ask for the real time when a clock-out was forgotten for days', asy
 });
 
 test('should refuse an overlap by any route, and take back-to-back records and a colleague’s', async (t) => {
-    const {backend, director, instructor, colleague} = await setUp(t);
+    const {director, instructor, colleague} = await setUp(t);
     await instructor.post('/work-records', worked(DAY, '14:00', '16:00'));
     const next = await instructor.post('/work-records', worked(DAY, '16:00', '18:00'));
     const other = await colleague.post('/work-records', worked(DAY, '14:00', '16:00'));
@@ -65,14 +65,34 @@ test('should refuse an overlap by any route, and take back-to-back records and a
         [other, {membershipId: instructor.membership.id}],
     ])
         assert.equal(await director.refusal('PATCH', `/work-records/${record.id}`, changes), '409 record_overlaps');
+});
 
-    await instructor.post('/work-records', worked('2027-03-01', '08:00', '09:00'));
-    await instructor.post('/work-records', worked('2027-03-01', '11:00', '12:00'));
-    assert.equal(await instructor.refusal('POST', '/work-records/clock-in'), '409 record_overlaps');
-    backend.setTime('2027-03-01 09:00');
+test('should count clocked times as they are shown, and take a record that starts as one ends', async (t) => {
+    const {backend, instructor} = await setUp(t);
+    backend.setTime('2027-03-01 14:00:40');
     await instructor.post('/work-records/clock-in');
-    backend.setTime('2027-03-01 11:01');
-    assert.equal(await instructor.refusal('POST', '/work-records/clock-out'), '409 record_overlaps');
+    backend.setTime('2027-03-01 16:00:25');
+    await instructor.post('/work-records/clock-out');
+    backend.setTime('2027-03-01 18:00:05');
+    await instructor.post('/work-records/clock-in');
+    await instructor.post('/work-records', worked('2027-03-01', '16:00', '18:00'));
+    assert.deepEqual(
+        (await instructor.all('/work-records')).map(({minutes}) => minutes),
+        [0, 120, 120],
+    );
+});
+
+test('should take no time that has not come, and let a running record’s clock-in be corrected', async (t) => {
+    const {instructor} = await setUp(t);
+    const {body} = await instructor.send('POST', '/work-records', worked('2027-03-01', '07:00', '08:01'));
+    assert.deepEqual(body.error.details.fields, {clockOut: {code: 'record_in_future'}});
+
+    const path = `/work-records/${(await instructor.post('/work-records/clock-in')).id}`;
+    const at = (time) => seoulIso(`2027-03-01 ${time}`);
+    for (const changes of [{clockIn: at('08:01')}, {clockOut: at('08:01')}])
+        assert.equal(await instructor.refusal('PATCH', path, changes), '400 record_in_future');
+    assert.equal((await instructor.patch(path, {clockIn: at('07:30')})).clockOut, null);
+    assert.equal((await instructor.post('/work-records/clock-out')).minutes, 30);
 });
 
 test('should keep one of several equal records sent at once', async (t) => {
