@@ -32,8 +32,8 @@ const UNGUARDED_PRESS = {
 /** The backend's features, lowest first. Each imports only those before it. */
 const FEATURES = [
     'members',
-    'outgoing',
     'notifications',
+    'outgoing',
     'attachments',
     'tasks',
     'work',
