@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {LIMITS} from '../limits.js';
-import {clearable, email, failWith, filled, id, month, normalized, text, typed, won} from './fields.js';
+import {clearable, email, failWith, filled, id, normalized, typed} from './fields.js';
+import {memberPayInput} from './pay.js';
 import {phone} from './phone.js';
 
 export const CODE_LENGTH = 6;
@@ -29,16 +30,7 @@ export const pushTokenInput = z.object({token: filled(500)});
 export const academyInput = z.object({name: name()});
 export const inviteInput = z.object({name: name(), phone: clearable(phone()), email: clearable(email())});
 
-export const PAY_TYPES = ['hourly', 'monthly'];
-
-const hasAccountNumber = (value) => /^\d{8,20}$/.test(value.normalize('NFKC').replace(/\D/g, ''));
-
-export const memberInput = z.object({
-    payType: z.enum(PAY_TYPES).optional(),
-    payAmount: won().optional(),
-    payFrom: month().optional(),
-    bankAccount: clearable(text(LIMITS.name).refine(hasAccountNumber, failWith('bad_account'))),
-});
+export const memberInput = memberPayInput;
 
 const ADDRESS = /^(?:(https?):\/\/)?([\w-]+(?:\.[\w-]+)*|\[[\da-f:]+\])(?::(\d{1,5}))?(?:[/?#].*)?$/i;
 const LAST_PORT = 65535;

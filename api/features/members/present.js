@@ -7,7 +7,7 @@ import {loadMember, loadRates} from './store.js';
 
 const forColleagues = pick('id', 'academyId', 'userId', 'role', 'status', 'joinedAt', 'displayName');
 const personalDetails = pick('email', 'phone', 'bankMasked', 'inviteCode', 'inviteExpiresAt');
-const presentRate = pick('fromMonth', 'payType', 'payAmount');
+export const presentRate = pick('id', 'fromMonth', 'payType', 'payAmount');
 
 /** Pay, bank and contact details go only to the director and to the member. */
 export const presentMembers = async ({db, caller, now}, members) => {

@@ -1,9 +1,9 @@
 import {memberInput} from '../../../domain/inputs/accounts.js';
 import {listQuery} from '../../../domain/inputs/fields.js';
-import {maskBankAccount} from '../../../domain/members.js';
-import {paginate, updateRow} from '../../db/queries.js';
+import {paginate} from '../../db/queries.js';
 import {allow, isDirector} from '../../http/access.js';
-import {setPay} from './pay.js';
+import {editPayAndBank} from './pay.js';
+import payRoutes from './payRoutes.js';
 import {announceMember, presentMembers, showMember} from './present.js';
 import {loadMember, selectMembers} from './store.js';
 
@@ -42,11 +42,9 @@ export default [
         body: memberInput,
         async write(ctx) {
             const {id} = await loadMember(ctx, ctx.params.id);
-            const {bankAccount, ...pay} = ctx.body;
-            if (Object.keys(pay).length) await setPay(ctx, id, pay);
-            if (bankAccount !== undefined)
-                await updateRow(ctx.db, 'memberships', id, {bankMasked: bankAccount && maskBankAccount(bankAccount)});
+            await editPayAndBank(ctx, id, ctx.body);
             return announceMember(ctx, id);
         },
     },
+    ...payRoutes,
 ];
