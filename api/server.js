@@ -6,6 +6,7 @@ import {openDatabase} from './db/index.js';
 import {JOBS} from './features/index.js';
 import {openBus} from './gateways/bus.js';
 import {openChannels} from './gateways/channels.js';
+import {watchClock} from './gateways/clockWatch.js';
 import {openFiles} from './gateways/files.js';
 import {openLimiter} from './gateways/limiter.js';
 import {createPasswords} from './gateways/passwords.js';
@@ -21,6 +22,7 @@ const STALL_MS = 2 * 60_000;
 const KEEP_ALIVE_MS = 65_000;
 const DATABASE_SILENCE_MS = 30_000;
 const SESSION_CHECK_MS = 5000;
+const CLOCK_CHECK_MS = 1000;
 
 /** Opens the database and the gateways. `given` replaces any of them, the clock included. */
 export const openServices = async (settings, given = {}) => {
@@ -43,17 +45,18 @@ export const openServices = async (settings, given = {}) => {
         channels,
         polisher,
         clock: () => Date.now(),
+        uptime: () => performance.now(),
         passwords: createPasswords(),
         bus,
         files,
-        limiter: await openLimiter(database),
+        limiter: openLimiter(database, settings),
         ...given,
     };
     const close = async () => {
         await bus.close();
         await database.close();
     };
-    return {...services, transact: createTransact(services), close};
+    return {...services, transact: createTransact(services), clockWatch: watchClock(services), close};
 };
 
 /** Starts the backend. With `settings.manualJobs`, background jobs run only through `jobs.runNow`. */
@@ -67,8 +70,11 @@ export const startServer = async (settings, given) => {
     server.setTimeout(STALL_MS);
     const drain = drainable(server);
     const sockets = serveSockets({...services, server});
-    const endedSessions = {name: 'ended sessions', everyMs: SESSION_CHECK_MS, create: () => sockets.closeEnded};
-    const jobs = createJobs([...JOBS, endedSessions], services);
+    const upkeep = [
+        {name: 'ended sessions', everyMs: SESSION_CHECK_MS, create: () => sockets.closeEnded},
+        {name: 'clock', everyMs: CLOCK_CHECK_MS, create: () => services.clockWatch.logJump},
+    ];
+    const jobs = createJobs([...JOBS, ...upkeep], services);
 
     const close = async () => {
         sockets.close();
@@ -77,6 +83,7 @@ export const startServer = async (settings, given) => {
     };
 
     try {
+        await services.clockWatch.logGap();
         await once(server.listen(settings.port, settings.host), 'listening');
     } catch (error) {
         await close();

@@ -29,6 +29,20 @@ const trustProxy = z
         `must name your own proxies only: loopback, their addresses (10.0.0.5, 10.0.0.0/24) or their number (1 to ${MOST_PROXIES})`,
     );
 
+const isOrigin = (url) =>
+    /^https?:$/.test(url.protocol) && [`${url.origin}/`, `${url.origin}/app/`, `${url.origin}/app`].includes(url.href);
+
+const publicUrl = z
+    .string()
+    .trim()
+    .refine(
+        (value) => URL.canParse(value) && isOrigin(new URL(value)),
+        'must be like https://staff.example.com, with no path',
+    )
+    .transform((value) => new URL(value).origin);
+
+const amount = (initial) => z.coerce.number('must be a whole number, 0 or more').int().min(0).default(initial);
+
 const schema = z.object({
     PORT: z.coerce.number('must be a number from 0 to 65535').int().min(0).max(65535).default(4000),
     HOST: z.string().default('127.0.0.1'),
@@ -37,6 +51,17 @@ const schema = z.object({
         .string()
         .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
         .optional(),
+    PUBLIC_URL: publicUrl.optional(),
+    NEW_ACADEMIES: z
+        .string()
+        .trim()
+        .toLowerCase()
+        .pipe(z.enum(['open', 'closed']))
+        .default('open'),
+    UPLOAD_MB_PER_DAY: amount(1024),
+    RULES_PER_ACADEMY: amount(5000),
+    POLISH_PER_DAY: amount(200),
+    DISK_RESERVE_MB: amount(1024),
     TRUST_PROXY: trustProxy.optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
@@ -56,6 +81,12 @@ export const readSettings = (env) => {
         host: values.HOST,
         dataDir: path.resolve(values.DATA_DIR),
         databaseUrl: values.DATABASE_URL,
+        publicUrl: values.PUBLIC_URL,
+        allowsNewAcademies: values.NEW_ACADEMIES === 'open',
+        uploadMbPerDay: values.UPLOAD_MB_PER_DAY,
+        rulesPerAcademy: values.RULES_PER_ACADEMY,
+        polishPerDay: values.POLISH_PER_DAY,
+        diskReserveMb: values.DISK_RESERVE_MB,
         trustProxy: values.TRUST_PROXY,
         logLevel: values.LOG_LEVEL,
         env,

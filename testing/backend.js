@@ -39,6 +39,7 @@ export const createStorage = async () => {
 export const startBackend = async ({time = START, env, storage, settings, services} = {}) => {
     const used = storage ?? (await createStorage());
     let now = seoul(time);
+    let uptime = 0;
     const server = await startServer(
         {
             ...readSettings({PORT: '0', LOG_LEVEL: 'error', ...used.env, ...env}),
@@ -46,13 +47,21 @@ export const startBackend = async ({time = START, env, storage, settings, servic
             manualJobs: true,
             ...settings,
         },
-        {clock: () => now, passwords: quickPasswords, ...services},
+        {clock: () => now, uptime: () => uptime, passwords: quickPasswords, ...services},
     );
-    const setTime = (next) => (now = typeof next === 'string' ? seoul(next) : next);
+    const jumpClock = (next) => (now = typeof next === 'string' ? seoul(next) : next);
+    const setTime = (next) => {
+        const before = now;
+        uptime += Math.max(0, jumpClock(next) - before);
+        return now;
+    };
     return {
         ...server,
         anonymous: createClient(server.url),
+        /** Lets the time pass until then. */
         setTime,
+        /** Sets the clock while no time passes, as a wrong one is set. */
+        jumpClock,
         /** Moves the clock and lets the generator run. */
         async advance(next) {
             setTime(next);

@@ -2,12 +2,17 @@ import {createHash} from 'node:crypto';
 import {RateLimiterMemory, RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
 import {Refusal} from '../../domain/errors/index.js';
 import {MINUTE} from '../../domain/time.js';
+import {createTurns} from '../turns.js';
 
-const RATES = {
+const ratesOf = (settings) => ({
     password: {points: 10, duration: 15 * 60},
     code: {points: 30, duration: 15 * 60},
     signup: {points: 100, duration: 60 * 60},
-};
+    resetMail: {points: 5, duration: 60 * 60},
+    resetRequest: {points: 30, duration: 60 * 60},
+    resetCode: {points: 10, duration: 15 * 60},
+    polish: {points: settings.polishPerDay, duration: 24 * 60 * 60, refusal: 'polish_limit'},
+});
 
 // Keys hold addresses, which need not be stored.
 const digest = (key) => createHash('sha256').update(String(key)).digest('base64url');
@@ -25,18 +30,23 @@ const limiterFor = ({kind, pool}, keyPrefix, rate) =>
         : new RateLimiterMemory(rate);
 
 /** Counts in PostgreSQL, which every process shares. The embedded database has one process, which counts in memory. */
-export const openLimiter = async (database) => {
+export const openLimiter = (database, settings) => {
+    const rates = ratesOf(settings);
     const limiters = Object.fromEntries(
-        Object.entries(RATES).map(([name, rate]) => [name, limiterFor(database, name, rate)]),
+        Object.entries(rates).map(([name, {points, duration}]) => [
+            name,
+            limiterFor(database, name, {points, duration}),
+        ]),
     );
-    const turns = new Map();
+    const inTurn = createTurns();
 
     const count = async (name, key) => {
         try {
             await limiters[name].consume(digest(key));
         } catch (error) {
             if (!(error instanceof RateLimiterRes)) throw error;
-            throw new Refusal('too_often', {minutes: Math.max(1, Math.ceil(error.msBeforeNext / MINUTE))});
+            const {refusal = 'too_often', points: max} = rates[name];
+            throw new Refusal(refusal, {max, minutes: Math.max(1, Math.ceil(error.msBeforeNext / MINUTE))});
         }
     };
 
@@ -51,14 +61,7 @@ export const openLimiter = async (database) => {
      * Runs a guess, which counts when `attempt` gives nothing. It is counted up front so that a burst
      * cannot pass the limit, and a key's guesses take turns so that right ones never fill it.
      */
-    const guess = async (name, key, attempt) => {
-        const result = (turns.get(key) ?? Promise.resolve()).then(() => countUnlessRight(name, key, attempt));
-        const turn = result.catch(() => {});
-        turns.set(key, turn);
-        await turn;
-        if (turns.get(key) === turn) turns.delete(key);
-        return result;
-    };
+    const guess = (name, key, attempt) => inTurn(`${name} ${key}`, () => countUnlessRight(name, key, attempt));
 
     return {count, guess};
 };

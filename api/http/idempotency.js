@@ -4,11 +4,10 @@
  */
 import {hash} from 'node:crypto';
 import {Refusal, refusalAt} from '../../domain/errors/index.js';
-import {DAY, toIso} from '../../domain/time.js';
+import {DAY} from '../../domain/time.js';
 import {prepared} from '../db/queries.js';
+import {purge} from '../purge.js';
 
-const KEPT_DAYS = 90;
-const KEYS_PER_DELETE = 500;
 const MOST_KEY_LENGTH = 255;
 
 // 132 bits.
@@ -58,19 +57,6 @@ export const oncePerKey = async (route, ctx, work) => {
     return reply;
 };
 
-const deleteOldKeys = (db, before) =>
-    db
-        .deleteFrom('write_keys')
-        .where(
-            'id',
-            'in',
-            db.selectFrom('write_keys').select('id').where('createdAt', '<', before).limit(KEYS_PER_DELETE),
-        )
-        .executeTakeFirst();
+export const oldKeys = purge({name: 'old keys', table: 'write_keys', column: 'createdAt', age: 90 * DAY});
 
-/** Works in short transactions, so that requests are served in between. */
-export const forgetOldKeys = async ({transact, clock}) => {
-    const before = toIso(clock() - KEPT_DAYS * DAY);
-    for (let deleted = KEYS_PER_DELETE; deleted === KEYS_PER_DELETE;)
-        deleted = Number((await transact([], ({db}) => deleteOldKeys(db, before))).numDeletedRows);
-};
+export const forgetOldKeys = (services) => oldKeys.create(services)(new AbortController().signal);

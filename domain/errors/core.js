@@ -2,6 +2,7 @@ export default {
     // Requests
     invalid_input: [400, 'Check the input. {summary}', '입력한 내용을 확인해 주세요.'],
     malformed_request: [400, 'The request could not be read.', '요청을 읽을 수 없습니다.'],
+    abandoned: [400, 'The request was cancelled.', '요청이 취소되었습니다.'],
     signed_out: [401, 'Please sign in again.', '다시 로그인해 주세요.'],
     forbidden: [403, 'You are not allowed to do this.', '권한이 없습니다.'],
     not_found: [404, 'This no longer exists.', '삭제되었거나 없는 항목입니다.'],
@@ -23,10 +24,32 @@ export default {
         'The server cannot reach its database. Try again shortly.',
         '서버가 데이터베이스에 연결하지 못했습니다. 잠시 뒤에 다시 해 주세요.',
     ],
+    short_of_memory: [
+        503,
+        'The server is short of memory. Nothing is wrong with your file. Try again shortly.',
+        '서버의 메모리가 부족합니다. 파일에는 문제가 없으니 잠시 뒤에 다시 해 주세요.',
+    ],
     disk_full: [
         507,
         'The server’s disk is full, so nothing was saved.',
         '서버의 저장 공간이 가득 차서 저장하지 못했습니다.',
+    ],
+
+    // An academy's share of the server
+    academies_closed: [
+        403,
+        'This server takes no new academies. Join with a code, or ask whoever runs it.',
+        '이 서버에서는 학원을 새로 만들 수 없습니다. 초대 코드로 가입하거나 서버 관리자에게 문의해 주세요.',
+    ],
+    too_many_rules: [
+        409,
+        'An academy can have {max} recurring tasks, counted once for each instructor. Delete some first.',
+        '반복 업무는 강사별로 세어 {max}개까지 만들 수 있습니다. 쓰지 않는 반복 업무를 삭제해 주세요.',
+    ],
+    polish_limit: [
+        429,
+        'An academy can polish {max} texts a day. Try again tomorrow.',
+        '문장 다듬기는 하루에 {max}번까지 쓸 수 있습니다. 내일 다시 해 주세요.',
     ],
 
     // Fields

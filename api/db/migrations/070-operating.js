@@ -1,0 +1,15 @@
+export const up = async ({table, index}, db) => {
+    await index('attachments', ['academyId', 'createdAt']);
+
+    await table('clock_readings', {ranMs: 'int', at: 'int'}, {key: ['ranMs']});
+    // The last sign-in stands for a first reading, in case the clock is wrong at the upgrade.
+    const {latest} = await db
+        .selectFrom('sessions')
+        .select((eb) => eb.fn.max('createdAt').as('latest'))
+        .executeTakeFirst();
+    if (latest)
+        await db
+            .insertInto('clock_readings')
+            .values({ranMs: 0, at: Date.parse(latest)})
+            .execute();
+};
