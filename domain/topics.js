@@ -11,7 +11,7 @@ export const TOPICS = {
     slots: {},
     members: {affects: ['tasks', 'rules', 'payroll'], isKept: true},
     events: {isKept: true},
-    notifications: {events: ['push']},
+    notifications: {events: ['push'], isKept: true},
     work: {affects: ['payroll']},
     shifts: {},
     payroll: {affects: ['work']},

@@ -53,14 +53,19 @@ const write = async () => {
     await save(KEY, {...cache, queries: fitting(snapshot(), MOST.characters)}).catch(() => remove(KEY));
 };
 
+// A fetch that brings nothing new gives the same object again.
+const known = new WeakSet();
+
 queryClient.getQueryCache().subscribe(({action, query}) => {
-    if (action?.type === 'success' && TOPICS[query.queryKey[0]]?.isKept) timer ??= setTimeout(write, SAVE_AFTER_MS);
+    if (action?.type !== 'success' || !TOPICS[query.queryKey[0]]?.isKept || known.has(action.data)) return;
+    known.add(Object(action.data));
+    timer ??= setTimeout(write, SAVE_AFTER_MS);
 });
 
 /** Resolves once the task is stored, so that a restart without a connection shows it as it now is. */
 export const confirmTask = (task) => {
-    const {[task.id]: known, ...others} = useConfirmed.getState();
-    const newest = known?.version > task.version ? known : task;
+    const {[task.id]: earlier, ...others} = useConfirmed.getState();
+    const newest = earlier?.version > task.version ? earlier : task;
     useConfirmed.setState(
         Object.fromEntries(fitting([[task.id, newest], ...Object.entries(others)], MOST.confirmedCharacters)),
         true,
