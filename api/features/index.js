@@ -1,6 +1,5 @@
 import {sql} from 'kysely';
-import {HOUR} from '../../domain/time.js';
-import {forgetOldKeys} from '../http/idempotency.js';
+import {oldKeys} from '../http/idempotency.js';
 import accounts from './accounts/routes.js';
 import attachmentJobs from './attachments/jobs.js';
 import attachments from './attachments/routes.js';
@@ -56,5 +55,5 @@ export const JOBS = [
     attachmentJobs,
     outgoingJobs,
     parentJobs,
-    {name: 'old keys', everyMs: HOUR, create: (services) => () => forgetOldKeys(services)},
+    oldKeys,
 ].flat();
