@@ -17,15 +17,20 @@ export default {
         'This code is wrong, used or expired. Ask your director for a new one.',
         '틀렸거나 이미 사용했거나 만료된 코드입니다. 원장님께 새 코드를 요청해 주세요.',
     ],
+    wrong_reset_code: [
+        400,
+        'This code is wrong or has expired. Use the newest e-mail, or ask for a new code.',
+        '틀렸거나 만료된 코드입니다. 가장 최근 메일을 확인하거나 코드를 다시 받아 주세요.',
+    ],
     already_member: [
         409,
-        'You already belong to this academy. Sign in instead.',
-        '이미 이 학원에 가입되어 있습니다. 로그인해 주세요.',
+        'Your account already belongs to this academy, and needs no code.',
+        '이미 이 학원에 소속된 계정이라 코드가 필요 없습니다.',
     ],
     personal_invite_needed: [
         403,
         'Ask the director for a personal invite to rejoin.',
-        '다시 합류하려면 원장님께 개인 초대를 요청해 주세요.',
+        '다시 참여하려면 원장님께 개인 초대를 요청해 주세요.',
     ],
     not_admitted: [403, 'The director has not admitted you yet.', '아직 원장님의 승인을 기다리고 있습니다.'],
     removed: [403, 'You are no longer on this academy’s staff.', '더 이상 이 학원 소속이 아닙니다.'],

@@ -1,24 +1,30 @@
 import {refusalAt} from '../../../domain/errors/index.js';
 import {
     academyInput,
+    codeInput,
     joinInput,
     loginInput,
     passwordInput,
     profileInput,
     pushTokenInput,
+    resetInput,
+    resetRequestInput,
     signupInput,
+    switchInput,
 } from '../../../domain/inputs/accounts.js';
 import {updateRow} from '../../db/queries.js';
 import {changed, toStaff} from '../../gateways/events.js';
 import {newCode} from '../members/codes.js';
-import {presentAcademy, presentAccount, presentUser} from './present.js';
-import {endSessions} from './sessions.js';
-import {guessPassword, holdPassword, join, logIn, signUp} from './signIn.js';
+import {join, joinAnother} from './joining.js';
+import {resetPassword, sendResetCode} from './passwordReset.js';
+import {listAcademies, presentAcademy, presentAccount, presentUser} from './present.js';
+import {endSession, endSessions} from './sessions.js';
+import {guessPassword, holdPassword, loadUser, logIn, signUp, switchAcademy} from './signIn.js';
 
 const showUser = ({db, caller}) => presentUser(db, caller.userId);
 
 const changeAcademy = async (ctx, changes) => {
-    await updateRow(ctx.db, 'academies', ctx.caller.academyId, changes);
+    if (Object.keys(changes).length) await updateRow(ctx.db, 'academies', ctx.caller.academyId, changes);
     ctx.emit(toStaff(ctx.caller.academyId, changed('me')));
     return presentAcademy(ctx);
 };
@@ -45,7 +51,42 @@ export default [
         route: 'POST /auth/logout',
         summary: 'Revokes this token',
         access: 'signedIn',
-        write: (ctx) => endSessions(ctx, ctx.caller.userId, (id) => id === ctx.caller.sessionId),
+        write: (ctx) => endSession(ctx, ctx.caller),
+    },
+    {
+        route: 'POST /auth/switch',
+        summary: 'Gives a token for another of the caller’s academies',
+        access: 'signedIn',
+        body: switchInput,
+        handle: switchAcademy,
+    },
+    {
+        route: 'POST /auth/reset-code',
+        summary: 'E-mails a code for a forgotten password',
+        access: 'public',
+        body: resetRequestInput,
+        handle: sendResetCode,
+    },
+    {
+        route: 'POST /auth/reset-password',
+        summary: 'Sets a new password with an e-mailed code, and signs out every device',
+        access: 'public',
+        body: resetInput,
+        handle: resetPassword,
+    },
+    {
+        route: 'GET /me/academies',
+        summary: 'The academies that the caller’s account belongs to',
+        access: 'signedIn',
+        handle: async ({db, caller}) => ({items: await listAcademies(db, caller.userId), nextCursor: null}),
+    },
+    {
+        route: 'POST /me/academies',
+        summary: 'Joins another academy with a code',
+        access: 'signedIn',
+        body: codeInput,
+        status: 201,
+        handle: joinAnother,
     },
     {
         route: 'GET /me',
@@ -80,18 +121,14 @@ export default [
         body: passwordInput,
         async handle(ctx, write) {
             const {db, caller, body, services} = ctx;
-            const user = await db
-                .selectFrom('users')
-                .selectAll()
-                .where('id', '=', caller.userId)
-                .executeTakeFirstOrThrow();
+            const user = await loadUser(db, caller.userId);
             const isRight = await guessPassword(ctx, user.email, body.currentPassword, user);
             const passwordHash = isRight && (await services.passwords.hash(body.newPassword));
             // Refused inside the write, so that the repeat of a change that went through succeeds.
             return write(async (tx) => {
                 if (!isRight || !(await holdPassword(tx.db, user, passwordHash)))
                     throw refusalAt('currentPassword', 'wrong_current_password');
-                await endSessions(tx, user.id, (id) => id !== caller.sessionId);
+                await endSessions(tx, user.id, caller.sessionId);
             });
         },
     },
@@ -112,7 +149,7 @@ export default [
     },
     {
         route: 'PATCH /academy',
-        summary: 'Renames the academy',
+        summary: 'Renames the academy, or switches the sending of unread alerts',
         access: 'director',
         show: presentAcademy,
         body: academyInput,

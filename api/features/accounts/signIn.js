@@ -1,14 +1,13 @@
 import {Refusal, refusalAt} from '../../../domain/errors/index.js';
-import {newId} from '../../db/queries.js';
-import {changed, toStaff} from '../../gateways/events.js';
-import {lookUpCode, newCode} from '../members/codes.js';
-import {activate, redeemInvite} from '../staffing/lifecycle.js';
-import {presentAccount} from './present.js';
-import {findCaller, startSession} from './sessions.js';
-
-const STATUS_ORDER = ['active', 'invited', 'inactive'];
+import {found, newId} from '../../db/queries.js';
+import {newCode} from '../members/codes.js';
+import {activate} from '../staffing/lifecycle.js';
+import {listAcademies, presentAccount} from './present.js';
+import {findCaller, requireCaller, startSession} from './sessions.js';
 
 export const findUser = (db, email) => db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+
+export const loadUser = (db, id) => db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 
 export const guessPassword = ({req, services}, email, password, user) =>
     services.limiter.guess('password', `${req.ip} ${email}`, () =>
@@ -28,17 +27,17 @@ export const holdPassword = async (db, user, passwordHash = user.passwordHash) =
     return numUpdatedRows > 0;
 };
 
-const openAccount = async (ctx, membershipId) => {
-    const token = await startSession(ctx, membershipId);
-    return {token, ...(await presentAccount({...ctx, caller: await findCaller(ctx.db, token)}))};
+export const openAccount = async (services, tx, membershipId) => {
+    const token = await startSession(tx, membershipId);
+    return {token, ...(await presentAccount({...tx, services, caller: await findCaller(tx.db, token)}))};
 };
 
-const hashForNewUser = async ({req, services, body}) => {
+export const hashForNewUser = async ({req, services, body}) => {
     await services.limiter.count('signup', req.ip);
     return services.passwords.hash(body.password);
 };
 
-const createUser = async ({db, now}, {email, displayName}, passwordHash) => {
+export const createUser = async ({db, now}, {email, displayName}, passwordHash) => {
     if (await findUser(db, email)) throw refusalAt('email', 'email_taken');
     const id = newId();
     await db.insertInto('users').values({id, email, displayName, passwordHash, createdAt: now}).execute();
@@ -61,62 +60,8 @@ export const signUp = async (ctx) => {
         await tx.db.insertInto('academies').values(academy).execute();
         await tx.db.insertInto('memberships').values(membership).execute();
         await activate(tx, membership);
-        return openAccount(tx, membership.id);
+        return openAccount(services, tx, membership.id);
     });
-};
-
-const enter = async (tx, {academyId, invite}, userId) => {
-    const earlier = await tx.db
-        .selectFrom('memberships')
-        .selectAll()
-        .where('academyId', '=', academyId)
-        .where('userId', '=', userId)
-        .executeTakeFirst();
-    if (earlier?.status === 'active') throw refusalAt('code', 'already_member');
-    if (invite) return redeemInvite(tx, invite, userId, earlier);
-    if (earlier?.status === 'inactive') throw refusalAt('code', 'personal_invite_needed');
-    if (earlier) return earlier.id;
-
-    const id = newId();
-    await tx.db
-        .insertInto('memberships')
-        .values({id, academyId, userId, role: 'instructor', status: 'invited'})
-        .execute();
-    return id;
-};
-
-/** An open code, or the invite that this same account has redeemed, as when the reply to its Join was lost. */
-const lookUpEntry = async (ctx, {code, email}) =>
-    (await lookUpCode(ctx, code)) ??
-    ctx.db
-        .selectFrom('users as u')
-        .innerJoin('memberships as m', 'm.userId', 'u.id')
-        .select(['m.academyId', 'm.id as redeemedId'])
-        .where((eb) => eb.and({email, redeemedCode: code, status: 'active'}))
-        .executeTakeFirst();
-
-export const join = async (ctx) => {
-    const {db, body, req, services} = ctx;
-    const opened = await services.limiter.guess('code', req.ip, () => lookUpEntry(ctx, body));
-    if (!opened) throw refusalAt('code', 'unknown_code');
-
-    const user = await findUser(db, body.email);
-    if (user && !(await guessPassword(ctx, body.email, body.password, user)))
-        throw refusalAt('password', 'wrong_account_password');
-    const passwordHash = user ? null : await hashForNewUser(ctx);
-
-    const account = await services.transact([opened.academyId, body.email], async (tx) => {
-        const entry = await lookUpEntry(tx, body);
-        if (entry?.academyId !== opened.academyId) throw refusalAt('code', 'unknown_code');
-        if (!user && (await findUser(tx.db, body.email))) return null;
-        if (user && !(await holdPassword(tx.db, user))) throw refusalAt('password', 'wrong_account_password');
-        if (entry.redeemedId) return openAccount(tx, entry.redeemedId);
-        const membershipId = await enter(tx, entry, user?.id ?? (await createUser(tx, body, passwordHash)));
-        tx.emit(toStaff(opened.academyId, changed('members')));
-        return openAccount(tx, membershipId);
-    });
-    // An earlier try made the account meanwhile, so its password is still to be checked.
-    return account ?? join(ctx);
 };
 
 /** Opens the academy that is asked for, else the newest active one. `academies` lists them all. */
@@ -125,19 +70,22 @@ export const logIn = async (ctx) => {
     const user = await findUser(db, body.email);
     if (!(await guessPassword(ctx, body.email, body.password, user))) throw new Refusal('wrong_credentials');
 
-    const memberships = await db
-        .selectFrom('memberships as m')
-        .innerJoin('academies as a', 'a.id', 'm.academyId')
-        .select(['m.id as membershipId', 'a.id', 'a.name', 'm.role', 'm.status'])
-        .where('m.userId', '=', user.id)
-        .orderBy('m.id', 'desc')
-        .execute();
-    memberships.sort((a, b) => STATUS_ORDER.indexOf(a.status) - STATUS_ORDER.indexOf(b.status));
-    const chosen = memberships.find((academy) => academy.id === (body.academyId ?? academy.id));
-    if (!chosen) throw new Refusal('not_found');
-
+    const academies = await listAcademies(db, user.id);
+    const chosen = found(academies.find((academy) => academy.id === (body.academyId ?? academy.id)));
     return services.transact([body.email], async (tx) => {
         if (!(await holdPassword(tx.db, user))) throw new Refusal('wrong_credentials');
-        return {...(await openAccount(tx, chosen.membershipId)), academies: memberships};
+        return {...(await openAccount(services, tx, chosen.membershipId)), academies};
+    });
+};
+
+/** A token for another of the caller's academies. Their present one stays, in case this reply is lost. */
+export const switchAcademy = async ({db, caller, body, services}) => {
+    const user = await loadUser(db, caller.userId);
+    const chosen = found((await listAcademies(db, user.id)).find(({id}) => id === body.academyId));
+    return services.transact([user.email], async (tx) => {
+        // Waits for a change of password that is under way, which ends the caller's session.
+        await holdPassword(tx.db, user);
+        await requireCaller(tx.db, caller.sessionId);
+        return openAccount(services, tx, chosen.membershipId);
     });
 };

@@ -9,8 +9,10 @@ const findInvite = (db, code) =>
 const findAcademy = (db, code) =>
     db.selectFrom('academies').select('id').where('inviteCode', '=', code).executeTakeFirst();
 
+export const randomCode = () => Array.from({length: CODE_LENGTH}, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
+
 export const newCode = async (db) => {
-    const code = Array.from({length: CODE_LENGTH}, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
+    const code = randomCode();
     return (await findInvite(db, code)) || (await findAcademy(db, code)) ? newCode(db) : code;
 };
 

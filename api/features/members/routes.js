@@ -1,6 +1,6 @@
 import {memberInput} from '../../../domain/inputs/accounts.js';
 import {listQuery} from '../../../domain/inputs/fields.js';
-import {paginate} from '../../db/queries.js';
+import {paginate, updateRow} from '../../db/queries.js';
 import {allow, isDirector} from '../../http/access.js';
 import {editPayAndBank} from './pay.js';
 import payRoutes from './payRoutes.js';
@@ -32,8 +32,8 @@ export default [
     },
     {
         route: 'PATCH /members/:id',
-        summary: 'Sets a member’s pay or bank account',
-        access: 'director',
+        summary: 'Sets a member’s pay, bank account or phone; an instructor sets only their own phone',
+        access: 'staff',
         show: showMember,
         async current(ctx) {
             const member = await showMember(ctx, ctx.params.id);
@@ -42,7 +42,10 @@ export default [
         body: memberInput,
         async write(ctx) {
             const {id} = await loadMember(ctx, ctx.params.id);
-            await editPayAndBank(ctx, id, ctx.body);
+            const {phone, ...payAndBank} = ctx.body;
+            allow(isDirector(ctx.caller) || (id === ctx.caller.membershipId && !Object.keys(payAndBank).length));
+            if (phone !== undefined) await updateRow(ctx.db, 'memberships', id, {phone});
+            await editPayAndBank(ctx, id, payAndBank);
             return announceMember(ctx, id);
         },
     },

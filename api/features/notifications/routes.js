@@ -2,12 +2,7 @@ import {listQuery} from '../../../domain/inputs/fields.js';
 import {readNotificationsInput} from '../../../domain/inputs/notifications.js';
 import {each, paginate} from '../../db/queries.js';
 import {presentNotification} from './present.js';
-import {markRead} from './store.js';
-
-const ownedBy =
-    ({userId, academyId}) =>
-    (eb) =>
-        eb.and({userId, academyId});
+import {countUnread, markRead, ownedBy} from './store.js';
 
 export default [
     {
@@ -27,15 +22,7 @@ export default [
         route: 'GET /notifications/unread',
         summary: 'How many of the caller’s alerts are unread',
         access: 'staff',
-        async handle({db, caller}) {
-            const {count} = await db
-                .selectFrom('notifications')
-                .select((eb) => eb.fn.countAll().as('count'))
-                .where(ownedBy(caller))
-                .where('readAt', 'is', null)
-                .executeTakeFirstOrThrow();
-            return {count: Number(count)};
-        },
+        handle: async ({db, caller}) => ({count: await countUnread(db, caller)}),
     },
     {
         route: 'POST /notifications/read',

@@ -1,4 +1,4 @@
-import {excerptOf, isPressing} from '../../../domain/alerts.js';
+import {excerptOf, isPressing, slotIdOf} from '../../../domain/alerts.js';
 import {groupBy, newId, prepared} from '../../db/queries.js';
 import {changed, toUser} from '../../gateways/events.js';
 import {presentNotification} from './present.js';
@@ -43,7 +43,26 @@ export const alertAbout = (task, type, userId = task.assigneeId) => ({
     taskId: task.id,
     title: task.title,
     awaitsFallback: Number(isPressing(type, task)),
+    details:
+        type === 'task:assigned' && task.recurringRuleId
+            ? {slotId: slotIdOf(task.recurringRuleId, task.occurrenceDate)}
+            : {},
 });
+
+export const ownedBy =
+    ({userId, academyId}) =>
+    (eb) =>
+        eb.and({userId, academyId});
+
+export const countUnread = async (db, owner) => {
+    const {count} = await db
+        .selectFrom('notifications')
+        .select((eb) => eb.fn.countAll().as('count'))
+        .where(ownedBy(owner))
+        .where('readAt', 'is', null)
+        .executeTakeFirstOrThrow();
+    return Number(count);
+};
 
 const about =
     ({taskId, subjectId = taskId, userId, types}) =>
@@ -55,17 +74,20 @@ const about =
         ]);
 
 /** Runs an update or a deletion of alerts, and tells every device of those whose alerts it changed. */
-const announce = async ({emit}, query) => {
+export const changeAlerts = async ({emit}, query) => {
     const rows = await query.returning(['academyId', 'userId']).execute();
     for (const [{academyId, userId}] of groupBy(rows, 'userId').values())
         emit(toUser(academyId, userId, changed('notifications')));
 };
 
 export const markRead = (tx, filter) =>
-    announce(tx, tx.db.updateTable('notifications').set({readAt: tx.now}).where(filter).where('readAt', 'is', null));
+    changeAlerts(
+        tx,
+        tx.db.updateTable('notifications').set({readAt: tx.now}).where(filter).where('readAt', 'is', null),
+    );
 
 /** Marks the alerts of `{taskId | subjectId, userId?, types?}` as read, because their subject was dealt with. */
 export const settleAlerts = (tx, subject) => markRead(tx, about(subject));
 
 /** For a subject that is erased, or that should never have been. */
-export const eraseAlerts = (tx, subject) => announce(tx, tx.db.deleteFrom('notifications').where(about(subject)));
+export const eraseAlerts = (tx, subject) => changeAlerts(tx, tx.db.deleteFrom('notifications').where(about(subject)));

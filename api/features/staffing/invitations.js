@@ -1,10 +1,12 @@
-import {ADDRESS_FIELD, channelsOf, composeInvitation} from '../../../domain/messages.js';
+import {composeInvitation} from '../../../domain/messages.js';
 import {changed, toDirectorsAnd} from '../../gateways/events.js';
+import {linkTo} from '../../http/links.js';
 import {academyNameOf, languageOf, queueDelivery} from '../outgoing/store.js';
+import {addressesOf} from './addresses.js';
 
-/** Sends an invite's code to its phone and its e-mail. A renewed code replaces the last, and keeps its language. */
+/** Sends an invite's code wherever it can be sent. A renewed code replaces the last, and keeps its language. */
 export const sendInviteCode = async (ctx, member) => {
-    const {db, req, body} = ctx;
+    const {db, services, body} = ctx;
     const [earlier] = await db
         .deleteFrom('deliveries')
         .where('inviteId', '=', member.id)
@@ -15,12 +17,10 @@ export const sendInviteCode = async (ctx, member) => {
         academy: await academyNameOf(ctx),
         name: member.displayName,
         code: member.inviteCode,
-        link: `${req.protocol}://${req.host}/app/`,
+        link: linkTo(services, '/app/'),
         language,
     });
-    for (const channel of channelsOf(member)) {
-        const to = member[ADDRESS_FIELD[channel]];
+    for (const {channel, to} of addressesOf(services, member))
         await queueDelivery(ctx, {inviteId: member.id, channel, language, content: {...content, to}});
-    }
     ctx.emit(toDirectorsAnd(member.academyId, [], changed('parents')));
 };

@@ -3,6 +3,9 @@ import {newId, updateRow} from '../../db/queries.js';
 import {disconnect} from '../../gateways/events.js';
 import {newCode} from '../members/codes.js';
 import {movePay} from '../members/pay.js';
+import {ownerOf} from '../members/store.js';
+import {notify, settleAlerts} from '../notifications/store.js';
+import {endWork} from '../work/leaving.js';
 import {restoreDuties, suspendDuties} from './duties.js';
 
 const INVITE_DAYS = 14;
@@ -13,7 +16,18 @@ export const freshInviteCode = async ({db, now}) => ({
     inviteExpiresAt: toIso(toMillis(now) + INVITE_DAYS * DAY),
 });
 
-export const activate = async ({db, now}, member, changes) => {
+/** Someone with the academy's own code waits for the director. Gives their membership's id. */
+export const askToJoin = async (tx, academyId, userId) => {
+    const member = {id: newId(), academyId, userId, role: 'instructor', status: 'invited'};
+    await tx.db.insertInto('memberships').values(member).execute();
+    const alert = {academyId, userId: await ownerOf(tx.db, academyId), type: 'member:waiting', subjectId: member.id};
+    await notify({...tx, caller: member}, [alert]);
+    return member.id;
+};
+
+export const activate = async (tx, member, changes) => {
+    const {db, now} = tx;
+    await settleAlerts(tx, {subjectId: member.id});
     await updateRow(db, 'memberships', member.id, {
         ...changes,
         ...NO_CODE,
@@ -43,6 +57,7 @@ export const redeemInvite = async (tx, invite, userId, earlier) => {
 
 export const deactivate = async (tx, member) => {
     await updateRow(tx.db, 'memberships', member.id, {...NO_CODE, status: 'inactive'});
+    await settleAlerts(tx, {subjectId: member.id});
     if (member.status !== 'active') return;
     await tx.db
         .updateTable('active_periods')
@@ -52,4 +67,5 @@ export const deactivate = async (tx, member) => {
         .execute();
     tx.emit(disconnect(member.academyId, {membershipId: member.id}));
     await suspendDuties(tx, member);
+    await endWork(tx, member);
 };

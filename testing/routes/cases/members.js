@@ -13,8 +13,10 @@ export default {
         DIRECTORS_RECORD,
         on(member, {payType: 'hourly', payAmount: 15000, payFrom: '2027-03', bankAccount: '110-123-456789'}),
     ],
+    'PATCH /members/:id with a phone': [OWN_RECORD, on(member, {phone: PARENT.phone})],
+    'GET /members/:id/commitments': [DIRECTORS_RECORD, on(member)],
     'DELETE /members/:id': [DIRECTORS_RECORD, on(member)],
-    'POST /members/:id/admit': [DIRECTORS_RECORD, on(applicant)],
+    'POST /members/:id/admit': [DIRECTORS_RECORD, on(applicant, async (cast) => ({inviteId: (await invite(cast)).id}))],
     'POST /members/:id/invite-code': [DIRECTORS_RECORD, on(invite, {language: 'ko'})],
     'GET /members/:id/invite-deliveries': [DIRECTORS_RECORD, on(invite)],
 };

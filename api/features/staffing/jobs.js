@@ -1,0 +1,3 @@
+import {createFallback} from './fallback.js';
+
+export default [{name: 'alert fallback', everyMs: 15_000, create: createFallback}];
