@@ -1,11 +1,13 @@
 import {sql} from 'kysely';
 import {oldKeys} from '../http/idempotency.js';
+import accountJobs from './accounts/jobs.js';
 import accounts from './accounts/routes.js';
 import attachmentJobs from './attachments/jobs.js';
 import attachments from './attachments/routes.js';
 import contracts from './contracts/routes.js';
 import home from './home/routes.js';
 import members from './members/routes.js';
+import alertJobs from './notifications/jobs.js';
 import notifications from './notifications/routes.js';
 import outgoingJobs from './outgoing/jobs.js';
 import outgoing from './outgoing/routes.js';
@@ -16,6 +18,7 @@ import postings from './postings/routes.js';
 import ruleJobs from './rules/jobs.js';
 import rules from './rules/routes.js';
 import schedule from './schedule/routes.js';
+import staffingJobs from './staffing/jobs.js';
 import staffing from './staffing/routes.js';
 import tasks from './tasks/routes.js';
 import work from './work/routes.js';
@@ -55,5 +58,8 @@ export const JOBS = [
     attachmentJobs,
     outgoingJobs,
     parentJobs,
+    accountJobs,
+    alertJobs,
+    staffingJobs,
     oldKeys,
 ].flat();

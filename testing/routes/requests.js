@@ -9,10 +9,10 @@ const NO_LIMITS = {count: async () => {}, guess: (_name, _key, attempt) => attem
 export const unlimitedBackendFor = (t, services) => backendFor(t, {services: {limiter: NO_LIMITS, ...services}});
 
 /** A new academy that is ready for one case of the table: its people, a valid `request`, and a `sender` who may make it. */
-export const stage = async ({url}, {method, path, outcomes, prepare}) => {
+export const stage = async ({url, services}, {method, path, outcomes, prepare}) => {
     const director = await signUpDirector(url);
     const cast = {director, owner: await hire(director)};
-    const request = {method, path, params: {}, query: {}, headers: {}, ...(await prepare(cast))};
+    const request = {method, path, params: {}, query: {}, headers: {}, ...(await prepare({...cast, services}))};
     return {...cast, request, sender: outcomes.director === OK ? director : cast.owner};
 };
 
