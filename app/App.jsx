@@ -2,7 +2,7 @@ import {QueryClientProvider} from '@tanstack/react-query';
 import {StatusBar} from 'expo-status-bar';
 import {useColorScheme} from 'react-native';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
-import FeedbackHost from '@/components/FeedbackHost';
+import Dialog from '@/components/Dialog';
 import {PaletteContext, paletteFor} from '@/context/theme';
 import {usePreferences} from '@/stores/preferences';
 import {queryClient} from '@/stores/queries';
@@ -20,13 +20,12 @@ const App = () => {
             <PaletteContext value={colors}>
                 <QueryClientProvider client={queryClient}>
                     <StatusBar style={colors.scheme === 'dark' ? 'light' : 'dark'} />
-
                     <CrashGuard>
                         <Startup>
                             <RootNavigator />
                         </Startup>
                     </CrashGuard>
-                    <FeedbackHost />
+                    <Dialog />
                 </QueryClientProvider>
             </PaletteContext>
         </SafeAreaProvider>

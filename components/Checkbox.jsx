@@ -18,7 +18,7 @@ const Checkbox = ({label, isLabelHidden = false, value, isDisabled = false, trai
         <Icon
             name={value ? 'checkbox' : 'square-outline'}
             size={isLabelHidden ? 28 : 24}
-            tone={value && !isDisabled ? 'accent' : 'muted'}
+            tone={value ? (isDisabled ? 'success' : 'accent') : 'muted'}
         />
         {!isLabelHidden && <AppText style={styles.label}>{label}</AppText>}
         {trailing}

@@ -85,7 +85,7 @@ const makeStyles = (colors) =>
             backgroundColor: colors.accent,
             color: colors.card,
         },
-        fixed: {backgroundColor: colors.muted},
+        fixed: {backgroundColor: colors.success},
         large: {width: 24, height: 24},
         label: {flex: 1},
     });

@@ -1,26 +1,23 @@
+import PropTypes from 'prop-types';
 import {useTranslation} from 'react-i18next';
-import {Modal, ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {RADIUS, SPACE} from '@/constants/tokens';
 import {useStyles} from '@/context/theme';
-import {answerDialog, useFeedback} from '@/stores/feedback';
+import {answerDialog, useDialog} from '@/stores/feedback';
 import AppText from './AppText';
 import Button from './Button';
+import Overlay from './Overlay';
 
-const Dialog = () => {
+/** The open question. `host` is its FeedbackHost, or none over a page. */
+const Dialog = ({host}) => {
     const {t} = useTranslation();
     const styles = useStyles(makeStyles);
-    const dialog = useFeedback((state) => state.dialog);
+    const dialog = useDialog(host);
     if (!dialog) return null;
 
     const cancel = () => answerDialog(undefined);
     return (
-        <Modal
-            transparent
-            statusBarTranslucent
-            navigationBarTranslucent
-            aria-label={dialog.title}
-            onRequestClose={cancel}
-        >
+        <Overlay label={dialog.title} onClose={cancel}>
             <View style={styles.scrim}>
                 <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
                     <AppText role="heading" aria-level={2} variant="heading">
@@ -38,9 +35,11 @@ const Dialog = () => {
                     <Button variant="plain" label={dialog.cancelLabel ?? t('common.cancel')} onPress={cancel} />
                 </ScrollView>
             </View>
-        </Modal>
+        </Overlay>
     );
 };
+
+Dialog.propTypes = {host: PropTypes.string};
 
 const makeStyles = (colors) =>
     StyleSheet.create({

@@ -1,17 +1,16 @@
-import {useEffect, useId} from 'react';
-import {registerHost, useFeedback} from '@/stores/feedback';
-import Banners from './Banners';
+import {useId, useLayoutEffect} from 'react';
+import {registerHost} from '@/stores/feedback';
+import Banner from './Banner';
 import Dialog from './Dialog';
 
-/** Shows banners and the open question. A Sheet covers the app's own host, so each has one, and the topmost shows them. */
+/** What covers the page shows the banner and the open question in its place. Of several, the topmost does. */
 const FeedbackHost = () => {
     const id = useId();
-    useEffect(() => registerHost(id), [id]);
-    if (useFeedback((state) => state.hosts.at(-1) !== id)) return null;
+    useLayoutEffect(() => registerHost(id), [id]);
     return (
         <>
-            <Banners />
-            <Dialog />
+            <Banner host={id} />
+            <Dialog host={id} />
         </>
     );
 };

@@ -1,21 +1,31 @@
 import PropTypes from 'prop-types';
+import {useContext, useEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {RADIUS, SPACE, TYPE} from '@/constants/tokens';
+import {RevealContext} from '@/context/reveal';
 import AppText from './AppText';
 import Column from './Column';
 
 /** An input with its label above, and its error or hint below. */
-const Labelled = ({label, hint, error, children}) => (
-    <Column gap="tiny">
-        {Boolean(label) && <AppText variant="label">{label}</AppText>}
-        {children}
-        {Boolean(error ?? hint) && (
-            <AppText variant="small" tone={error ? 'error' : 'muted'} role={error ? 'alert' : undefined}>
-                {error ?? hint}
-            </AppText>
-        )}
-    </Column>
-);
+const Labelled = ({label, hint, error, children}) => {
+    const view = useRef(null);
+    const reveal = useContext(RevealContext);
+    useEffect(() => {
+        if (error) reveal(view.current);
+    }, [error, reveal]);
+
+    return (
+        <Column ref={view} gap="tiny">
+            {Boolean(label) && <AppText variant="label">{label}</AppText>}
+            {children}
+            {Boolean(error ?? hint) && (
+                <AppText variant="small" tone={error ? 'error' : 'muted'} role={error ? 'alert' : undefined}>
+                    {error ?? hint}
+                </AppText>
+            )}
+        </Column>
+    );
+};
 
 Labelled.propTypes = {
     label: PropTypes.string,

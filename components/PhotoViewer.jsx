@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SPACE} from '@/constants/tokens';
@@ -9,7 +9,9 @@ import {useStyles} from '@/context/theme';
 import {useAction} from '@/helpers/useAction';
 import {openFile} from '@/stores/files';
 import AppText from './AppText';
+import FeedbackHost from './FeedbackHost';
 import IconButton from './IconButton';
+import Overlay from './Overlay';
 import Row from './Row';
 import ZoomablePhoto from './ZoomablePhoto';
 
@@ -23,7 +25,7 @@ const PhotoViewer = ({photos, firstId, onClose}) => {
     const step = (by) => setIndex((index + by + photos.length) % photos.length);
 
     return (
-        <Modal statusBarTranslucent navigationBarTranslucent aria-label={t('report.photos')} onRequestClose={onClose}>
+        <Overlay label={t('report.photos')} onClose={onClose}>
             <GestureHandlerRootView style={[styles.stage, {paddingTop: insets.top, paddingBottom: insets.bottom}]}>
                 <Row style={styles.bar}>
                     <IconButton icon="close" tone="onStage" label={t('common.close')} onPress={onClose} />
@@ -33,6 +35,7 @@ const PhotoViewer = ({photos, firstId, onClose}) => {
                     <IconButton icon="download-outline" tone="onStage" label={t('common.download')} onPress={save} />
                 </Row>
                 <ZoomablePhoto key={photo.id} photo={photo} onSwipe={step} />
+                <FeedbackHost />
                 {photos.length > 1 && (
                     <Row isSpread style={styles.bar}>
                         <IconButton
@@ -51,7 +54,7 @@ const PhotoViewer = ({photos, firstId, onClose}) => {
                     </Row>
                 )}
             </GestureHandlerRootView>
-        </Modal>
+        </Overlay>
     );
 };
 

@@ -3,21 +3,21 @@ import PropTypes from 'prop-types';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
-import {useColors, useStyles} from '@/context/theme';
+import {useColors} from '@/context/theme';
 import {dateOf, instantAt, timeOf} from '@/domain/time';
 import {formatDate} from '@/helpers/format';
 import {useToday} from '@/stores/clock';
-import AppText from './AppText';
 import Button from './Button';
-import Icon from './Icon';
-import {makeInputStyles} from './Labelled';
+import PickerFace from './PickerFace';
 import Sheet from './Sheet';
 import Tap from './Tap';
+
+// iOS has no 24-hour option, and takes its hours from the locale.
+const LOCALE_WITH_24_HOURS = 'en-GB';
 
 /** The system's date or time picker, set to Seoul. */
 const PickerInput = ({mode, label, value, isWrong, onChange}) => {
     const {t, i18n} = useTranslation();
-    const styles = useStyles(makeInputStyles);
     const colors = useColors();
     const today = useToday();
     const [isOpen, setIsOpen] = useState(false);
@@ -40,14 +40,8 @@ const PickerInput = ({mode, label, value, isWrong, onChange}) => {
 
     return (
         <>
-            <Tap
-                aria-label={label}
-                aria-valuetext={text}
-                onPress={handleOpen}
-                style={[styles.box, styles.opener, isWrong && styles.wrong]}
-            >
-                <AppText tone={value ? 'text' : 'muted'}>{text || t('common.choose')}</AppText>
-                <Icon name={isDate ? 'calendar-outline' : 'time-outline'} size={20} tone="muted" />
+            <Tap aria-label={label} aria-valuetext={text} onPress={handleOpen}>
+                <PickerFace mode={mode} value={value} isWrong={isWrong} />
             </Tap>
             {isOpen && (
                 <Sheet
@@ -55,7 +49,12 @@ const PickerInput = ({mode, label, value, isWrong, onChange}) => {
                     onClose={() => setIsOpen(false)}
                     footer={<Button label={t('common.done')} onPress={handleDone} />}
                 >
-                    <DateTimePicker {...options} display="spinner" locale={i18n.language} textColor={colors.text} />
+                    <DateTimePicker
+                        {...options}
+                        display="spinner"
+                        locale={isDate ? i18n.language : LOCALE_WITH_24_HOURS}
+                        textColor={colors.text}
+                    />
                 </Sheet>
             )}
         </>

@@ -1,19 +1,39 @@
 import PropTypes from 'prop-types';
-import {StyleSheet, unstable_createElement as createElement} from 'react-native';
+import {useState} from 'react';
+import {StyleSheet, unstable_createElement as createElement, View} from 'react-native';
 import {useColors, useStyles} from '@/context/theme';
 import {makeInputStyles} from './Labelled';
+import PickerFace from './PickerFace';
 
-/** The browser's date or time input, whose value has no zone. */
+const Input = (props) => createElement('input', props);
+
+/**
+ * The browser's date or time input, whose value has no zone. It writes that value in the browser's own
+ * language, so it lies unseen over the app's wording, and shows only while a keyboard edits it.
+ */
 const PickerInput = ({mode, label, value, isWrong, onChange}) => {
-    const inputStyles = useStyles(makeInputStyles);
+    const {box} = useStyles(makeInputStyles);
     const {scheme} = useColors();
-    return createElement('input', {
-        type: mode,
-        'aria-label': label,
-        value,
-        onChange: (event) => onChange(event.target.value),
-        style: [inputStyles.box, styles.input, isWrong && inputStyles.wrong, {colorScheme: scheme}],
-    });
+    const [isTyping, setIsTyping] = useState(false);
+    return (
+        <View>
+            <View aria-hidden>
+                <PickerFace mode={mode} value={value} isWrong={isWrong} />
+            </View>
+            <Input
+                type={mode}
+                aria-label={label}
+                aria-invalid={isWrong}
+                value={value}
+                onChange={(event) => onChange(event.target.value)}
+                // Safari on an iPhone opens its picker by itself, and may lack the method.
+                onClick={(event) => event.target.showPicker?.()}
+                onKeyUp={() => setIsTyping(true)}
+                onBlur={() => setIsTyping(false)}
+                style={[box, styles.input, !isTyping && styles.unseen, {colorScheme: scheme}]}
+            />
+        </View>
+    );
 };
 
 PickerInput.propTypes = {
@@ -25,7 +45,15 @@ PickerInput.propTypes = {
 };
 
 const styles = StyleSheet.create({
-    input: {width: '100%', boxSizing: 'border-box', borderStyle: 'solid', fontFamily: 'System'},
+    input: {
+        position: 'absolute',
+        width: '100%',
+        height: '100%',
+        boxSizing: 'border-box',
+        borderStyle: 'solid',
+        fontFamily: 'System',
+    },
+    unseen: {opacity: 0, cursor: 'pointer'},
 });
 
 export default PickerInput;

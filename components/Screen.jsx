@@ -1,20 +1,22 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import PropTypes from 'prop-types';
-import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SIZE, SPACE} from '@/constants/tokens';
 import {useStyles} from '@/context/theme';
 import AppText from './AppText';
+import Banner from './Banner';
 import IconButton from './IconButton';
+import InAppBrowserNotice from './InAppBrowserNotice';
 import OfflineBanner from './OfflineBanner';
+import ScrollBody from './ScrollBody';
 
 /**
  * A page: header band, scrolling body and a footer that stays above the keyboard.
  * `isRoot` pages (tabs, sign-in) have no Back. `heading` replaces the title, and `band` goes below it.
  * In a wide window its content keeps to a centred column, unless it `isWide`.
- * When `topKey` changes, the body scrolls to its top. A `key` would do that too, but close any open sheet.
+ * When `topKey` changes, the body scrolls to its top.
  */
 const Screen = ({
     title,
@@ -33,12 +35,9 @@ const Screen = ({
     const styles = useStyles(makeStyles);
     const insets = useSafeAreaInsets();
     const navigation = useNavigation();
+    const isFocused = useIsFocused();
     const bottom = isRoot ? 0 : insets.bottom;
     const column = [styles.column, isWide && styles.wide];
-    const body = useRef(null);
-    useEffect(() => {
-        if (topKey) body.current?.scrollTo({y: 0, animated: false});
-    }, [topKey]);
 
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.page}>
@@ -60,19 +59,21 @@ const Screen = ({
                 </View>
                 {band && <View style={[column, styles.below]}>{band}</View>}
             </View>
+            <InAppBrowserNotice />
             <OfflineBanner />
             {isScrolling ? (
-                <ScrollView
-                    ref={body}
+                <ScrollBody
+                    topKey={topKey}
                     tabIndex={0}
-                    keyboardShouldPersistTaps="handled"
+
                     contentContainerStyle={[column, styles.content, !footer && {paddingBottom: SPACE.gutter + bottom}]}
                 >
                     {children}
-                </ScrollView>
+                </ScrollBody>
             ) : (
                 <View style={[column, styles.fills, !footer && {paddingBottom: bottom}]}>{children}</View>
             )}
+            {isFocused && <Banner />}
             {footer && (
                 <View style={[styles.footer, {paddingBottom: Math.max(bottom, SPACE.gap)}]}>
                     <View style={[column, styles.buttons]}>{footer}</View>

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Animated, KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View} from 'react-native';
+import {Animated, KeyboardAvoidingView, Platform, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {RADIUS, SIZE, SPACE} from '@/constants/tokens';
 import {useStyles} from '@/context/theme';
@@ -9,6 +9,8 @@ import {confirmDiscard} from '@/stores/feedback';
 import AppText from './AppText';
 import FeedbackHost from './FeedbackHost';
 import IconButton from './IconButton';
+import Overlay from './Overlay';
+import ScrollBody from './ScrollBody';
 import Tap from './Tap';
 
 /** Slides up over the screen for as long as it is mounted. With a `form`, it asks before edits are lost. */
@@ -27,15 +29,10 @@ const Sheet = ({title, form, footer, onClose, children}) => {
     };
 
     return (
-        <Modal
-            transparent
-            statusBarTranslucent
-            navigationBarTranslucent
-            aria-label={title}
-            onRequestClose={handleClose}
-        >
+        <Overlay label={title} onClose={handleClose}>
             <KeyboardAvoidingView behavior="padding" style={[styles.scrim, {paddingTop: insets.top + SPACE.gutter}]}>
                 <Tap aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={handleClose} />
+                <FeedbackHost />
                 <Animated.View
                     style={[
                         styles.sheet,
@@ -48,14 +45,11 @@ const Sheet = ({title, form, footer, onClose, children}) => {
                         </AppText>
                         <IconButton icon="close" label={t('common.close')} onPress={handleClose} />
                     </View>
-                    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                        {children}
-                    </ScrollView>
+                    <ScrollBody contentContainerStyle={styles.content}>{children}</ScrollBody>
                     {footer && <View style={styles.content}>{footer}</View>}
                 </Animated.View>
             </KeyboardAvoidingView>
-            <FeedbackHost />
-        </Modal>
+        </Overlay>
     );
 };
 

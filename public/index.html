@@ -33,6 +33,9 @@
                 width: 100%;
                 margin-top: 12px;
             }
+            [data-stack][data-stack='small'] > * + * {
+                margin-top: 8px;
+            }
             /* A check changes only colours, so the browser draws it without script or layout. */
             [data-box] {
                 appearance: none;

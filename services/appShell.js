@@ -2,3 +2,9 @@
 export const keepAppOffline = () => {};
 
 export const declareLanguage = () => {};
+
+export const isOpenedByAddress = () => false;
+
+export const IS_IN_KAKAOTALK = false;
+
+export const openInRealBrowser = () => {};

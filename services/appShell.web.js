@@ -9,3 +9,11 @@ export const keepAppOffline = () => {
 export const declareLanguage = (language) => {
     document.documentElement.lang = language;
 };
+
+/** Whether the page starts on another screen than Home. */
+export const isOpenedByAddress = () => /^\/app\/./.test(window.location.pathname);
+
+export const IS_IN_KAKAOTALK = /KAKAOTALK/i.test(navigator.userAgent);
+
+export const openInRealBrowser = () =>
+    window.open(`kakaotalk://web/openExternal?url=${encodeURIComponent(window.location.href)}`, '_self');

@@ -1,8 +1,11 @@
 import {create} from 'zustand';
 import {dateOf, MINUTE} from '@/domain/time';
+import {isOpenedByAddress} from '@/services/appShell';
+import {isServerReachable} from '@/services/http';
 import {loadIfReadable, save} from '@/services/storage';
 
 const KEY = 'clock-offset';
+const CONFIRM_MS = 2000;
 
 let offset = 0;
 let storedOffset = 0;
@@ -31,6 +34,12 @@ export const setServerTime = (instant) => {
 export const restoreClock = async () => {
     offset = storedOffset = (await loadIfReadable(KEY)) ?? 0;
     tickClock();
+};
+
+/** Home follows the clock, but an editor reads "today" once. So a page that may start on one waits briefly for a reply. */
+export const confirmClock = async () => {
+    if (isOpenedByAddress())
+        await Promise.race([isServerReachable(), new Promise((resolve) => setTimeout(resolve, CONFIRM_MS))]);
 };
 
 /** Milliseconds, renewed each minute. */

@@ -3,7 +3,6 @@ import {formatError} from '@/helpers/format';
 import i18n from '@/locales';
 
 const BANNER_MS = 5000;
-const MOST_BANNERS = 2;
 
 /** `hosts` are the mounted FeedbackHosts, the topmost last. */
 export const useFeedback = create(() => ({dialog: null, hosts: [], banners: []}));
@@ -13,6 +12,14 @@ export const registerHost = (id) => {
     useFeedback.setState(({hosts}) => ({hosts: [...hosts, id]}));
     return () => useFeedback.setState(({hosts}) => ({hosts: hosts.filter((host) => host !== id)}));
 };
+
+const isFailure = (banner) => banner.tone === 'error';
+const useInHost = (host, select) => useFeedback((state) => (state.hosts.at(-1) === host ? select(state) : undefined));
+
+export const useDialog = (host) => useInHost(host, ({dialog}) => dialog);
+
+/** One shows at a time: the newest failure, and behind it any others that still have time left. */
+export const useBanner = (host) => useInHost(host, ({banners}) => banners.findLast(isFailure) ?? banners.at(-1));
 
 export const answerDialog = (value) => {
     const {dialog} = useFeedback.getState();
@@ -54,13 +61,13 @@ export const dismissBanner = (banner) => {
     useFeedback.setState(({banners}) => ({banners: banners.filter((other) => other !== banner)}));
 };
 
-/** A passing message: `{title, message?, tone?, onPress?}`. A failure stays twice as long. */
+/** A passing message: `{title, message?, tone?, onPress?}`. A failure stays twice as long, unless a success follows. */
 export const showBanner = (fields) => {
     const banner = {tone: 'success', ...fields, key: `${fields.title}${fields.message}`};
-    banner.timer = setTimeout(dismissBanner, BANNER_MS * (banner.tone === 'error' ? 2 : 1), banner);
+    banner.timer = setTimeout(dismissBanner, BANNER_MS * (isFailure(banner) ? 2 : 1), banner);
     useFeedback
         .getState()
-        .banners.filter(({key}, index, {length}) => key === banner.key || index <= length - MOST_BANNERS)
+        .banners.filter((other) => other.key === banner.key || !isFailure(other) || banner.tone === 'success')
         .forEach(dismissBanner);
     useFeedback.setState(({banners}) => ({banners: [...banners, banner]}));
 };

@@ -2,6 +2,7 @@ import {uriOf} from '@/services/localFiles';
 import {download, imageSource, offer} from '@/services/remoteFiles';
 import {useRead} from './queries';
 
+export {IS_IN_KAKAOTALK, openInRealBrowser} from '@/services/appShell';
 export {copyText, shareText} from '@/services/share';
 
 /** An Image source for an attachment, or for a picked photo that is still on the device. */

@@ -25,9 +25,12 @@ export const ERRORS = {
     ...postings,
 };
 
+/** Numbers get separators, but not these, which are years. */
+const YEARS = ['first', 'last'];
+
 export const describeError = (code, params = {}, language = 'en') =>
     ERRORS[code][language === 'ko' ? 2 : 1].replace(/{(\w+)}/g, (_, name) =>
-        typeof params[name] === 'number' ? params[name].toLocaleString('en-US') : params[name],
+        typeof params[name] === 'number' && !YEARS.includes(name) ? params[name].toLocaleString('en-US') : params[name],
     );
 
 /** A refusal that the caller can act on. `details` holds the message's values and `fields`. */

@@ -43,9 +43,18 @@ export default {
         no: 'No',
         nothing: '(empty)',
         offline: 'Offline. Showing what is saved on this device.',
+        inKakaoTalk: 'Files cannot be saved inside KakaoTalk.',
+        openInBrowser: 'Open in browser',
         stale: 'This may be out of date',
     },
-    formats: {date: 'ddd D MMM', shortDate: 'D MMM', fullDate: 'ddd D MMM YYYY', month: 'MMMM YYYY', weekday: 'dddd'},
+    formats: {
+        date: 'ddd D MMM',
+        shortDate: 'D MMM',
+        yearDate: 'D MMM YYYY',
+        fullDate: 'ddd D MMM YYYY',
+        month: 'MMMM YYYY',
+        weekday: 'dddd',
+    },
     failures: {
         offline: 'The server cannot be reached. Check the connection and try again.',
         timeout: 'The server is taking too long to answer.',
@@ -65,6 +74,7 @@ export default {
         compress_failed:
             '{{name}} could not be compressed. Your draft is kept; try another photo, or attach it with Files.',
         download_failed: 'The file could not be downloaded. Try again.',
+        in_app_browser: 'To save this file, tap Open in browser at the top of the page.',
         crashed: 'This screen could not be shown. Your unsent work is safe.',
         unknown: 'Something went wrong. Try again.',
     },
