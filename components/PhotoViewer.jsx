@@ -7,13 +7,13 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SPACE} from '@/constants/tokens';
 import {useStyles} from '@/context/theme';
 import {useAction} from '@/helpers/useAction';
-import {openFile} from '@/stores/files';
+import {shareFile} from '@/stores/files';
 import AppText from './AppText';
 import FeedbackHost from './FeedbackHost';
+import FullPhoto from './FullPhoto';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
 import Row from './Row';
-import ZoomablePhoto from './ZoomablePhoto';
 
 const PhotoViewer = ({photos, firstId, onClose}) => {
     const {t} = useTranslation();
@@ -21,7 +21,7 @@ const PhotoViewer = ({photos, firstId, onClose}) => {
     const insets = useSafeAreaInsets();
     const [index, setIndex] = useState(() => photos.findIndex(({id}) => id === firstId));
     const photo = photos[index];
-    const [save] = useAction(() => openFile(photo));
+    const [save] = useAction(() => shareFile(photo));
     const step = (by) => setIndex((index + by + photos.length) % photos.length);
 
     return (
@@ -34,7 +34,7 @@ const PhotoViewer = ({photos, firstId, onClose}) => {
                     </AppText>
                     <IconButton icon="download-outline" tone="onStage" label={t('common.download')} onPress={save} />
                 </Row>
-                <ZoomablePhoto key={photo.id} photo={photo} onSwipe={step} />
+                <FullPhoto key={photo.id} photo={photo} onSwipe={step} />
                 <FeedbackHost />
                 {photos.length > 1 && (
                     <Row isSpread style={styles.bar}>

@@ -1,14 +1,15 @@
 import PropTypes from 'prop-types';
 import {Image, StyleSheet, View} from 'react-native';
 import {RADIUS, SIZE} from '@/constants/tokens';
-import {useStyles} from '@/context/theme';
+import {useColors, useStyles} from '@/context/theme';
 import {usePicture} from '@/stores/files';
 import Icon from './Icon';
 
 const Picture = ({file}) => {
     const {data: source} = usePicture(file, 'thumbnail');
+    const {paper} = useColors();
     return source ? (
-        <Image source={source} resizeMethod="resize" style={StyleSheet.absoluteFill} />
+        <Image source={source} resizeMethod="resize" style={[StyleSheet.absoluteFill, {backgroundColor: paper}]} />
     ) : (
         <Icon name="image-outline" tone="muted" />
     );

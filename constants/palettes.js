@@ -23,6 +23,8 @@ const light = {
     scrim: 'rgba(0, 0, 0, 0.5)',
     stage: '#000000',
     onStage: '#FFFFFF',
+    // Behind a picture's transparent parts.
+    paper: '#FFFFFF',
     // One for each instructor. None is red, which means overdue or failed.
     people: pairs([
         ['#DCEBFA', '#17508A'],

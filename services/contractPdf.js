@@ -28,6 +28,8 @@ export const storePdf = async (contract, submission) => {
     try {
         return await upload(`/contracts/${contract.id}/pdf`, form);
     } finally {
-        new File(uri).delete();
+        // Expo Go on Android prints into a cache that the app cannot see, and that the system clears.
+        const printed = new File(uri);
+        if (printed.exists) printed.delete();
     }
 };

@@ -4,11 +4,11 @@ import {Failure} from './failure';
 
 const fileOf = (id) => new File(Paths.document, 'outbox', id);
 
-export const sizeOf = async (uri) => new File(uri).size;
-
+/** Gives the size of what it kept. */
 export const keep = async (id, uri) => {
     new Directory(Paths.document, 'outbox').create({idempotent: true});
     await new File(uri).copy(fileOf(id));
+    return fileOf(id).size;
 };
 
 export const uriOf = async (id) => {

@@ -2,25 +2,25 @@
 import {del, get, set} from 'idb-keyval';
 import {Failure} from './failure';
 
-const objectUrls = new Map();
+const blobOf = async (id) => {
+    const content = await get(id);
+    if (!content) throw new Failure('file_lost');
+    return new Blob([content]);
+};
 
-const blobAt = async (uri) => (await fetch(uri)).blob();
-
-const blobOf = async (id) => (await get(id)) ?? Promise.reject(new Failure('file_lost'));
-
-export const sizeOf = async (uri) => (await blobAt(uri)).size;
-
+/** Gives the size of what it kept. */
 export const keep = async (id, uri) => {
     // A browser that runs short of space clears sites that did not ask. It can be asked on HTTPS and on localhost.
     navigator.storage?.persist();
-    // The bytes are copied, because a picked file's own blob dies when the original is moved.
-    await set(id, new Blob([await (await blobAt(uri)).arrayBuffer()]));
+    // Bytes, because a picked file's blob dies when the original is moved, and Safari's private tabs store no blobs.
+    const bytes = await (await fetch(uri)).arrayBuffer();
+    URL.revokeObjectURL(uri);
+    await set(id, bytes);
+    return bytes.byteLength;
 };
 
-export const uriOf = async (id) => {
-    if (!objectUrls.has(id)) objectUrls.set(id, URL.createObjectURL(await blobOf(id)));
-    return objectUrls.get(id);
-};
+/** Its user releases it. */
+export const uriOf = async (id) => URL.createObjectURL(await blobOf(id));
 
 export const formWith = async ({id}) => {
     const form = new FormData();
@@ -28,8 +28,4 @@ export const formWith = async ({id}) => {
     return form;
 };
 
-export const discard = (id) => {
-    URL.revokeObjectURL(objectUrls.get(id));
-    objectUrls.delete(id);
-    return del(id);
-};
+export const discard = (id) => del(id);

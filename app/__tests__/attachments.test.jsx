@@ -1,12 +1,16 @@
 import {readFileSync} from 'node:fs';
-import {screen, waitFor} from '@testing-library/react-native';
+import {basename} from 'node:path';
+import {act, cleanup, screen, waitFor} from '@testing-library/react-native';
+import {reloadAppAsync} from 'expo';
+import {getDocumentAsync} from 'expo-document-picker';
+import {ImageManipulator} from 'expo-image-manipulator';
 import {getPendingResultAsync, launchCameraAsync, requestCameraPermissionsAsync} from 'expo-image-picker';
 import {shareAsync} from 'expo-sharing';
-import {Linking} from 'react-native';
+import {Linking, Platform} from 'react-native';
 import {LIMITS} from '@/domain/limits';
 import {assignTask, reportTask} from '@/testing/academy';
 import {goTo, killAndReopen, launch, press, setUpApp, type} from '@/testing/jest/app';
-import {pathOf} from '@/testing/jest/fileSystem';
+import {pathOf, plantFile, systemViewer} from '@/testing/jest/fileSystem';
 import {interceptRequests, restoreRequests} from '@/testing/jest/network';
 import {willPickFiles, willPickPhoto} from '@/testing/jest/pickers';
 
@@ -24,18 +28,38 @@ const openForm = async () => {
 
 const expectMemoKept = () => expect(screen.getByLabelText('Memo')).toHaveDisplayValue('Kept');
 
+const expectHandedTo = async (receiver, name, content) => {
+    await waitFor(() => expect(basename(pathOf(receiver.mock.lastCall[0]))).toBe(name));
+    expect(readFileSync(pathOf(receiver.mock.lastCall[0]), 'utf8')).toBe(content);
+};
+
 it('should shrink a photo along its long side, and send it as a JPEG by name', async () => {
     const task = await openForm();
-    const context = willPickPhoto({fileName: 'IMG_0001.HEIC', width: 3024, height: 4032, content: PICTURE});
+    willPickPhoto({fileName: 'IMG_0001.HEIC', width: 3024, height: 4032, content: PICTURE});
     await press('Photos');
     await screen.findByText('IMG_0001.jpg');
-    expect(context.resize).toHaveBeenCalledWith({height: 2048});
+    expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith(expect.any(String), {maxWidth: 1536, maxHeight: 2048});
 
     await press('Submit report');
     await screen.findByText('Submitted');
     expect((await world.director.get(`/tasks/${task.id}`)).reports[0].attachments).toMatchObject([
         {kind: 'image', name: 'IMG_0001.jpg'},
     ]);
+});
+
+it('should keep a scroll capture wide enough to read, and a PNG’s transparent parts', async () => {
+    await openForm();
+    const image = willPickPhoto({
+        fileName: 'chat.PNG',
+        mimeType: 'image/png',
+        width: 1080,
+        height: 14_000,
+        content: PICTURE,
+    });
+    await press('Photos');
+    await screen.findByText('chat.png');
+    expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith(expect.any(String), {maxWidth: 568, maxHeight: 7373});
+    expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({format: 'png'}));
 });
 
 it('should preview a photo from the file picker, and leave its kind to its content', async () => {
@@ -86,7 +110,14 @@ it('should attach a photo to its own draft after Android closed the app behind t
     launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
     await press('Camera');
     willPickPhoto({picker: getPendingResultAsync, fileName: 'board.jpg', width: 800, height: 600, content: PICTURE});
+    cleanup();
+    await launch(world.instructor);
+    // With only the activity gone, Android's picker stays marked as open until the app is reloaded.
+    await (Platform.OS === 'android'
+        ? waitFor(() => expect(reloadAppAsync).toHaveBeenCalledTimes(1))
+        : screen.findByText('board.jpg'));
     await killAndReopen(world.instructor);
+    if (Platform.OS === 'ios') await goTo('Report', {taskId: task.id});
 
     await screen.findByText('board.jpg');
     await press('Submit report');
@@ -94,6 +125,19 @@ it('should attach a photo to its own draft after Android closed the app behind t
     expect((await world.director.get(`/tasks/${task.id}`)).reports).toMatchObject([
         {memo: 'Kept', attachments: [{name: 'board.jpg'}]},
     ]);
+});
+
+it('should keep a file that the picker gives after the app was drawn anew', async () => {
+    const task = await openForm();
+    let answer;
+    getDocumentAsync.mockReturnValueOnce(new Promise((resolve) => (answer = resolve)));
+    await press('Files');
+    cleanup();
+    await launch(world.instructor);
+    await act(async () => answer({assets: [{name: 'scan.pdf', uri: plantFile('x')}]}));
+
+    await goTo('Report', {taskId: task.id});
+    expect(await screen.findByText('scan.pdf')).toBeOnTheScreen();
 });
 
 it('should neither submit nor pick again while a photo is being compressed', async () => {
@@ -131,13 +175,14 @@ it('should refuse a file one byte over the limit without a request, and keep the
     interceptRequests(({url}) => void sent.push(url));
     willPickFiles([
         {name: 'over.zip', content: new Uint8Array(LIMITS.attachmentBytes + 1)},
+        {name: 'unsized.zip', size: undefined, content: new Uint8Array(LIMITS.attachmentBytes + 1)},
         {name: 'at.zip', content: new Uint8Array(LIMITS.attachmentBytes)},
     ]);
     await press('Files');
 
     expect(await screen.findByText('A file can be at most 20 MB.')).toBeOnTheScreen();
     expect(screen.getByText('at.zip')).toBeOnTheScreen();
-    expect(screen.queryByText('over.zip')).not.toBeOnTheScreen();
+    expect(screen.queryByText(/over.zip|unsized.zip/)).not.toBeOnTheScreen();
     expect(sent).not.toContain('/attachments');
     expectMemoKept();
 });
@@ -171,13 +216,14 @@ it('should need a memo or an attachment', async () => {
     expect(await screen.findByText('Add a memo or at least one attachment.')).toBeOnTheScreen();
 });
 
-it('should page through photos full screen, and hand a file on under its Korean name', async () => {
+it('should page through photos full screen, and open files under their Korean names', async () => {
     const {director, instructor} = world;
     const task = await assignTask(director, instructor);
     const uploads = [
         await instructor.upload('1.png', PICTURE),
         await instructor.upload('2.png', PICTURE),
         await instructor.upload('중2 출석부.xlsx', 'cells'),
+        await instructor.upload('[중2] 중간고사|100%.hwp', 'questions'),
     ];
     await reportTask(instructor, task, {attachmentIds: uploads.map(({id}) => id)});
     await launch(director);
@@ -190,6 +236,7 @@ it('should page through photos full screen, and hand a file on under its Korean 
     await press('Close');
 
     await press('중2 출석부.xlsx');
-    await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/중2 출석부\.xlsx$/)));
-    expect(readFileSync(pathOf(shareAsync.mock.lastCall[0]), 'utf8')).toBe('cells');
+    await expectHandedTo(systemViewer, '중2 출석부.xlsx', 'cells');
+    await press('[중2] 중간고사|100%.hwp');
+    await expectHandedTo(shareAsync, '[중2] 중간고사|100%.hwp', 'questions');
 });

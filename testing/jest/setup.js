@@ -5,6 +5,7 @@ import timers from 'node:timers';
 import {runInThisContext} from 'node:vm';
 import {timeoutManager} from '@tanstack/react-query';
 import {configure} from '@testing-library/react-native';
+import {Image} from 'react-native';
 import WebSocket from 'ws';
 import {pathOf} from './fileSystem';
 
@@ -21,6 +22,8 @@ for (const dialog of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
 }
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./Modal'));
+jest.mock('expo', () => ({...jest.requireActual('expo'), reloadAppAsync: jest.fn(async () => {})}));
 jest.mock('expo-file-system', () => require('./fileSystem'));
 jest.mock('expo-notifications', () => require('./notifications'));
 jest.mock('expo-crypto', () => ({getRandomBytes: require('node:crypto').randomBytes}));
@@ -31,10 +34,15 @@ jest.mock('expo-image-picker', () => ({
     launchImageLibraryAsync: jest.fn(),
     requestCameraPermissionsAsync: jest.fn(),
 }));
-jest.mock('expo-image-manipulator', () => ({ImageManipulator: {manipulate: jest.fn()}, SaveFormat: {JPEG: 'jpeg'}}));
+jest.mock('expo-image-manipulator', () => ({
+    ImageManipulator: {manipulate: jest.fn()},
+    SaveFormat: {JPEG: 'jpeg', PNG: 'png'},
+}));
 jest.mock('expo-document-picker', () => ({getDocumentAsync: jest.fn()}));
 jest.mock('expo-sharing', () => ({shareAsync: jest.fn(async () => {})}));
 jest.mock('expo-clipboard', () => ({setStringAsync: jest.fn(async () => true)}));
+
+Image.getSizeWithHeaders = jest.fn(async () => ({width: 320, height: 240}));
 
 const node = runInThisContext('({fetch, Blob, FormData})');
 

@@ -1,25 +1,15 @@
 import PropTypes from 'prop-types';
-import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {clamp, useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import {useColors} from '@/context/theme';
-import {formatError} from '@/helpers/format';
-import {usePicture} from '@/stores/files';
-import AppText from './AppText';
-import Button from './Button';
 
 const MOST_ZOOM = 5;
 const TAP_ZOOM = 2.5;
 const SWIPE_DISTANCE = 60;
 
 /** Pinch or double-tap to zoom, and drag to pan. Unzoomed, a sideways drag calls `onSwipe(1 or -1)`. */
-const ZoomablePhoto = ({photo, onSwipe}) => {
-    const {t} = useTranslation();
-    const colors = useColors();
-    const {width, height} = useWindowDimensions();
-    const {data: source, error, refetch} = usePicture(photo, 'full');
+const Zoomable = ({frame: {width, height}, onSwipe, children}) => {
     const scale = useSharedValue(1);
     const x = useSharedValue(0);
     const y = useSharedValue(0);
@@ -52,35 +42,17 @@ const ZoomablePhoto = ({photo, onSwipe}) => {
         transform: [{translateX: x.get()}, {translateY: y.get()}, {scale: scale.get()}],
     }));
 
-    if (error) {
-        return (
-            <View style={styles.frame}>
-                <AppText tone="onStage">{formatError(error)}</AppText>
-                <Button isCompact label={t('common.retry')} onPress={refetch} />
-            </View>
-        );
-    }
     return (
         <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
-            <View collapsable={false} style={styles.frame}>
-                <ActivityIndicator aria-hidden color={colors.onStage} animating={!source} />
-                {source && (
-                    <Animated.Image
-                        aria-label={photo.name}
-                        source={source}
-                        resizeMode="contain"
-                        style={[StyleSheet.absoluteFill, moved]}
-                    />
-                )}
+            <View collapsable={false} style={StyleSheet.absoluteFill}>
+                <Animated.View style={[styles.content, moved]}>{children}</Animated.View>
             </View>
         </GestureDetector>
     );
 };
 
-ZoomablePhoto.propTypes = {photo: PropTypes.object.isRequired, onSwipe: PropTypes.func.isRequired};
+Zoomable.propTypes = {frame: PropTypes.object.isRequired, onSwipe: PropTypes.func.isRequired, children: PropTypes.node};
 
-const styles = StyleSheet.create({
-    frame: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: 12, overflow: 'hidden'},
-});
+const styles = StyleSheet.create({content: {flex: 1, alignItems: 'center', justifyContent: 'center'}});
 
-export default ZoomablePhoto;
+export default Zoomable;
