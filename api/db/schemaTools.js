@@ -33,8 +33,10 @@ export const schemaTools = (db, kind) => {
             sql`alter table ${sql.table(table)} add column ${column([name, spec])} default ${sql.lit(initial)}`.execute(
                 db,
             ),
-        index: (table, columns, {unique = false, where} = {}) =>
+        /** SQLite reads the columns that an index `carries` without visiting the table. PostgreSQL's entries are too small for texts. */
+        index: (table, columns, {unique = false, where, carries = []} = {}) =>
             sql`create ${sql.raw(unique ? 'unique' : '')} index ${sql.id([table, ...columns].join('_'))}
-                on ${sql.table(table)} (${refs(columns)}) ${sql.raw(where ? `where ${where}` : '')}`.execute(db),
+                on ${sql.table(table)} (${refs(kind === 'sqlite' ? [...columns, ...carries] : columns)})
+                ${sql.raw(where ? `where ${where}` : '')}`.execute(db),
     };
 };
