@@ -8,7 +8,7 @@
 export const TOPICS = {
     tasks: {affects: ['rules'], events: ['task:changed'], isKept: true},
     rules: {affects: ['tasks', 'slots'], isKept: true},
-    slots: {},
+    slots: {isKept: true},
     members: {affects: ['tasks', 'rules', 'payroll'], isKept: true},
     events: {isKept: true},
     notifications: {events: ['push'], isKept: true},
