@@ -1,9 +1,26 @@
-import {Image, StyleSheet} from 'react-native';
-import icon from '@/assets/icon.png';
+import {Image, StyleSheet, View} from 'react-native';
+import mark from '@/assets/mark.png';
 import {RADIUS, SIZE} from '@/constants/tokens';
+import {useColors} from '@/context/theme';
 
-const Logo = () => <Image aria-hidden source={icon} style={styles.logo} />;
+const Logo = () => {
+    const {accent, onAccent} = useColors();
+    return (
+        <View aria-hidden style={[styles.tile, {backgroundColor: accent}]}>
+            <Image source={mark} tintColor={onAccent} style={styles.mark} />
+        </View>
+    );
+};
 
-const styles = StyleSheet.create({logo: {width: SIZE.logo, height: SIZE.logo, borderRadius: RADIUS.button}});
+const styles = StyleSheet.create({
+    tile: {
+        width: SIZE.logo,
+        height: SIZE.logo,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: RADIUS.button,
+    },
+    mark: {width: '60%', height: '60%'},
+});
 
 export default Logo;

@@ -7,6 +7,11 @@
             content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
         />
         <title>%WEB_TITLE%</title>
+        <meta name="theme-color" content="#353639" media="(prefers-color-scheme: dark)" />
+        <meta name="theme-color" content="#FAF8F5" />
+        <meta name="apple-mobile-web-app-title" content="학원 스태프" />
+        <link rel="manifest" href="/app/manifest.json" />
+        <link rel="apple-touch-icon" href="/app/icon-192.png" />
         <style>
             html,
             body,
