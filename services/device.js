@@ -13,6 +13,8 @@ export const onForeground = (handler) => {
     return () => subscription.remove();
 };
 
+export const isInBackground = () => AppState.currentState === 'background';
+
 export const deviceLanguage = () => (getLocales()[0]?.languageCode === 'ko' ? 'ko' : 'en');
 
 export const openDeviceSettings = () => Linking.openSettings();

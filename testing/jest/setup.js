@@ -26,6 +26,8 @@ jest.mock('react-native/Libraries/Modal/Modal', () => require('./Modal'));
 jest.mock('expo', () => ({...jest.requireActual('expo'), reloadAppAsync: jest.fn(async () => {})}));
 jest.mock('expo-file-system', () => require('./fileSystem'));
 jest.mock('expo-notifications', () => require('./notifications'));
+jest.mock('expo-task-manager', () => require('./backgroundTasks').taskManager);
+jest.mock('expo-background-task', () => require('./backgroundTasks').backgroundTask);
 jest.mock('expo-crypto', () => ({getRandomBytes: require('node:crypto').randomBytes}));
 jest.mock('expo-localization', () => ({getLocales: jest.fn(() => [{languageCode: 'en'}])}));
 jest.mock('expo-image-picker', () => ({
