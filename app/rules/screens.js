@@ -1,6 +1,5 @@
 import {DIRECTOR, INSTRUCTOR} from '../roles';
 import Closures from './Closures';
-import Reminders from './Reminders';
 import RuleDetail from './RuleDetail';
 
 export default [
@@ -11,12 +10,5 @@ export default [
         component: Closures,
         roles: DIRECTOR,
         menu: {icon: 'calendar-clear-outline', label: 'closures.title'},
-    },
-    {
-        name: 'Reminders',
-        path: 'reminders',
-        component: Reminders,
-        roles: INSTRUCTOR,
-        menu: {icon: 'alarm-outline', label: 'reminders.title'},
     },
 ];

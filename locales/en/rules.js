@@ -76,19 +76,4 @@ export default {
         nobody: 'There is no other instructor yet. Invite one on the Roster first.',
         done: 'Handed over to {{name}}',
     },
-    reminders: {
-        title: 'Reminders',
-        channel: 'Recurring tasks',
-        body: 'Your recurring task is due today.',
-        coming: 'Next recurring tasks',
-        none: 'No recurring task is planned for you.',
-        states: {
-            on: 'This phone rings at each time below, even when the app is closed.',
-            inexact: 'Reminders are on, but Android may ring late until you allow exact alarms.',
-            off: 'Notifications are off, so this phone does not ring while the app is closed.',
-            failed: 'The reminders could not be set on this phone.',
-            unavailable: 'A browser alerts you only while this page is open. The phone app rings even when closed.',
-        },
-        fixes: {inexact: 'Allow exact alarms', off: 'Allow notifications', failed: 'Retry'},
-    },
 };
