@@ -3,6 +3,7 @@ import express from 'express';
 import {Refusal} from '../domain/errors/index.js';
 import {ROUTES} from './features/index.js';
 import {answerErrors} from './http/errors.js';
+import {logRequests} from './http/requestLog.js';
 import {mountRoutes} from './http/router.js';
 import {webApp} from './http/webApp.js';
 
@@ -12,6 +13,7 @@ export const createApp = (services) => {
     app.disable('x-powered-by').disable('etag');
     if (services.settings.trustProxy) app.set('trust proxy', services.settings.trustProxy);
 
+    app.use(logRequests(services.log));
     app.use((_req, res, next) => {
         res.setHeader('Cache-Control', 'no-store');
         res.setHeader('X-Content-Type-Options', 'nosniff');

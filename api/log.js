@@ -14,5 +14,11 @@ const describe = (error) => ({
 // A full disk or a closed pipe loses log lines, and must not end the server.
 process.stdout.on('error', () => {});
 
-export const createLog = (level, destination = process.stdout) =>
+// Nor may a reader that has stopped fill the memory.
+const MOST_UNREAD_BYTES = 4 * 1024 * 1024;
+const standardOutput = {
+    write: (line) => process.stdout.writableLength < MOST_UNREAD_BYTES && process.stdout.write(line),
+};
+
+export const createLog = (level, destination = standardOutput) =>
     pino({level, base: null, serializers: {err: describe}}, destination);

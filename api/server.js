@@ -12,6 +12,7 @@ import {openLimiter} from './gateways/limiter.js';
 import {createPasswords} from './gateways/passwords.js';
 import {openPolisher} from './gateways/polisher.js';
 import {serveSockets} from './gateways/sockets.js';
+import {createUploadRoom} from './gateways/uploadRoom.js';
 import {drainable} from './http/drain.js';
 import {createJobs} from './jobs.js';
 import {createLog} from './log.js';
@@ -38,6 +39,7 @@ export const openServices = async (settings, given = {}) => {
         await database.close();
         throw error;
     });
+    const limiter = openLimiter(database, settings);
     const services = {
         settings,
         log,
@@ -49,7 +51,8 @@ export const openServices = async (settings, given = {}) => {
         passwords: createPasswords(),
         bus,
         files,
-        limiter: openLimiter(database, settings),
+        limiter,
+        withUploadRoom: createUploadRoom({settings, files, limiter}),
         ...given,
     };
     const close = async () => {
@@ -70,9 +73,11 @@ export const startServer = async (settings, given) => {
     server.setTimeout(STALL_MS);
     const drain = drainable(server);
     const sockets = serveSockets({...services, server});
+    const {clockWatch, database} = services;
     const upkeep = [
         {name: 'ended sessions', everyMs: SESSION_CHECK_MS, create: () => sockets.closeEnded},
-        {name: 'clock', everyMs: CLOCK_CHECK_MS, create: () => services.clockWatch.logJump},
+        {name: 'clock', everyMs: CLOCK_CHECK_MS, create: () => clockWatch.logJump},
+        {name: 'statistics', everyMs: database.statisticsEveryMs, create: () => database.gatherStatistics},
     ];
     const jobs = createJobs([...JOBS, ...upkeep], services);
 
@@ -83,7 +88,7 @@ export const startServer = async (settings, given) => {
     };
 
     try {
-        await services.clockWatch.logGap();
+        await clockWatch.logGap();
         await once(server.listen(settings.port, settings.host), 'listening');
     } catch (error) {
         await close();

@@ -41,7 +41,7 @@ const publicUrl = z
     )
     .transform((value) => new URL(value).origin);
 
-const amount = (initial) => z.coerce.number('must be a whole number, 0 or more').int().min(0).default(initial);
+const amount = z.coerce.number('must be a whole number, 0 or more').int().min(0);
 
 const schema = z.object({
     PORT: z.coerce.number('must be a number from 0 to 65535').int().min(0).max(65535).default(4000),
@@ -58,10 +58,10 @@ const schema = z.object({
         .toLowerCase()
         .pipe(z.enum(['open', 'closed']))
         .default('open'),
-    UPLOAD_MB_PER_DAY: amount(1024),
-    RULES_PER_ACADEMY: amount(5000),
-    POLISH_PER_DAY: amount(200),
-    DISK_RESERVE_MB: amount(1024),
+    UPLOAD_MB_PER_DAY: amount.default(1024),
+    RULES_PER_ACADEMY: amount.default(5000),
+    POLISH_PER_DAY: amount.default(200),
+    DISK_RESERVE_MB: amount.optional(),
     TRUST_PROXY: trustProxy.optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });

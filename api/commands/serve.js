@@ -1,3 +1,4 @@
+import {lockFolder} from '../db/folderLock.js';
 import {startServer} from '../server.js';
 
 const PARENT_CHECK_MS = 200;
@@ -18,15 +19,19 @@ export default {
 
   PORT          4000
   HOST          127.0.0.1; 0.0.0.0 accepts other machines
+  PUBLIC_URL    The address that staff open, for links in invites: https://staff.example.com
   TRUST_PROXY   Your reverse proxy: loopback, its address, or the number of proxies
   LOG_LEVEL     debug, info (the default), warn, error or silent
 
 docs/operating.md lists every setting.`,
     async run(settings) {
+        // Only PostgreSQL carries live events from one process to another.
+        const unlock = settings.databaseUrl ? null : lockFolder(settings.dataDir);
         const server = await startServer(settings);
         const asked = untilAskedToStop();
         console.log(`Academy Staff is running at ${server.url}/app/`);
         await asked;
         await server.close();
+        unlock?.();
     },
 };

@@ -1,5 +1,6 @@
 import {existsSync} from 'node:fs';
 import path from 'node:path';
+import {isDiskFull} from './faults.js';
 import {migrate} from './migrate.js';
 import {openPostgres} from './postgres.js';
 import {openSqlite} from './sqlite.js';
@@ -7,8 +8,23 @@ import {listTables} from './tables.js';
 
 export const SQLITE_FILE = 'academy.sqlite';
 
-const connect = ({databaseUrl, dataDir, inMemory}, log) =>
-    databaseUrl ? openPostgres(databaseUrl, log) : openSqlite(inMemory ? ':memory:' : path.join(dataDir, SQLITE_FILE));
+const connect = ({databaseUrl, dataDir, inMemory}, log, options) =>
+    databaseUrl
+        ? openPostgres(databaseUrl, log)
+        : openSqlite(inMemory ? ':memory:' : path.join(dataDir, SQLITE_FILE), options);
+
+/**
+ * SQLite's connections share an index file, which the first one writes. Where a full disk refuses it,
+ * no server is running, and a connection that shuts others out needs none.
+ */
+const connectEvenIfFull = (settings, log) => {
+    try {
+        return connect(settings, log);
+    } catch (error) {
+        if (!isDiskFull(error)) throw error;
+        return connect(settings, log, {isExclusive: true});
+    }
+};
 
 /**
  * Opens and migrates the database. `read` is a Kysely instance. `write(locks, work)` runs `work`
@@ -35,7 +51,7 @@ export const withExistingDatabase = async (settings, log, use) => {
     );
     if (!databaseUrl && !existsSync(path.join(dataDir, SQLITE_FILE))) throw missing;
 
-    const database = connect(settings, log);
+    const database = connectEvenIfFull(settings, log);
     try {
         const tables = (await listTables(database.read, database.kind)).map((table) => table.name);
         if (!tables.includes('migrations') || !tables.includes('academies')) throw missing;

@@ -1,5 +1,8 @@
 import Database from 'better-sqlite3';
 import {Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler} from 'kysely';
+import {MINUTE} from '../../domain/time.js';
+import {createTurns} from '../turns.js';
+import {gatherStatistics} from './sqliteStatistics.js';
 
 const CACHED_STATEMENTS = 500;
 const WRITES_PER_COMMIT = 200;
@@ -21,13 +24,22 @@ const kyselyOver = (acquireConnection) =>
         },
     });
 
+const connect = (file, lockingMode) => {
+    const handle = new Database(file);
+    try {
+        return handle.exec(`pragma locking_mode = ${lockingMode}; pragma journal_mode = WAL`);
+    } catch (error) {
+        handle.close();
+        throw error;
+    }
+};
+
 /**
  * The embedded database. The writes of one event-loop turn share a commit, each under its own
  * savepoint, and none is answered before that commit is on disk. Reads wait for an open commit.
  */
-export const openSqlite = (file) => {
-    const handle = new Database(file);
-    handle.pragma('journal_mode = WAL');
+export const openSqlite = (file, {isExclusive = false} = {}) => {
+    const handle = connect(file, isExclusive ? 'EXCLUSIVE' : 'NORMAL');
     handle.pragma('synchronous = FULL');
     handle.pragma('fullfsync = ON');
     handle.pragma('foreign_keys = ON');
@@ -98,12 +110,16 @@ export const openSqlite = (file) => {
         }
     };
 
-    const commitWaiting = async () => {
-        openCommit = commit(waiting.splice(0, WRITES_PER_COMMIT));
-        await openCommit;
-        openCommit = null;
-        if (waiting.length) setImmediate(commitWaiting);
-    };
+    const inTurn = createTurns();
+    const betweenWrites = (work) => inTurn(file, work);
+
+    const commitWaiting = () =>
+        betweenWrites(async () => {
+            openCommit = commit(waiting.splice(0, WRITES_PER_COMMIT));
+            await openCommit;
+            openCommit = null;
+            if (waiting.length) setImmediate(commitWaiting);
+        });
 
     const write = (_locks, work) =>
         new Promise((resolve, reject) => {
@@ -115,6 +131,8 @@ export const openSqlite = (file) => {
         handle,
         read,
         write,
+        statisticsEveryMs: MINUTE,
+        gatherStatistics: (signal) => gatherStatistics({handle, write, betweenWrites}, signal),
         async close() {
             while (openCommit || waiting.length) await new Promise(setImmediate);
             handle.close();

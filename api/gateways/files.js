@@ -42,18 +42,29 @@ export const openFiles = async (dataDir) => {
         return old;
     };
 
+    /** Moves a scratch file into the store. */
+    const keep = async (scratchFile, key) => {
+        const folder = path.dirname(pathOf(key));
+        if (await mkdir(folder, {recursive: true})) await syncFolder(root);
+        await syncFile(scratchFile);
+        await rename(scratchFile, pathOf(key));
+        await syncFolder(folder);
+    };
+
     return {
         root,
         scratchDir,
         pathOf,
         scratchPath,
-        /** Moves a scratch file into the store. */
-        async keep(scratchFile, key) {
-            const folder = path.dirname(pathOf(key));
-            if (await mkdir(folder, {recursive: true})) await syncFolder(root);
-            await syncFile(scratchFile);
-            await rename(scratchFile, pathOf(key));
-            await syncFolder(folder);
+        keep,
+        async put(key, bytes) {
+            const scratchFile = scratchPath();
+            try {
+                await writeFile(scratchFile, bytes);
+                await keep(scratchFile, key);
+            } finally {
+                await rm(scratchFile, {force: true});
+            }
         },
         remove: (key) => rm(pathOf(key), {force: true}),
         /** The key of every stored file. */

@@ -11,7 +11,18 @@ const ratesOf = (settings) => ({
     resetMail: {points: 5, duration: 60 * 60},
     resetRequest: {points: 30, duration: 60 * 60},
     resetCode: {points: 10, duration: 15 * 60},
-    polish: {points: settings.polishPerDay, duration: 24 * 60 * 60, refusal: 'polish_limit'},
+    polish: {
+        points: settings.polishPerDay,
+        duration: 24 * 60 * 60,
+        refusal: 'polish_limit',
+        max: settings.polishPerDay,
+    },
+    upload: {
+        points: settings.uploadMbPerDay * 1024 * 1024,
+        duration: 24 * 60 * 60,
+        refusal: 'upload_limit',
+        max: settings.uploadMbPerDay,
+    },
 });
 
 // Keys hold addresses, which need not be stored.
@@ -40,12 +51,20 @@ export const openLimiter = (database, settings) => {
     );
     const inTurn = createTurns();
 
-    const count = async (name, key) => {
+    const giveBack = (name, key, points = 1) => points && limiters[name].reward(digest(key), points);
+
+    const count = async (name, key, points = 1) => {
+        const {duration, refusal = 'too_often', max} = rates[name];
         try {
-            await limiters[name].consume(digest(key));
+            await limiters[name].consume(digest(key), points);
         } catch (error) {
             if (!(error instanceof RateLimiterRes)) throw error;
-            const {refusal = 'too_often', points: max} = rates[name];
+            // A count that began while the clock ran ahead would last until that date.
+            if (error.msBeforeNext > duration * 1000 + MINUTE) {
+                await limiters[name].delete(digest(key));
+                return count(name, key, points);
+            }
+            await giveBack(name, key, points);
             throw new Refusal(refusal, {max, minutes: Math.max(1, Math.ceil(error.msBeforeNext / MINUTE))});
         }
     };
@@ -53,7 +72,7 @@ export const openLimiter = (database, settings) => {
     const countUnlessRight = async (name, key, attempt) => {
         await count(name, key);
         const result = await attempt();
-        if (result) await limiters[name].reward(digest(key));
+        if (result) await giveBack(name, key);
         return result;
     };
 
@@ -63,5 +82,5 @@ export const openLimiter = (database, settings) => {
      */
     const guess = (name, key, attempt) => inTurn(`${name} ${key}`, () => countUnlessRight(name, key, attempt));
 
-    return {count, guess};
+    return {count, giveBack, guess};
 };

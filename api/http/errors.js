@@ -1,6 +1,7 @@
 import {Refusal} from '../../domain/errors/index.js';
 import {LIMITS} from '../../domain/limits.js';
 import {isDatabaseAway, isDiskFull} from '../db/faults.js';
+import {routeOf} from './requestLog.js';
 
 const refusalFor = (error) => {
     if (error instanceof Refusal) return error;
@@ -14,7 +15,8 @@ const refusalFor = (error) => {
 
 export const answerErrors = (log) => (error, req, res, _next) => {
     const {status, code, message, details} = refusalFor(error);
-    if (status >= 500) log.error({err: error, route: `${req.method} ${req.route?.path}`}, 'A request failed');
+    res.locals.code = code;
+    if (status >= 500) log.error({err: error, route: routeOf(req)}, 'A request failed');
     if (res.headersSent) return res.destroy();
     if (status === 429) res.setHeader('Retry-After', details.minutes * 60);
     res.status(status).type('json').json({error: {code, message, details}});

@@ -58,5 +58,3 @@ export const oncePerKey = async (route, ctx, work) => {
 };
 
 export const oldKeys = purge({name: 'old keys', table: 'write_keys', column: 'createdAt', age: 90 * DAY});
-
-export const forgetOldKeys = (services) => oldKeys.create(services)(new AbortController().signal);

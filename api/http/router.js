@@ -36,6 +36,7 @@ const handlerOf = (route, services, takesExpected) => async (req, res) => {
     res.setHeader('Server-Time', now);
 
     const caller = await authorize(route, req, db);
+    res.locals.academyId = caller?.academyId;
     if (!Object.values(req.params).every((part) => PATH_PART.test(part))) throw new Refusal('not_found');
     const query = route.query && checkInput(route.query, req.query);
     const sent = (route.body || takesExpected) && (await readBody(req, res));

@@ -31,14 +31,23 @@ const receive = (req, res, dest) =>
  * Streams the multipart field `file` to a scratch file, calls `use(file, fields)` with multer's
  * record of it (undefined when none came), and removes whatever `use` did not keep.
  */
-export const withUpload = async ({req, res, services}, use) => {
-    if (req.headers['content-length'] > LIMITS.attachmentBytes + FORM_OVERHEAD_BYTES) throw tooLarge();
-    await receive(req, res, services.files.scratchDir);
-    try {
-        return await use(req.file, req.body ?? {});
-    } finally {
-        if (req.file) await rm(req.file.path, {force: true});
-    }
+export const withUpload = ({req, res, caller, services}, use) => {
+    const {'content-length': length = 0, 'transfer-encoding': isChunked} = req.headers;
+    const bytes = isChunked ? LIMITS.attachmentBytes : Number(length);
+    if (bytes > LIMITS.attachmentBytes + FORM_OVERHEAD_BYTES) throw tooLarge();
+
+    return services.withUploadRoom(caller.academyId, bytes, async (settle) => {
+        // multer would wait for ever on a request that broke off before it listened.
+        if (res.destroyed) throw new Refusal('abandoned');
+        await receive(req, res, services.files.scratchDir);
+        try {
+            const reply = await use(req.file, req.body ?? {});
+            settle(req.file?.size ?? 0);
+            return reply;
+        } finally {
+            if (req.file) await rm(req.file.path, {force: true});
+        }
+    });
 };
 
 /** Sends a stored file under its own name. Its content never runs as a page. */

@@ -1,6 +1,4 @@
-export const up = async ({table, index}, db) => {
-    await index('attachments', ['academyId', 'createdAt']);
-
+export const up = async ({table}, db) => {
     await table('clock_readings', {ranMs: 'int', at: 'int'}, {key: ['ranMs']});
     // The last sign-in stands for a first reading, in case the clock is wrong at the upgrade.
     const {latest} = await db

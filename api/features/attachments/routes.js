@@ -1,14 +1,15 @@
 import {loadRow, newId} from '../../db/queries.js';
 import {withUpload} from '../../http/upload.js';
 import {presentAttachment} from './present.js';
-import {removeFiles, storeUpload} from './store.js';
+import {removeFiles} from './store.js';
+import {storeUpload} from './upload.js';
 
 /** The files go again unless their row may have been committed: after a refusal, a failure or a repeat. */
-const saveUpload = async (files, write, file, fields) => {
+const saveUpload = async (ctx, write, file, fields) => {
     const id = newId();
     let hasRow = false;
     try {
-        const stored = await storeUpload(files, id, file, fields);
+        const stored = await storeUpload(ctx, id, file, fields);
         return await write(async ({db, now, caller}) => {
             await db
                 .insertInto('attachments')
@@ -18,7 +19,7 @@ const saveUpload = async (files, write, file, fields) => {
             return presentAttachment(stored);
         });
     } finally {
-        if (!hasRow) await removeFiles(files, id);
+        if (!hasRow) await removeFiles(ctx.services.files, id);
     }
 };
 
@@ -30,6 +31,6 @@ export default [
         show: async (ctx, id) => presentAttachment(await loadRow(ctx, 'attachments', id)),
         multipart: true,
         status: 201,
-        handle: (ctx, write) => withUpload(ctx, (file, fields) => saveUpload(ctx.services.files, write, file, fields)),
+        handle: (ctx, write) => withUpload(ctx, (file, fields) => saveUpload(ctx, write, file, fields)),
     },
 ];

@@ -65,7 +65,7 @@ describe('files without a row', () => {
         const ahead = Date.now() + 2 * DAY;
         t.mock.method(Date, 'now', () => ahead);
         await jobs.runNow('orphan files');
-        await jobs.runNow('unused uploads');
+        await jobs.runNow('scratch files');
         assert.deepEqual([files.pathOf(awaitingRow), arriving].map(existsSync), [true, true]);
     });
 

@@ -1,0 +1,68 @@
+// Runs in a side process.
+import {readFile} from 'node:fs/promises';
+import sharp from 'sharp';
+import {Refusal} from '../../domain/errors/index.js';
+import {LIMITS} from '../../domain/limits.js';
+import {isScrollCapture, storedSize} from '../../domain/pictures.js';
+import {isShortOfMemory} from './sideProcess.js';
+
+const THUMBNAIL_SIDE = 320;
+// Optimised coding would hold the whole picture once more, for a slightly smaller file.
+const PHOTO_JPEG = {quality: 85, optimiseCoding: false};
+
+sharp.cache(false);
+
+/** A small picture takes under a second. The video codecs are slower, and so are small only at the size that the app sends. */
+const mostSmallPixels = (mime) => LIMITS.imageSide ** 2 * (/hei[cf]|avif/.test(mime) ? 1 : 4);
+
+/** sharp has no HEVC decoder, so a WebAssembly one gives it the pixels. */
+const withHeic = async (file, use) => {
+    const {default: decoder} = await import('heic-decode');
+    const images = await decoder.all({buffer: await readFile(file)});
+    try {
+        return await use(images[0], async () => {
+            const {data, width, height} = await images[0].decode();
+            return sharp(data, {raw: {width, height, channels: 4}});
+        });
+    } finally {
+        images.dispose();
+    }
+};
+
+/** Like a phone or a browser, this shows what it can of a picture with a flaw. */
+const withPicture = async (file, use) => {
+    const image = sharp(file, {limitInputPixels: false, failOn: 'none', autoOrient: true});
+    const {autoOrient, pages} = await image.metadata();
+    return use({...autoOrient, pages}, () => image);
+};
+
+const render = async (image, size, mime) => {
+    const isPng = mime === 'image/png';
+    image.resize({...storedSize(size), fit: 'fill'}).flatten({background: 'white'});
+    const photo = await (isPng ? image.png() : image.jpeg(PHOTO_JPEG)).toBuffer();
+    const position = isScrollCapture(size) ? 'top' : 'centre';
+    const thumbnail = await sharp(photo)
+        .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, {withoutEnlargement: true, position})
+        .jpeg({quality: 70})
+        .toBuffer();
+    const contentType = isPng ? mime : 'image/jpeg';
+    return {photo, thumbnail, contentType, isConverted: contentType !== mime};
+};
+
+export default async ({file, mime, isSmallOnly}) => {
+    try {
+        return await (/hei[cf]/.test(mime) ? withHeic : withPicture)(file, async ({width, height, pages}, decode) => {
+            if (width * height > LIMITS.imagePixels)
+                throw new Refusal('image_too_large', {max: LIMITS.imagePixels / 1e6});
+            // A single picture would cut an animation or a scan of several pages short.
+            if (pages > 1) return null;
+            if (isSmallOnly && width * height > mostSmallPixels(mime)) return {isLarge: true};
+            return render(await decode(), {width, height}, mime);
+        });
+    } catch (error) {
+        if (error instanceof Refusal || error.syscall || isShortOfMemory(error)) throw error;
+        // Any text that starts with three letters is taken for a GIF, and TIFF holds much besides photos.
+        if (mime === 'image/gif' || mime === 'image/tiff') return null;
+        throw new Refusal('image_unreadable');
+    }
+};
