@@ -3,7 +3,7 @@ import {Refusal} from '../../domain/errors/index.js';
 import {checkInput} from '../../domain/inputs/check.js';
 import {LIMITS} from '../../domain/limits.js';
 import {toIso} from '../../domain/time.js';
-import {findCaller} from '../features/accounts/sessions.js';
+import {noteUse, requireCaller, sessionIdOf} from '../features/accounts/sessions.js';
 import {ACCESS} from './access.js';
 import {currentOf, expectedInput, requireExpected} from './expected.js';
 import {oncePerKey} from './idempotency.js';
@@ -24,8 +24,7 @@ const sendJson = (res, status, reply) => {
 const authorize = async (route, req, db) => {
     if (route.access === 'public') return null;
     const token = /^Bearer +(\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
-    const caller = token && (await findCaller(db, token));
-    if (!caller) throw new Refusal('signed_out');
+    const caller = await requireCaller(db, sessionIdOf(token ?? ''));
     ACCESS[route.access](caller);
     return caller;
 };
@@ -37,6 +36,7 @@ const handlerOf = (route, services, takesExpected) => async (req, res) => {
 
     const caller = await authorize(route, req, db);
     res.locals.academyId = caller?.academyId;
+    if (caller) await noteUse(services, caller, now);
     if (!Object.values(req.params).every((part) => PATH_PART.test(part))) throw new Refusal('not_found');
     const query = route.query && checkInput(route.query, req.query);
     const sent = (route.body || takesExpected) && (await readBody(req, res));
