@@ -66,20 +66,33 @@ export const isForgotten = ({date, clockIn, clockOut}, now) =>
     toMillis(now) >
         Math.min(toMillis(instantAt(addDays(date, 1), NIGHT_ENDS)), toMillis(clockIn) + LONGEST_RECORD_HOURS * HOUR);
 
+const MIDNIGHT = {shown: '00:00', stored: '24:00'};
+
+/** A shift that ends at midnight is stored with 24:00, so that its times stay in order. */
+export const storedEnd = (end) => (end === MIDNIGHT.shown ? MIDNIGHT.stored : end);
+export const shownEnd = (end) => (end === MIDNIGHT.stored ? MIDNIGHT.shown : end);
+
+/** For shifts as they are stored. */
 export const requireSoundShift = (shift, others) => {
     if (shift.end <= shift.start) throw refusalAt('end', 'end_before_start');
     const taken = findOverlap(shift, others);
     if (taken)
         throw refusalAt(taken.start > shift.start ? 'end' : 'start', 'shift_overlaps', {
             from: taken.start,
-            to: taken.end,
+            to: shownEnd(taken.end),
         });
 };
 
 const minuteOfDay = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
 export const plannedMinutes = (shifts) =>
-    shifts.reduce((sum, {start, end}) => sum + minuteOfDay(end) - minuteOfDay(start), 0);
+    shifts.reduce((sum, {start, end}) => sum + minuteOfDay(storedEnd(end)) - minuteOfDay(start), 0);
 
 /** What an approval applies to. */
 export const figuresOf = ({clockIn, clockOut, breakMinutes}) => ({clockIn, clockOut, breakMinutes});
+
+/** The request that approves records with the figures that they are given with, or none. */
+export const approvalOf = (records) => ({
+    ids: records.map((record) => record.id),
+    expected: Object.fromEntries(records.map((record) => [record.id, figuresOf(record)])),
+});

@@ -9,6 +9,6 @@ export const approveRecords = (input, submission) => post('/work-records/approve
 export const removeRecord = (id, submission) => destroy(`/work-records/${id}`, undefined, submission);
 
 export const fetchShifts = () => getAll('/shifts');
-export const createShift = (input, submission) => post('/shifts', input, submission);
+export const createShifts = (input, submission) => post('/shifts/batch', input, submission);
 export const updateShift = (id, input, submission) => patch(`/shifts/${id}`, input, submission);
 export const removeShift = (id, submission) => destroy(`/shifts/${id}`, undefined, submission);

@@ -7,13 +7,14 @@ import Column from '@/components/Column';
 import EmptyState from '@/components/EmptyState';
 import PagedList from '@/components/PagedList';
 import {SPACE} from '@/constants/tokens';
-import {timeOf} from '@/domain/time';
+import {MOST_SELECTED} from '@/domain/inputs/work';
 import {figuresOf} from '@/domain/work';
-import {formatDate} from '@/helpers/format';
+import {formatInstant} from '@/helpers/format';
 import {useAction} from '@/helpers/useAction';
+import {useToday} from '@/stores/clock';
 import {showBanner} from '@/stores/feedback';
 import {useNames} from '@/stores/members';
-import {approveRecords, useRecords} from '@/stores/work';
+import {approveRecords, useWaitingRecords} from '@/stores/work';
 import RecordRow from './RecordRow';
 import RecordSheet from './RecordSheet';
 
@@ -22,13 +23,15 @@ const tickOf = (record) => JSON.stringify([record.id, figuresOf(record)]);
 const Approvals = () => {
     const {t} = useTranslation();
     const nameOf = useNames();
-    const records = useRecords({approved: false});
+    const today = useToday();
+    const records = useWaitingRecords();
     const [ticked, setTicked] = useState([]);
     const [editing, setEditing] = useState(null);
 
     // A tick holds for the figures that it was given to.
     const approvable = (records.data ?? []).filter((record) => record.clockOut);
-    const chosen = approvable.filter((record) => ticked.includes(tickOf(record)));
+    const ticks = new Set(ticked);
+    const chosen = approvable.filter((record) => ticks.has(tickOf(record)));
     const [approve, isBusy] = useAction(async (submission) => {
         await approveRecords(chosen, submission);
         setTicked([]);
@@ -36,15 +39,15 @@ const Approvals = () => {
     });
 
     const renderRecord = (record) => {
-        const {membershipId, date, clockIn, clockOut} = record;
+        const {membershipId, clockIn, clockOut} = record;
         const tick = clockOut && (
             <Checkbox
                 isLabelHidden
-                label={`${nameOf(membershipId)}, ${formatDate(date)} ${timeOf(clockIn)}`}
+                label={`${nameOf(membershipId)}, ${formatInstant(clockIn, today)}`}
                 value={chosen.includes(record)}
                 onChange={(isOn) =>
-                    setTicked((ticks) =>
-                        isOn ? [...ticks, tickOf(record)] : ticks.filter((other) => other !== tickOf(record)),
+                    setTicked((others) =>
+                        isOn ? [...others, tickOf(record)] : others.filter((other) => other !== tickOf(record)),
                     )
                 }
             />
@@ -60,7 +63,7 @@ const Approvals = () => {
                 header={
                     approvable.length > 0 ? (
                         <Checkbox
-                            label={t(records.hasMore ? 'work.selectShown' : 'work.selectAll')}
+                            label={t(records.data.length < MOST_SELECTED ? 'work.selectAll' : 'work.selectShown')}
                             value={chosen.length === approvable.length}
                             onChange={(isOn) => setTicked(isOn ? approvable.map(tickOf) : [])}
                         />

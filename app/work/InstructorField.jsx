@@ -10,9 +10,9 @@ const InstructorField = ({hasAll = false, ...field}) => {
     const drawChoices = (members) => {
         const options = members
             .filter((member) => member.role === 'instructor' && member.joinedAt)
-            .map(({id, displayName, status}) => ({
+            .map(({id, label, status}) => ({
                 value: id,
-                label: status === 'active' ? displayName : t('work.former', {name: displayName}),
+                label: status === 'active' ? label : t('work.former', {name: label}),
             }));
         return (
             <ChoiceField

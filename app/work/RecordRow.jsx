@@ -8,7 +8,7 @@ import Row from '@/components/Row';
 import TimedRow from '@/components/TimedRow';
 import {dateOf, timeOf, weekdayOf} from '@/domain/time';
 import {isForgotten} from '@/domain/work';
-import {formatDate, formatWeekday} from '@/helpers/format';
+import {formatDate, formatRange, formatWeekday} from '@/helpers/format';
 import {useNow} from '@/stores/clock';
 import {formatMinutes} from './formatMinutes';
 import MemberName from './MemberName';
@@ -33,21 +33,24 @@ const stateOf = (record, now) => {
 const RecordRow = ({record, isNamed = false, trailing, onEdit}) => {
     const {t} = useTranslation();
     const {mayEdit} = useWorkRole();
-    const state = stateOf(record, useNow());
+    const now = useNow();
+    const state = stateOf(record, now);
     const {date, clockIn, clockOut, breakMinutes, minutes} = record;
+    const [year, weekday] = [date.slice(0, 4), formatWeekday(weekdayOf(date))];
     const end =
         clockOut && (dateOf(clockOut) === date ? timeOf(clockOut) : t('work.nextDay', {time: timeOf(clockOut)}));
 
     return (
-        <TimedRow time={formatDate(date, 'shortDate')} note={formatWeekday(weekdayOf(date))}>
+        <TimedRow
+            time={formatDate(date, 'shortDate')}
+            note={dateOf(now).startsWith(year) ? weekday : t('work.inYear', {weekday, year})}
+        >
             <Row gap="tiny">
                 <Column fills>
                     <Card stripe={STATES[state].tone} onPress={mayEdit(record) ? () => onEdit(record) : undefined}>
                         <Column gap="none">
                             {isNamed && <MemberName id={record.membershipId} />}
-                            <AppText
-                                variant={isNamed ? 'body' : 'strong'}
-                            >{`${timeOf(clockIn)} – ${end ?? ''}`}</AppText>
+                            <AppText variant={isNamed ? 'body' : 'strong'}>{formatRange(timeOf(clockIn), end)}</AppText>
                         </Column>
                         <Row wraps isSpread>
                             {Boolean(clockOut) && (

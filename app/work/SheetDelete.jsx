@@ -5,14 +5,18 @@ import {useAction} from '@/helpers/useAction';
 import {confirm} from '@/stores/feedback';
 
 /** Asks, then deletes. */
-const SheetDelete = ({question, onDelete}) => {
+const SheetDelete = ({question, message, onDelete}) => {
     const {t} = useTranslation();
     const [remove, isBusy] = useAction(async (submission) => {
-        if (await confirm({title: question, label: t('common.delete')})) await onDelete(submission);
+        if (await confirm({title: question, message, label: t('common.delete')})) await onDelete(submission);
     });
     return <Button isCompact variant="danger" label={t('common.delete')} isBusy={isBusy} onPress={remove} />;
 };
 
-SheetDelete.propTypes = {question: PropTypes.string.isRequired, onDelete: PropTypes.func.isRequired};
+SheetDelete.propTypes = {
+    question: PropTypes.string.isRequired,
+    message: PropTypes.string,
+    onDelete: PropTypes.func.isRequired,
+};
 
 export default SheetDelete;

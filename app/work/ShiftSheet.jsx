@@ -6,28 +6,29 @@ import FormField from '@/components/FormField';
 import PickerField from '@/components/PickerField';
 import Sheet from '@/components/Sheet';
 import SubmitButton from '@/components/SubmitButton';
-import {shiftInput, shiftPatchInput} from '@/domain/inputs/work';
+import {shiftBatchInput, shiftPatchInput} from '@/domain/inputs/work';
 import {WEEKDAYS_MONDAY_FIRST} from '@/domain/time';
 import {formatWeekday} from '@/helpers/format';
 import {useRecordForm} from '@/helpers/useRecordForm';
-import {createShift, removeShift, updateShift} from '@/stores/work';
+import {createShifts, removeShift, updateShift} from '@/stores/work';
 import SheetDelete from './SheetDelete';
 import MemberName from './MemberName';
 
-const valuesOf = ({membershipId, weekday, start = '', end = ''}) => ({membershipId, weekday, start, end});
+const valuesOf = ({weekday, start, end}) => ({weekday, start, end});
 
-/** A `shift` without an id is a new one. */
+/** A `shift` without an id is a new one, which can be put on several weekdays. */
 const ShiftSheet = ({shift, onClose}) => {
     const {t} = useTranslation();
     const {id, membershipId} = shift;
     const form = useRecordForm({
         record: id && shift,
-        blank: valuesOf(shift),
+        blank: {membershipId, weekdays: [shift.weekday], start: '', end: ''},
         valuesOf,
-        schema: shiftInput,
+        schema: shiftBatchInput,
         editSchema: shiftPatchInput,
-        create: createShift,
+        create: createShifts,
         update: updateShift,
+        canCorrect: () => false,
         describe: {weekday: formatWeekday},
         onDone: onClose,
     });
@@ -41,7 +42,13 @@ const ShiftSheet = ({shift, onClose}) => {
             footer={<SubmitButton form={form} />}
         >
             <MemberName id={membershipId} />
-            <FormField form={form} name="weekday" as={ChoiceField} options={days} label={t('work.shifts.day')} />
+            <FormField
+                form={form}
+                name={id ? 'weekday' : 'weekdays'}
+                as={ChoiceField}
+                options={days}
+                label={t(id ? 'work.shifts.day' : 'work.shifts.days')}
+            />
             <FieldPair leastWidth={130}>
                 <FormField form={form} name="start" as={PickerField} mode="time" label={t('work.shifts.start')} />
                 <FormField form={form} name="end" as={PickerField} mode="time" label={t('work.shifts.end')} />

@@ -11,7 +11,7 @@ import {RADIUS, SIZE, SPACE} from '@/constants/tokens';
 import {useStyles} from '@/context/theme';
 import {WEEKDAYS_MONDAY_FIRST} from '@/domain/time';
 import {plannedMinutes} from '@/domain/work';
-import {formatWeekday} from '@/helpers/format';
+import {formatRange, formatWeekday} from '@/helpers/format';
 import {formatMinutes} from './formatMinutes';
 
 /** One instructor's Monday to Sunday. `onEdit` gets a shift, or the start of a new one; without it the week is read-only. */
@@ -25,13 +25,13 @@ const ShiftWeek = ({member, shifts, onEdit}) => {
             <Cell
                 key={shift.id}
                 accessible
-                aria-label={`${formatWeekday(shift.weekday)} ${shift.start}–${shift.end}`}
+                aria-label={`${formatWeekday(shift.weekday)} ${formatRange(shift.start, shift.end)}`}
                 style={styles.cell}
                 {...(onEdit ? {onPress: () => onEdit(shift)} : {role: 'group'})}
             >
                 <View style={styles.shift}>
-                    {[shift.start, shift.end].map((time) => (
-                        <AppText key={time} variant="caption" tone="accent" numberOfLines={1} adjustsFontSizeToFit>
+                    {[shift.start, shift.end].map((time, index) => (
+                        <AppText key={index} variant="caption" tone="accent" numberOfLines={1} adjustsFontSizeToFit>
                             {time}
                         </AppText>
                     ))}
@@ -59,10 +59,10 @@ const ShiftWeek = ({member, shifts, onEdit}) => {
     );
 
     return (
-        <Card role="group" aria-label={member.displayName} style={styles.card}>
+        <Card role="group" aria-label={member.label} style={styles.card}>
             <Row style={styles.header}>
                 <Column fills>
-                    <AppText variant="strong">{member.displayName}</AppText>
+                    <AppText variant="strong">{member.label}</AppText>
                 </Column>
                 <AppText variant="small" tone="muted">
                     {shifts.length

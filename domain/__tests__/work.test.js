@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import * as fc from 'fast-check';
 import {seoul, seoulIso} from '../../testing/academy.js';
 import {worked} from '../../testing/work.js';
+import {MOST_SELECTED} from '../inputs/work.js';
+import {LIMITS} from '../limits.js';
 import {HOUR, toIso} from '../time.js';
-import {cutShort, isForgotten, requireFreeTime, requireSoundRecord, workedMinutes} from '../work.js';
+import {approvalOf, cutShort, isForgotten, requireFreeTime, requireSoundRecord, workedMinutes} from '../work.js';
 
 const DAY = '2027-02-10';
 const NOW = seoulIso('2027-03-01 08:00');
@@ -58,4 +61,11 @@ test('should call a clock-out forgotten once the night is over, not at midnight'
     assert.equal(isForgotten(open('21:00'), seoul('2027-02-11 05:01')), true);
     assert.equal(isForgotten(open('01:00'), seoul('2027-02-11 01:01')), true);
     assert.equal(isForgotten({date: DAY, ...worked(DAY, '14:00', '16:00')}, NOW), false);
+});
+
+test('should fit the largest selection into one request', () => {
+    const record = worked(DAY, '00:00', '23:59', {breakMinutes: 1000});
+    const approval = approvalOf(Array.from({length: MOST_SELECTED}, () => ({...record, id: randomUUID()})));
+    assert.equal(approval.ids.length, MOST_SELECTED);
+    assert.ok(JSON.stringify(approval).length < LIMITS.jsonBytes);
 });

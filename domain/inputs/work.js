@@ -1,8 +1,11 @@
 import * as z from 'zod';
 import {LONGEST_RECORD_HOURS} from '../work.js';
-import {id, ids, instant, listQuery, month, timeOfDay, weekday, wholeNumber} from './fields.js';
+import {failWith, id, ids, instant, isDistinct, listQuery, month, timeOfDay, weekday, wholeNumber} from './fields.js';
 
 const APPROVALS_PER_SAVE = 2000;
+
+/** As many records as fit into one request's body with their `expected` figures. */
+export const MOST_SELECTED = 1000;
 
 export const recordInput = z.object({
     membershipId: id().optional(),
@@ -23,5 +26,9 @@ export const recordListQuery = listQuery({
 });
 
 export const shiftInput = z.object({membershipId: id(), weekday: weekday(), start: timeOfDay(), end: timeOfDay()});
+
+export const shiftBatchInput = shiftInput
+    .omit({weekday: true})
+    .extend({weekdays: z.array(weekday()).min(1).max(7).refine(isDistinct, failWith('repeated'))});
 
 export const shiftPatchInput = shiftInput.omit({membershipId: true}).partial();

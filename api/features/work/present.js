@@ -1,4 +1,4 @@
-import {workedMinutes} from '../../../domain/work.js';
+import {shownEnd, workedMinutes} from '../../../domain/work.js';
 import {pick} from '../../db/queries.js';
 
 const storedFields = pick('id', 'membershipId', 'date', 'clockIn', 'clockOut', 'breakMinutes');
@@ -10,4 +10,6 @@ export const presentRecord = (row) => ({
     minutes: workedMinutes(row),
 });
 
-export const presentShift = pick('id', 'membershipId', 'weekday', 'start', 'end');
+const shiftFields = pick('id', 'membershipId', 'weekday', 'start');
+
+export const presentShift = (row) => ({...shiftFields(row), end: shownEnd(row.end)});

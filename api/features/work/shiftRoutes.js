@@ -1,6 +1,6 @@
 import {listQuery} from '../../../domain/inputs/fields.js';
-import {shiftInput, shiftPatchInput} from '../../../domain/inputs/work.js';
-import {requireSoundShift} from '../../../domain/work.js';
+import {shiftBatchInput, shiftInput, shiftPatchInput} from '../../../domain/inputs/work.js';
+import {requireSoundShift, storedEnd} from '../../../domain/work.js';
 import {each, loadRow, newId, paginate, updateRow} from '../../db/queries.js';
 import {changed, toDirectorsAnd} from '../../gateways/events.js';
 import {loadMember} from '../members/store.js';
@@ -8,6 +8,11 @@ import {presentShift} from './present.js';
 import {requireWorker, selectReadable} from './store.js';
 
 const showShift = async (ctx, id) => presentShift(await loadRow(ctx, 'shifts', id));
+
+const asList = (shifts) => ({items: shifts.map(presentShift), nextCursor: null});
+
+const showShifts = async (ctx, id, lastId) =>
+    asList(await selectReadable(ctx, 'shifts').where('id', '>=', id).where('id', '<=', lastId).orderBy('id').execute());
 
 const requireFit = async (ctx, shift) =>
     requireSoundShift(
@@ -21,6 +26,16 @@ const requireFit = async (ctx, shift) =>
 const announce = async (ctx, shift) => {
     const {userId} = await loadMember(ctx, shift.membershipId);
     ctx.emit(toDirectorsAnd(shift.academyId, [userId], changed('shifts')));
+};
+
+const createShifts = async (ctx, {membershipId, start, end}, weekdays) => {
+    await requireWorker(ctx, membershipId);
+    const common = {academyId: ctx.caller.academyId, membershipId, start, end: storedEnd(end)};
+    const shifts = weekdays.map((weekday) => ({...common, id: newId(), weekday}));
+    for (const shift of shifts) await requireFit(ctx, shift);
+    await ctx.db.insertInto('shifts').values(shifts).execute();
+    await announce(ctx, common);
+    return shifts;
 };
 
 export default [
@@ -38,14 +53,16 @@ export default [
         show: showShift,
         body: shiftInput,
         status: 201,
-        async write(ctx) {
-            await requireWorker(ctx, ctx.body.membershipId);
-            const shift = {...ctx.body, id: newId(), academyId: ctx.caller.academyId};
-            await requireFit(ctx, shift);
-            await ctx.db.insertInto('shifts').values(shift).execute();
-            await announce(ctx, shift);
-            return presentShift(shift);
-        },
+        write: async (ctx) => presentShift((await createShifts(ctx, ctx.body, [ctx.body.weekday]))[0]),
+    },
+    {
+        route: 'POST /shifts/batch',
+        summary: 'Plans the same shift on several weekdays, all or none',
+        access: 'director',
+        show: showShifts,
+        body: shiftBatchInput,
+        status: 201,
+        write: async (ctx) => asList(await createShifts(ctx, ctx.body, ctx.body.weekdays)),
     },
     {
         route: 'PATCH /shifts/:id',
@@ -54,7 +71,8 @@ export default [
         show: showShift,
         body: shiftPatchInput,
         async write(ctx) {
-            const shift = {...(await loadRow(ctx, 'shifts', ctx.params.id)), ...ctx.body};
+            const edited = {...(await loadRow(ctx, 'shifts', ctx.params.id)), ...ctx.body};
+            const shift = {...edited, end: storedEnd(edited.end)};
             await requireFit(ctx, shift);
             await updateRow(ctx.db, 'shifts', shift.id, shift);
             await announce(ctx, shift);

@@ -6,7 +6,8 @@ import {DAY, listing, ofMember, on, plain} from './tools.js';
 export const WORKED = worked('2027-02-01', '14:00', '19:00', {breakMinutes: 30});
 const record = ({owner}) => owner.post('/work-records', WORKED);
 const recordFields = (cast) => ({...WORKED, ...ofMember(cast)});
-const SHIFT = {weekday: 1, start: '14:00', end: '19:00'};
+const HOURS = {start: '14:00', end: '19:00'};
+const SHIFT = {weekday: 1, ...HOURS};
 const shift = (cast) => cast.director.post('/shifts', {...SHIFT, ...ofMember(cast)});
 
 export default {
@@ -31,6 +32,7 @@ export default {
     ],
     'GET /shifts': [OWN_LIST, listing(shift)],
     'POST /shifts': [DIRECTORS_RECORD, plain((cast) => ({...SHIFT, ...ofMember(cast)}))],
+    'POST /shifts/batch': [DIRECTORS_RECORD, plain((cast) => ({...HOURS, weekdays: [1, 3], ...ofMember(cast)}))],
     'PATCH /shifts/:id': [DIRECTORS_RECORD, on(shift, SHIFT)],
     'DELETE /shifts/:id': [DIRECTORS_RECORD, on(shift)],
 };

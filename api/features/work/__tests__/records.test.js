@@ -238,3 +238,42 @@ test('should let the director plan shifts that do not overlap, and show each ins
     await director.delete(path);
     assert.deepEqual(await idsAt(director, '/shifts'), [monday.id]);
 });
+
+test('should plan a shift on several weekdays, all or none, and let it end at midnight', async (t) => {
+    const {director, instructor} = await setUp(t);
+    const body = {membershipId: instructor.membership.id, weekdays: [1, 3, 5], start: '18:00', end: '00:00'};
+    const {items} = await director.post('/shifts/batch', body);
+    assert.deepEqual(
+        items.map(({weekday, start, end}) => `${weekday} ${start}-${end}`),
+        ['1 18:00-00:00', '3 18:00-00:00', '5 18:00-00:00'],
+    );
+    const late = await director.send('POST', '/shifts/batch', {
+        ...body,
+        weekdays: [2, 3],
+        start: '23:00',
+        end: '23:30',
+    });
+    assert.equal(late.body.error.message, 'This overlaps the shift 18:00–00:00.');
+    assert.deepEqual(await director.all('/shifts'), items);
+
+    const moved = await director.patch(`/shifts/${items[0].id}`, {start: '19:00', expected: {end: '00:00'}});
+    assert.deepEqual([moved.start, moved.end], ['19:00', '00:00']);
+});
+
+test('should end the shifts and the running record of a removed instructor, and only theirs', async (t) => {
+    const {backend, director, instructor, colleague} = await setUp(t);
+    for (const each of [instructor, colleague]) {
+        await director.post('/shifts', {membershipId: each.membership.id, weekday: 1, start: '08:00', end: '12:00'});
+        await each.post('/work-records/clock-in');
+    }
+    backend.setTime('2027-03-01 09:30');
+    await director.delete(`/members/${instructor.membership.id}`);
+
+    const [{minutes, approved}] = await instructor.all('/work-records');
+    assert.deepEqual([minutes, approved], [90, false]);
+    for (const path of ['/shifts', '/work-records?open=true'])
+        assert.deepEqual(
+            (await director.all(path)).map(({membershipId}) => membershipId),
+            [colleague.membership.id],
+        );
+});
