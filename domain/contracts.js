@@ -6,7 +6,7 @@ const WORDING = {
     ko: {
         title: '근로계약서',
         opening: ({academyName, instructorName}) =>
-            `${academyName}(이하 “사업주”)과(와) ${instructorName}(이하 “근로자”)은(는) 다음과 같이 근로계약을 체결한다.`,
+            `${academyName}(이하 “사업주”)와 ${instructorName}(이하 “근로자”)는 다음과 같이 근로계약을 체결한다.`,
         headings: {
             period: '근로계약기간',
             pay: '임금',

@@ -106,3 +106,26 @@ test('should let a removed instructor save their contract but not agree', async 
     expect(await savePdf(page)).toContain('근무 장소: 본원 3층');
     await expect(button(page, 'Agree')).toHaveCount(0);
 });
+
+test('should withdraw a wrong amount from under its reader, and pay the corrected one', async ({academy, open}) => {
+    const {id} = await sendContract(academy.director, academy.instructor, {payAmount: 180000, terms: '월∼금 초․중등'});
+    const director = await open(academy.director, {path: `contracts/${id}`});
+    const instructor = await open(academy.instructor, {path: `contracts/${id}`, expectedErrors: /status of 403/});
+    await expect(button(instructor, 'Agree')).toBeVisible();
+
+    await button(director, 'Withdraw').click();
+    await button(dialog(director), 'Withdraw').click();
+    await expect(text(instructor, 'The director has withdrawn this contract.')).toBeVisible();
+
+    await button(director, 'Edit contract').click();
+    await field(director, 'Amount (won)').fill('18000');
+    await button(director, 'Generate PDF').click();
+    expect(await savePdf(director)).toContain('월∼금 초․중등');
+    await button(director, 'Send').click();
+    await button(dialog(director), 'Send').click();
+    await expect(region(instructor, 'Preview')).toContainText('시급 18,000원');
+    await button(instructor, 'Agree').click();
+    await button(dialog(instructor), 'Agree').click();
+    await expect(text(director, 'Signed')).toBeVisible();
+    expect((await academy.director.get(`/members/${academy.instructor.membership.id}`)).payAmount).toBe(18000);
+});

@@ -6,5 +6,10 @@ export const create = (input, submission) => post('/contracts', input, submissio
 export const update = (id, input, submission) => patch(`/contracts/${id}`, input, submission);
 export const remove = (id, submission) => destroy(`/contracts/${id}`, undefined, submission);
 export const renderPdf = (id, submission) => post(`/contracts/${id}/pdf`, undefined, submission);
-export const send = ({id, version}, submission) => post(`/contracts/${id}/send`, {expected: {version}}, submission);
-export const agree = ({id, version}, submission) => post(`/contracts/${id}/agree`, {expected: {version}}, submission);
+
+/** Each applies to the version that was on screen. */
+export const [send, withdraw, agree] = ['send', 'withdraw', 'agree'].map(
+    (step) =>
+        ({id, version}, submission) =>
+            post(`/contracts/${id}/${step}`, {expected: {version}}, submission),
+);

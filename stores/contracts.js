@@ -16,6 +16,7 @@ const changing = (action) => writing('contracts', action, detailKey);
 export const createContract = changing(contracts.create);
 export const updateContract = changing(contracts.update);
 export const sendContract = changing(contracts.send);
+export const withdrawContract = changing(contracts.withdraw);
 export const agreeToContract = changing(contracts.agree);
 
 /** An empty edit first brings the parties' names up to date. */

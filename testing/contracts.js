@@ -16,7 +16,7 @@ export const draftContract = (director, instructor, fields) =>
 export const sendContract = async (director, instructor, fields) =>
     director.post(`/contracts/${(await draftContract(director, instructor, fields)).id}/send`);
 
-const fromUtf16 = (hex) => Buffer.from(hex, 'hex').swap16().toString('utf16le');
+const fromUtf16 = (hex) => Buffer.from(hex.replaceAll(' ', ''), 'hex').swap16().toString('utf16le');
 
 /** The lines of each page of a PDF that pdfkit wrote, read from the drawn glyphs through their fonts' Unicode maps. */
 export const readPdfPages = (bytes) => {
@@ -30,7 +30,7 @@ export const readPdfPages = (bytes) => {
     };
     const charactersOf = (font) =>
         [...streamOf(follow(font, 'ToUnicode')).matchAll(/\[(.*)\]/g)]
-            .flatMap(([, range]) => range.match(/(?<=<)\w*/g))
+            .flatMap(([, range]) => range.match(/(?<=<)[\w ]*/g))
             .map(fromUtf16);
 
     return [.../\/Kids \[(.*)\]/.exec(source)[1].matchAll(/(\d+) 0 R/g)].map(([, number]) => {

@@ -2,27 +2,27 @@ import PropTypes from 'prop-types';
 import {useTranslation} from 'react-i18next';
 import Button from '@/components/Button';
 import FieldPair from '@/components/FieldPair';
+import {formatMonth} from '@/helpers/format';
 import {useAction} from '@/helpers/useAction';
-import {agreeToContract, generatePdf, openPdf, sendContract} from '@/stores/contracts';
+import {agreeToContract, generatePdf, openPdf, sendContract, withdrawContract} from '@/stores/contracts';
 import {confirm} from '@/stores/feedback';
 
-const ContractActions = ({contract, mayAgree}) => {
+const STEPS = {send: sendContract, withdraw: withdrawContract, agree: agreeToContract};
+
+/** `step` is what the viewer can do next, if anything. */
+const ContractActions = ({contract, step}) => {
     const {t} = useTranslation();
-    const isConfirmed = (step) =>
-        confirm({
+    const [generate, isGenerating] = useAction((submission) => generatePdf(contract, submission));
+    const [open, isOpening] = useAction(() => openPdf(contract));
+    const [takeStep, isStepping] = useAction(async (submission) => {
+        const isConfirmed = await confirm({
             title: t(`contracts.${step}Title`, {name: contract.instructorName}),
-            message: t(`contracts.${step}Note`),
+            message: t(`contracts.${step}Note`, {month: formatMonth(contract.startDate.slice(0, 7))}),
             label: t(`contracts.${step}`),
             variant: 'primary',
         });
-    const [generate, isGenerating] = useAction((submission) => generatePdf(contract, submission));
-    const [open, isOpening] = useAction(() => openPdf(contract));
-    const [send, isSending] = useAction(
-        async (submission) => (await isConfirmed('send')) && sendContract(contract, submission),
-    );
-    const [agree, isAgreeing] = useAction(
-        async (submission) => (await isConfirmed('agree')) && agreeToContract(contract, submission),
-    );
+        if (isConfirmed) await STEPS[step](contract, submission);
+    });
 
     if (!contract.pdfUrl) return <Button label={t('contracts.generate')} isBusy={isGenerating} onPress={generate} />;
     return (
@@ -34,12 +34,18 @@ const ContractActions = ({contract, mayAgree}) => {
                 isBusy={isOpening}
                 onPress={open}
             />
-            {contract.status === 'draft' && <Button label={t('contracts.send')} isBusy={isSending} onPress={send} />}
-            {mayAgree && <Button label={t('contracts.agree')} isBusy={isAgreeing} onPress={agree} />}
+            {Boolean(step) && (
+                <Button
+                    variant={step === 'withdraw' ? 'secondary' : 'primary'}
+                    label={t(`contracts.${step}`)}
+                    isBusy={isStepping}
+                    onPress={takeStep}
+                />
+            )}
         </FieldPair>
     );
 };
 
-ContractActions.propTypes = {contract: PropTypes.object.isRequired, mayAgree: PropTypes.bool.isRequired};
+ContractActions.propTypes = {contract: PropTypes.object.isRequired, step: PropTypes.oneOf(Object.keys(STEPS))};
 
 export default ContractActions;

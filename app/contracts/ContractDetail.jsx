@@ -10,10 +10,13 @@ import {useAction} from '@/helpers/useAction';
 import {useToday} from '@/stores/clock';
 import {deleteContract, useContract} from '@/stores/contracts';
 import {confirm} from '@/stores/feedback';
+import {useReadAlerts} from '@/stores/notifications';
 import {useAccount} from '@/stores/session';
 import ContractActions from './ContractActions';
 import {STATUS_TONES} from './ContractCard';
 import ContractPreview from './ContractPreview';
+
+const NEXT_STEPS = {director: {draft: 'send', sent: 'withdraw'}, instructor: {sent: 'agree'}};
 
 const ContractDetail = ({navigation, route}) => {
     const {t} = useTranslation();
@@ -21,6 +24,7 @@ const ContractDetail = ({navigation, route}) => {
     const {membership} = useAccount() ?? {};
     const {contractId} = route.params;
     const query = useContract(contractId);
+    useReadAlerts(contractId);
     const role = membership?.status === 'active' ? membership.role : 'removed';
 
     const edit = () => navigation.navigate('ContractEditor', {contractId});
@@ -50,12 +54,7 @@ const ContractDetail = ({navigation, route}) => {
                         </>
                     )
                 }
-                footer={
-                    <ContractActions
-                        contract={contract}
-                        mayAgree={role === 'instructor' && contract.status === 'sent'}
-                    />
-                }
+                footer={<ContractActions contract={contract} step={NEXT_STEPS[role]?.[contract.status]} />}
             >
                 <Notice
                     tone={STATUS_TONES[contract.status]}

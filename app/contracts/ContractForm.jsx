@@ -13,6 +13,7 @@ import Segmented from '@/components/Segmented';
 import SubmitButton from '@/components/SubmitButton';
 import {CONTRACT_LANGUAGES, startingTerms} from '@/domain/contracts';
 import {contractInput, contractPatchInput} from '@/domain/inputs/contracts';
+import {rateIn} from '@/domain/members';
 import {useAction} from '@/helpers/useAction';
 import {useRecordForm} from '@/helpers/useRecordForm';
 import {useLeaveGuard} from '@/helpers/useLeaveGuard';
@@ -36,7 +37,8 @@ const ContractForm = ({title, draft, instructors, membershipId}) => {
     const navigation = useNavigation();
     const today = useToday();
     const wantsPdf = useRef(false);
-    const payOf = (id) => payValues(instructors.find((member) => member.id === id));
+    const payOn = (date, id) =>
+        payValues(rateIn(instructors.find((member) => member.id === id)?.payRates ?? [], (date || today).slice(0, 7)));
 
     const [generate] = useAction(generatePdf);
 
@@ -47,14 +49,14 @@ const ContractForm = ({title, draft, instructors, membershipId}) => {
     };
     const form = useRecordForm({
         record: draft,
-        blank: valuesOf({membershipId, ...payOf(membershipId), startDate: today, language: i18n.language}),
+        blank: valuesOf({membershipId, ...payOn(today, membershipId), startDate: today, language: i18n.language}),
         valuesOf,
         schema: contractInput,
         editSchema: contractPatchInput,
         create: createContract,
         update: updateContract,
         describe: {
-            payType: (type) => t(`roster.payTypes.${type}`),
+            payType: (type) => t(`pay.types.${type}`),
             language: (language) => t(`more.languages.${language}`),
         },
         onDone: handleDone,
@@ -95,16 +97,34 @@ const ContractForm = ({title, draft, instructors, membershipId}) => {
                 name="membershipId"
                 as={ChoiceField}
                 label={t('common.instructor')}
-                options={instructors.map(({id, displayName}) => ({value: id, label: displayName}))}
-                onChange={leading('membershipId', payOf)}
+                options={instructors.map(({id, label}) => ({value: id, label}))}
+                onChange={leading('membershipId', (id) => payOn(form.getValues('startDate'), id))}
             />
             <FieldPair leastWidth={160}>
-                <FormField form={form} name="startDate" as={PickerField} label={t('contracts.startDate')} />
+                <FormField
+                    form={form}
+                    name="startDate"
+                    as={PickerField}
+                    label={t('contracts.startDate')}
+                    onChange={leading('startDate', (date) => payOn(date, form.getValues('membershipId')))}
+                />
                 <FormField form={form} name="endDate" as={PickerField} isClearable label={t('contracts.endDate')} />
             </FieldPair>
             <PayFields form={form} />
-            <FormField form={form} name="weeklyHours" kind="decimal" label={t('contracts.weeklyHours')} />
-            <FormField form={form} name="duties" kind="long" label={t('contracts.duties')} />
+            <FormField
+                form={form}
+                name="weeklyHours"
+                kind="decimal"
+                label={t('contracts.weeklyHours')}
+                placeholder={t('contracts.hoursExample')}
+            />
+            <FormField
+                form={form}
+                name="duties"
+                kind="long"
+                label={t('contracts.duties')}
+                placeholder={t('contracts.dutiesExample')}
+            />
             <FormField
                 form={form}
                 name="language"

@@ -49,3 +49,6 @@ test('should give a file name that any file system takes', () => {
     );
     assert.ok(Buffer.byteLength(contractFileName({...CONTRACT, instructorName: '𠀀'.repeat(100)})) <= 255);
 });
+
+test('should put the Korean particles that fit the fixed words before them', () =>
+    assert.match(describeContract({...CONTRACT, language: 'ko'}).opening, /“사업주”\)와 .+“근로자”\)는 /));

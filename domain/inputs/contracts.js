@@ -21,7 +21,7 @@ const fields = z.object({
     startDate: date(),
     endDate: clearable(date()),
     payType: z.enum(PAY_TYPES),
-    payAmount: won(),
+    payAmount: won().refine((amount) => amount > 0, failWith('too_small', {min: 1})),
     weeklyHours: weeklyHours(),
     duties: clearable(text()),
     terms: clearable(text()),

@@ -1,28 +1,25 @@
-import {writeFile} from 'node:fs/promises';
 import {fileTypeFromFile} from 'file-type';
 import {describeContract} from '../../../domain/contracts.js';
 import {newId} from '../../db/queries.js';
+import {inSideProcess} from '../../gateways/sideProcess.js';
 import {allow} from '../../http/access.js';
 import {presentContract} from './present.js';
-import {renderContract} from './render.js';
 import {loadDraft} from './store.js';
 
-const keep = async ({files}, scratchFile) => {
-    const id = newId();
-    await files.keep(scratchFile, id);
-    return id;
-};
+const render = inSideProcess(new URL('./render.js', import.meta.url));
 
 /** Stores the backend's own PDF of a contract, and gives its id. */
-export const storeRendered = async ({services}, contract) => {
-    const scratchFile = services.files.scratchPath();
-    await writeFile(scratchFile, await renderContract(describeContract(presentContract(contract))));
-    return keep(services, scratchFile);
+export const storeRendered = async (ctx, contract) => {
+    const id = newId();
+    await ctx.services.files.put(id, await render(ctx, describeContract(presentContract(contract))));
+    return id;
 };
 
 export const storeUploaded = async ({services}, file) => {
     allow((await fileTypeFromFile(file.path))?.mime === 'application/pdf', 'contract_not_pdf');
-    return keep(services, file.path);
+    const id = newId();
+    await services.files.keep(file.path, id);
+    return id;
 };
 
 /**

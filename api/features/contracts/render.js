@@ -1,59 +1,50 @@
-import {readFile} from 'node:fs/promises';
-import {createRequire} from 'node:module';
 import {buffer} from 'node:stream/consumers';
+import {PDFDocument} from 'pdfkit';
 import {CONTRACT_PAGE} from '../../../domain/contracts.js';
+import {BOLD, pathOf, REGULAR, runsOf, widthOf} from './fonts.js';
+import {plainText} from './printable.js';
 
 const {width, height, margin} = CONTRACT_PAGE;
 const LEADING = 1.6;
+const BASELINE = 1.16;
 const LABEL_WIDTH = 100;
 const ROOM_FOR_CLAUSE = 60;
 const ROOM_FOR_PARTIES = 140;
 
 const STYLES = {
-    title: {weight: 'bold', size: 22, isCentred: true},
-    heading: {weight: 'bold', size: 11.5},
-    label: {weight: 'bold', size: 10.5},
-    body: {weight: 'regular', size: 10.5},
+    title: {fonts: BOLD, size: 22, isCentred: true},
+    heading: {fonts: BOLD, size: 11.5},
+    label: {fonts: BOLD, size: 10.5},
+    body: {fonts: REGULAR, size: 10.5},
 };
-
-const readFont = (weight) =>
-    readFile(
-        createRequire(import.meta.url).resolve(`@expo-google-fonts/noto-sans-kr/${weight}/NotoSansKR_${weight}.ttf`),
-    );
-
-let loading;
-const loadTools = () => (loading ??= Promise.all([import('pdfkit'), readFont('400Regular'), readFont('700Bold')]));
-
-/** A visible character that the font lacks is spelled as its code point, so that nothing is silently lost. */
-const printable = (text, font) =>
-    text
-        .replace(/[\v\f\u0085\u2028\u2029]/g, '\n')
-        .replace(/[^\S\n]/g, ' ')
-        .replace(/[^\n]/gu, (character) => {
-            if (/[\p{Default_Ignorable_Code_Point}\p{Cc}]/u.test(character)) return '';
-            const point = character.codePointAt(0);
-            return font.hasGlyphForCodePoint(point)
-                ? character
-                : `[U+${point.toString(16).toUpperCase().padStart(4, '0')}]`;
-        });
 
 /**
  * Breaks between words, and inside one that is wider than a line. pdfkit's own wrapping takes
  * seconds over a few thousand letters without a space.
  */
-const wrap = (paragraph, room, widthOf) => {
+const wrap = (paragraph, room, measure) => {
     const lines = [''];
     let used = 0;
     const add = (piece) => {
-        if (used && used + widthOf(piece.trimEnd()) > room) {
+        if (used && used + measure(piece.trimEnd()) > room) {
             lines.push('');
             used = 0;
         }
         lines[lines.length - 1] += piece;
-        used += widthOf(piece);
+        used += measure(piece);
     };
-    for (const word of paragraph.split(/(?<= )/)) (widthOf(word) > room ? [...word] : [word]).forEach(add);
+    for (const word of paragraph.split(/(?<= )/)) (measure(word) > room ? [...word] : [word]).forEach(add);
     return lines.map((line) => line.trimEnd());
+};
+
+const drawLine = (pdf, {fonts, size}, line, left, top) => {
+    let x = left;
+    for (const {font, text, isRightToLeft} of runsOf(line, fonts)) {
+        // With `features`, pdfkit lays a run out whole. Word by word, it would put the words left to right.
+        const options = {lineBreak: false, baseline: 'alphabetic', features: isRightToLeft ? [] : undefined};
+        pdf.font(font, size).text(text, x, top + size * BASELINE, options);
+        x += pdf.widthOfString(text, options);
+    }
 };
 
 const draw = (pdf, {title, opening, clauses, closing, parties}) => {
@@ -65,15 +56,12 @@ const draw = (pdf, {title, opening, clauses, closing, parties}) => {
         top = margin;
     };
     const write = (style, text, left = margin) => {
-        const {weight, size, isCentred} = STYLES[style];
-        // pdfkit has no public way to a font's glyphs.
-        const {font} = pdf.font(weight, size)._font;
-        const widthOf = (piece) =>
-            (font.glyphsForString(piece).reduce((sum, glyph) => sum + glyph.advanceWidth, 0) * size) / font.unitsPerEm;
-        const paragraphs = printable(text, font).split('\n');
-        for (const line of paragraphs.flatMap((paragraph) => wrap(paragraph, width - margin - left, widthOf))) {
+        const {fonts, size, isCentred} = STYLES[style];
+        const measure = (piece) => widthOf(piece, fonts) * size;
+        const paragraphs = plainText(text).split('\n');
+        for (const line of paragraphs.flatMap((paragraph) => wrap(paragraph, width - margin - left, measure))) {
             skip(0, size * LEADING);
-            pdf.text(line, isCentred ? (width - widthOf(line)) / 2 : left, top, {lineBreak: false});
+            drawLine(pdf, STYLES[style], line, isCentred ? (width - measure(line)) / 2 : left, top);
             top += size * LEADING;
         }
     };
@@ -108,14 +96,13 @@ const numberPages = (pdf) => {
     for (let index = 0; index < count; index += 1) {
         const label = `${index + 1} / ${count}`;
         pdf.switchToPage(index);
-        pdf.font('regular', 9);
+        pdf.font(REGULAR[0], 9);
         pdf.text(label, (width - pdf.widthOfString(label)) / 2, height - margin * 0.7, {lineBreak: false});
     }
 };
 
-/** The bytes of a PDF of a contract's description. */
-export const renderContract = async (content) => {
-    const [{PDFDocument}, regular, bold] = await loadTools();
+/** The bytes of a PDF of a contract's description. It can take a second, so it runs in a side process. */
+const renderContract = (content) => {
     const pdf = new PDFDocument({
         size: [width, height],
         font: null,
@@ -123,9 +110,11 @@ export const renderContract = async (content) => {
         lang: content.language,
         info: {Title: content.title},
     });
-    pdf.registerFont('regular', regular).registerFont('bold', bold);
+    for (const font of [...REGULAR, ...BOLD]) pdf.registerFont(font, pathOf(font));
     draw(pdf, content);
     numberPages(pdf);
     pdf.end();
     return buffer(pdf);
 };
+
+export default renderContract;

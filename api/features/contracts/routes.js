@@ -1,4 +1,4 @@
-import {contractFileName, contractTitle} from '../../../domain/contracts.js';
+import {contractFileName} from '../../../domain/contracts.js';
 import {checkInput} from '../../../domain/inputs/check.js';
 import {
     contractInput,
@@ -7,13 +7,12 @@ import {
     contractUploadInput,
 } from '../../../domain/inputs/contracts.js';
 import {each, found, newId, paginate} from '../../db/queries.js';
-import {allow, isDirector} from '../../http/access.js';
+import {isDirector} from '../../http/access.js';
 import {sendStored, withUpload} from '../../http/upload.js';
-import {loadMember} from '../members/store.js';
-import {notify} from '../notifications/store.js';
 import {storeRendered, storeUploaded, writeDraft} from './pdfs.js';
 import {presentContract} from './present.js';
-import {announce, changeContract, contentOf, isOwn, loadContract} from './store.js';
+import {agree, send, withdraw} from './signing.js';
+import {announce, changeContract, contentOf, loadContract, loadForPrint, revisionOf} from './store.js';
 
 const showContract = async (ctx, id) => presentContract(await loadContract(ctx, id));
 
@@ -46,9 +45,8 @@ const createDraft = async (ctx) => {
 };
 
 const editDraft = async (tx, draft) => {
-    const content = await contentOf(tx, {...draft, ...tx.body});
-    if (Object.keys(content).every((column) => content[column] === draft[column])) return presentContract(draft);
-    return changeContract(tx, draft, {...content, version: draft.version + 1, pdfId: null});
+    const revision = await revisionOf(tx, draft, tx.body);
+    return revision ? changeContract(tx, draft, revision) : presentContract(draft);
 };
 
 const deleteDraft = async (tx, draft) => {
@@ -57,27 +55,17 @@ const deleteDraft = async (tx, draft) => {
 };
 
 const savePdf = async (ctx, write) => {
-    const contract = await loadContract(ctx);
+    const {stored, revision, contract} = await loadForPrint(ctx);
     return withUpload(ctx, async (file, fields) => {
-        const {version = contract.version} = checkInput(contractUploadInput, fields);
-        const pdfId = await (file ? storeUploaded(ctx, file) : storeRendered(ctx, contract));
-        return writeDraft(ctx, write, (tx, draft) => changeContract(tx, draft, {pdfId}), {
-            version: file ? version : contract.version,
-            pdfId,
+        const {version = stored.version} = file ? checkInput(contractUploadInput, fields) : {};
+        const changes = file
+            ? {pdfId: await storeUploaded(ctx, file)}
+            : {...revision, pdfId: await storeRendered(ctx, contract)};
+        return writeDraft(ctx, write, (tx, draft) => changeContract(tx, draft, changes), {
+            version,
+            pdfId: changes.pdfId,
         });
     });
-};
-
-const sendDraft = async (ctx, write) => {
-    const contract = await loadContract(ctx);
-    const pdfId = contract.pdfId ? null : await storeRendered(ctx, contract);
-    const send = async (tx, draft) => {
-        const {academyId, userId, status} = await loadMember(tx, draft.membershipId);
-        allow(status === 'active', 'contract_instructor_removed');
-        await notify(tx, [{academyId, userId, type: 'contract:sent', title: contractTitle(draft)}]);
-        return changeContract(tx, draft, {status: 'sent', sentAt: tx.now, pdfId: draft.pdfId ?? pdfId}, [userId]);
-    };
-    return writeDraft(ctx, write, send, {version: contract.version, pdfId});
 };
 
 export default [
@@ -137,21 +125,24 @@ export default [
     },
     {
         route: 'POST /contracts/:id/send',
-        summary: 'Freezes a draft and shows it to its instructor; renders its PDF if it has none',
+        summary:
+            'Freezes a draft and shows it to its instructor; renders its PDF if it has none, or a name has changed',
         access: 'director',
         show: showContract,
-        handle: sendDraft,
+        handle: send,
+    },
+    {
+        route: 'POST /contracts/:id/withdraw',
+        summary: 'Makes a sent contract that is not signed a draft again',
+        access: 'director',
+        show: showContract,
+        write: withdraw,
     },
     {
         route: 'POST /contracts/:id/agree',
-        summary: 'The instructor signs a sent contract',
+        summary: 'The instructor signs a sent contract, which sets their pay from its start month',
         access: 'staff',
         show: showContract,
-        async write(ctx) {
-            const contract = await loadContract(ctx);
-            allow(isOwn(ctx.caller, contract));
-            allow(contract.status === 'sent', 'contract_signed');
-            return changeContract(ctx, contract, {status: 'signed', signedAt: ctx.now}, [ctx.caller.userId]);
-        },
+        write: agree,
     },
 ];

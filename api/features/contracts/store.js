@@ -5,13 +5,15 @@ import {changed, toDirectorsAnd} from '../../gateways/events.js';
 import {allow, isDirector} from '../../http/access.js';
 import {loadMember} from '../members/store.js';
 import {presentContract} from './present.js';
+import {requirePrintable} from './printable.js';
 
-export const isOwn = (caller, contract) => contract.membershipId === caller.membershipId && contract.status !== 'draft';
-
-/** A contract that the caller may read. */
+/** A contract that the caller may read. An instructor knows of a draft only if it was once sent. */
 export const loadContract = async (ctx, id = ctx.params.id) => {
     const contract = await loadRow(ctx, 'contracts', id);
-    allow(isDirector(ctx.caller) || isOwn(ctx.caller, contract));
+    if (!isDirector(ctx.caller)) {
+        allow(contract.membershipId === ctx.caller.membershipId);
+        allow(contract.status !== 'draft', 'contract_withdrawn');
+    }
     return contract;
 };
 
@@ -34,7 +36,7 @@ export const contentOf = async (ctx, fields) => {
         .select(['a.name as academyName', 'u.displayName as directorName'])
         .where('a.id', '=', ctx.caller.academyId)
         .executeTakeFirstOrThrow();
-    return {
+    const content = {
         membershipId,
         startDate,
         endDate,
@@ -47,6 +49,22 @@ export const contentOf = async (ctx, fields) => {
         ...employer,
         instructorName: member.displayName,
     };
+    requirePrintable(content);
+    return content;
+};
+
+/** What `edits` and the parties' present names change in a draft, or null. A change discards its PDF. */
+export const revisionOf = async (ctx, draft, edits) => {
+    const content = await contentOf(ctx, {...draft, ...edits});
+    const isSame = Object.keys(content).every((column) => content[column] === draft[column]);
+    return isSame ? null : {...content, version: draft.version + 1, pdfId: null};
+};
+
+/** A contract as it is `stored`, and as it is to be printed: a draft takes the parties' present names. */
+export const loadForPrint = async (ctx) => {
+    const stored = await loadContract(ctx);
+    const revision = stored.status === 'draft' ? await revisionOf(ctx, stored) : null;
+    return {stored, revision, contract: {...stored, ...revision}};
 };
 
 export const announce = ({emit, caller}, userIds = []) =>

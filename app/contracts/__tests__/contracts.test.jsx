@@ -1,11 +1,11 @@
 import {readFileSync} from 'node:fs';
 import {screen, waitFor} from '@testing-library/react-native';
 import {printToFileAsync} from 'expo-print';
-import {shareAsync} from 'expo-sharing';
 import {Platform} from 'react-native';
 import {draftContract, sendContract} from '@/testing/contracts';
-import {goTo, launch, press, setUpApp, type} from '@/testing/jest/app';
-import {File, pathOf, plantFile} from '@/testing/jest/fileSystem';
+import {goTo, launch, pick, press, setUpApp, type} from '@/testing/jest/app';
+import {File, pathOf, plantFile, plantOutside, systemViewer} from '@/testing/jest/fileSystem';
+import {payHourly} from '@/testing/work';
 
 jest.mock('expo-print', () => ({printToFileAsync: jest.fn()}));
 
@@ -15,7 +15,9 @@ const world = setUpApp();
 
 beforeEach(() => {
     jest.clearAllMocks();
-    printToFileAsync.mockImplementation(async () => ({uri: plantFile(PRINTED)}));
+    // As Expo Go leaves it.
+    const plant = Platform.OS === 'android' ? plantOutside : plantFile;
+    printToFileAsync.mockImplementation(async () => ({uri: plant(PRINTED)}));
 });
 
 it('should print a new contract on the phone, store its PDF and send it', async () => {
@@ -108,9 +110,9 @@ it('should let the instructor open the PDF and agree', async () => {
     await goTo('Contracts');
     await press(/^15,000 won an hour/);
     await press('Open PDF');
-    await waitFor(() => expect(shareAsync).toHaveBeenCalled());
-    const [[shared]] = shareAsync.mock.calls;
-    expect(shared).toMatch(/근로계약서 Teacher Lee 2027-03-02\.pdf$/);
+    await waitFor(() => expect(systemViewer).toHaveBeenCalled());
+    const [[shared]] = systemViewer.mock.calls;
+    expect(pathOf(shared)).toMatch(/근로계약서 Teacher Lee 2027-03-02\.pdf$/);
     expect(readFileSync(pathOf(shared)).equals(await instructor.get(pdfUrl))).toBe(true);
 
     await press('Agree');
@@ -131,4 +133,29 @@ it('should let a removed instructor read a contract but not agree', async () => 
     expect(await screen.findByText('근무 장소: 본원 3층')).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Open PDF'})).toBeOnTheScreen();
     expect(screen.queryByRole('button', {name: 'Agree'})).toBeNull();
+});
+
+it('should fill in the pay of the start date, until an amount is typed', async () => {
+    const {director, instructor} = world;
+    await payHourly(director, instructor, 15000);
+    await payHourly(director, instructor, 18000, {payFrom: '2027-05'});
+    await launch(director);
+    await goTo('ContractEditor', {membershipId: instructor.membership.id});
+    expect(await screen.findByLabelText('Amount (won)')).toHaveDisplayValue('15,000');
+    await pick('Start date', '2027-05-03');
+    expect(screen.getByLabelText('Amount (won)')).toHaveDisplayValue('18,000');
+    await type('Amount (won)', '19,000');
+    await pick('Start date', '2027-04-01');
+    expect(screen.getByLabelText('Amount (won)')).toHaveDisplayValue('19,000');
+});
+
+it('should withdraw a sent contract to a draft', async () => {
+    const {id} = await sendContract(world.director, world.instructor);
+    await launch(world.director);
+    await goTo('ContractDetail', {contractId: id});
+    await press('Withdraw');
+    await screen.findByText('Withdraw from Teacher Lee?');
+    await press('Withdraw');
+    expect(await screen.findByRole('button', {name: 'Edit contract'})).toBeOnTheScreen();
+    expect(await world.instructor.all('/contracts')).toEqual([]);
 });

@@ -34,5 +34,6 @@ export default {
     'DELETE /contracts/:id': [DIRECTORS_RECORD, on(draft)],
     'POST /contracts/:id/pdf': [DIRECTORS_RECORD, async (cast) => ({...(await on(draft)(cast)), file: PDF})],
     'POST /contracts/:id/send': [DIRECTORS_RECORD, on(printed)],
+    'POST /contracts/:id/withdraw': [DIRECTORS_RECORD, on(sent)],
     'POST /contracts/:id/agree': [OWNERS_STEP, on(sent)],
 };

@@ -4,6 +4,7 @@ import {createAcademy, joinWithCode, seoulIso, signUpDirector} from '../../../..
 import {backendFor} from '../../../../testing/backend.js';
 import {draftContract, sendContract} from '../../../../testing/contracts.js';
 import {listen} from '../../../../testing/socket.js';
+import {payHourly} from '../../../../testing/work.js';
 
 const setUp = async (t) => {
     const backend = await backendFor(t);
@@ -18,7 +19,7 @@ test('should go from draft to sent to signed, by the instructor alone and once',
     const {backend, director, instructor, colleague, draft, path} = await setUp(t);
     assert.deepEqual([draft.status, draft.pdfUrl, draft.signedAt, draft.weeklyHours], ['draft', null, null, 17.5]);
     assert.deepEqual(await director.get(path), draft);
-    assert.equal(await instructor.refusal('POST', `${path}/agree`), '403 forbidden');
+    assert.equal(await instructor.refusal('POST', `${path}/agree`), '403 contract_withdrawn');
 
     assert.equal((await director.post(`${path}/send`)).status, 'sent');
     for (const other of [director, colleague])
@@ -48,6 +49,7 @@ test('should refuse bad fields, in a new contract and in an edit', async (t) => 
         [{startDate: '2028-03-01'}, '400 end_before_start'],
         [{startDate: '2027-02-30'}, '400 bad_date'],
         [{payAmount: -1}, '400 too_small'],
+        [{payAmount: '0원'}, '400 too_small'],
         [{payType: 'daily'}, '400 invalid'],
         [{weeklyHours: ''}, '400 required'],
         ...[0, -3, 169, 'many'].map((weeklyHours) => [{weeklyHours}, '400 contract_bad_hours']),
@@ -83,7 +85,8 @@ test('should write contracts only for this academy’s instructors who have join
 test('should show a contract and its PDF only to the director and, once sent, to its instructor', async (t) => {
     const {backend, director, instructor, colleague, draft, path} = await setUp(t);
     const {pdfUrl} = await director.post(`${path}/pdf`);
-    for (const address of [path, pdfUrl]) assert.equal(await instructor.refusal('GET', address), '403 forbidden');
+    for (const address of [path, pdfUrl])
+        assert.equal(await instructor.refusal('GET', address), '403 contract_withdrawn');
     assert.deepEqual(await idsOf(instructor), []);
 
     await director.post(`${path}/send`);
@@ -155,4 +158,69 @@ test('should tell the instructor of a sent contract once, and nobody of a draft'
     );
     await other.flush();
     assert.deepEqual(other.messages, [{type: 'ready'}]);
+});
+
+const alertsOf = async (client) =>
+    (await client.all('/notifications')).map(({type, readAt}) => `${type} ${readAt ? 'read' : 'unread'}`);
+
+test('should withdraw an unsigned contract, and take no agreement to what it said before', async (t) => {
+    const {director, instructor, path} = await setUp(t);
+    assert.equal(await director.refusal('POST', `${path}/withdraw`), '409 contract_not_sent');
+    const {version, pdfUrl} = await director.post(`${path}/send`);
+    const withdrawn = await director.post(`${path}/withdraw`);
+    assert.deepEqual([withdrawn.status, withdrawn.sentAt], ['draft', null]);
+    assert.deepEqual(await alertsOf(instructor), ['contract:withdrawn unread', 'contract:sent read']);
+    assert.deepEqual(await idsOf(instructor), []);
+    assert.equal(await instructor.refusal('GET', pdfUrl), '403 contract_withdrawn');
+    assert.equal(await instructor.refusal('POST', `${path}/agree`), '403 contract_withdrawn');
+
+    const resent = await director.post(`${path}/send`);
+    assert.equal(await instructor.refusal('POST', `${path}/agree`, {expected: {version}}), '409 changed');
+    await instructor.post(`${path}/agree`, {expected: {version: resent.version}});
+    assert.deepEqual(await alertsOf(instructor), [
+        'contract:sent read',
+        'contract:withdrawn read',
+        'contract:sent read',
+    ]);
+    assert.equal(await director.refusal('POST', `${path}/withdraw`), '409 contract_signed');
+});
+
+test('should let only one of a withdrawal and an agreement win', async (t) => {
+    const {director, instructor, path} = await setUp(t);
+    await director.post(`${path}/send`);
+    const replies = await Promise.all([
+        director.send('POST', `${path}/withdraw`),
+        instructor.send('POST', `${path}/agree`),
+    ]);
+    const winners = replies.filter(({status}) => status === 200);
+    assert.deepEqual(
+        winners.map(({body}) => body),
+        [await director.get(path)],
+    );
+});
+
+test('should pay a signed contract from its start month, keep a later raise, and tell the director', async (t) => {
+    const {director, instructor} = await setUp(t);
+    await payHourly(director, instructor, 15000);
+    await payHourly(director, instructor, 20000, {payFrom: '2027-09'});
+    const {id} = await sendContract(director, instructor, {startDate: '2027-04-15', payAmount: 18000});
+    await instructor.post(`/contracts/${id}/agree`);
+
+    const rates = [];
+    for (const month of ['2027-03', '2027-04', '2027-09'])
+        rates.push((await director.post('/payroll-runs', {month})).lines[0].payAmount);
+    assert.deepEqual(rates, [15000, 18000, 20000]);
+    const [{type, subjectId, details}] = await director.all('/notifications');
+    assert.deepEqual(
+        [type, subjectId, details],
+        ['contract:agreed', id, {payType: 'hourly', payAmount: 18000, payFrom: '2027-04'}],
+    );
+});
+
+test('should pay no salary for the months before a first contract starts', async (t) => {
+    const {director, instructor} = await setUp(t);
+    const terms = {startDate: '2027-04-01', payType: 'monthly', payAmount: 2_500_000};
+    await instructor.post(`/contracts/${(await sendContract(director, instructor, terms)).id}/agree`);
+    assert.equal((await director.post('/payroll-runs', {month: '2027-03'})).totals.gross, 0);
+    assert.equal((await director.post('/payroll-runs', {month: '2027-04'})).totals.gross, 2_500_000);
 });

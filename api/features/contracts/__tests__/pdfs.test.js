@@ -1,21 +1,27 @@
 import assert from 'node:assert/strict';
-import {readdir} from 'node:fs/promises';
+import {open, readdir, readFile} from 'node:fs/promises';
 import {test} from 'node:test';
+import * as fc from 'fast-check';
 import {createAcademy, hire} from '../../../../testing/academy.js';
 import {backendFor} from '../../../../testing/backend.js';
 import {fileForm} from '../../../../testing/client.js';
 import {draftContract, readPdfPages} from '../../../../testing/contracts.js';
+import {describeCoverage} from '../fonts.js';
+import {COVERAGE_FILE} from '../printable.js';
+import renderContract from '../render.js';
 
 const PRINTED = Buffer.from('%PDF-1.4\n% as printed on a phone\n%%EOF\n');
 
 const setUp = async (t, fields) => {
     const backend = await backendFor(t);
     const {director} = await createAcademy(backend.url);
-    const draft = await draftContract(director, await hire(director, '李瑞娟 (이서연)'), fields);
+    const instructor = await hire(director, '李瑞娟 (이서연)');
+    const draft = await draftContract(director, instructor, fields);
     const path = `/contracts/${draft.id}`;
     return {
         backend,
         director,
+        instructor,
         path,
         pagesOf: async ({pdfUrl}) => readPdfPages(await director.get(pdfUrl)),
         generate: (...request) => director.post(`${path}/pdf`, ...request),
@@ -73,9 +79,53 @@ test('should carry the longest terms across numbered pages without losing a char
     );
 });
 
-test('should spell out characters that the font lacks, and drop invisible ones', async (t) => {
-    const {generate, pagesOf} = await setUp(t, {terms: '간식\t😀 제\u200B공 ☎\uFE0F 汉'});
-    assert.ok((await pagesOf(await generate()))[0].includes('간식 [U+1F600] 제공 ☎ [U+6C49]'));
+test('should print what people type, and drop only what is invisible', async (t) => {
+    const typed = ['월∼금 초․중등 ∙ ㈜ ① ₩ ≒ ✔', 'Nguyễn Łukasz Öztürk Doğan Өлзий 张伟 髙橋 さくら สมชาย'];
+    const {generate, pagesOf} = await setUp(t, {terms: [...typed, '간식\t👍 제\u200B공 ☎\uFE0F'].join('\n')});
+    const [runs] = await pagesOf(await generate());
+    assert.ok(runs.join('').includes([...typed, '간식 👍 제공 ☎'].join('')), runs.join('|'));
+});
+
+test('should refuse a character that no font has at its field, and say where it is', async (t) => {
+    const {director, instructor, path} = await setUp(t);
+    const {body} = await director.send('PATCH', path, {terms: '근무 장소: 본원\n\uF0B7 교재비 지원'});
+    assert.deepEqual(body.error.details.fields, {
+        terms: {code: 'contract_unprintable', character: '\uF0B7', near: '\uF0B7 교재비 지원'},
+    });
+    await instructor.patch('/me', {displayName: '𓀀'});
+    for (const step of ['pdf', 'send'])
+        assert.equal(await director.refusal('POST', `${path}/${step}`), '400 contract_unprintable_name');
+});
+
+test('should list exactly the characters that the fonts have', async () =>
+    assert.ok(describeCoverage() === (await readFile(COVERAGE_FILE, 'utf8')), 'Run node scripts/font-coverage.js'));
+
+test('should render any mix of the characters that it accepts', async () => {
+    const ranges = (await readFile(COVERAGE_FILE, 'utf8')).trim().split('\n');
+    const points = ranges.map((range) => {
+        const [min, max] = range.split('-').map((hex) => parseInt(hex, 16));
+        return fc.integer({min, max});
+    });
+    const property = fc.asyncProperty(
+        fc.array(fc.oneof(...points), {minLength: 300, maxLength: 400}),
+        async (chosen) => {
+            const opening = String.fromCodePoint(...chosen);
+            const bytes = await renderContract({title: 'Sample', opening, clauses: [], closing: 'End', parties: []});
+            assert.ok(readPdfPages(bytes).flat().includes('End'));
+        },
+    );
+    await fc.assert(property, {seed: 1, numRuns: 5, endOnFailure: true});
+});
+
+test('should send with a name that was corrected after the PDF was made', async (t) => {
+    const {director, instructor, generate, pagesOf, countFiles, path} = await setUp(t);
+    const {version} = await generate(fileForm('contract.pdf', PRINTED));
+    await instructor.patch('/me', {displayName: '이서현'});
+
+    const sent = await director.post(`${path}/send`, {expected: {version}});
+    assert.equal(sent.instructorName, '이서현');
+    assert.ok((await pagesOf(sent))[0].includes('이서현'));
+    assert.equal(await countFiles(), 1);
 });
 
 test('should discard the PDF with an edit, and send with one that has the new terms', async (t) => {
@@ -118,11 +168,11 @@ test('should refuse a file that is no PDF, or was printed before an edit, and ke
 test('should neither store nor send a PDF whose draft was edited while it was rendered', async (t) => {
     const {backend, director, countFiles, path} = await setUp(t);
     const {files} = backend.services;
-    const {keep} = files;
+    const {put} = files;
     let payAmount = 20000;
-    t.mock.method(files, 'keep', async (...args) => {
+    t.mock.method(files, 'put', async (...args) => {
         await director.patch(path, {payAmount: (payAmount += 1)});
-        return keep(...args);
+        return put(...args);
     });
 
     for (const action of ['pdf', 'send'])
@@ -141,5 +191,17 @@ test('should leave one file after a repeated request, and none after the draft i
 
     await director.delete(path);
     assert.equal(await director.refusal('GET', path), '404 not_found');
+    assert.equal(await countFiles(), 0);
+});
+
+test('should leave no file behind when the disk is full', async (t) => {
+    const {director, countFiles, path} = await setUp(t);
+    const handle = await open(COVERAGE_FILE);
+    await handle.close();
+    const full = Object.assign(new Error('No space left on device'), {code: 'ENOSPC', syscall: 'fsync'});
+    t.mock.method(Object.getPrototypeOf(handle), 'sync', () => Promise.reject(full));
+
+    for (const [step, form] of [['pdf'], ['pdf', fileForm('contract.pdf', PRINTED)], ['send']])
+        assert.equal(await director.refusal('POST', `${path}/${step}`, form), '507 disk_full');
     assert.equal(await countFiles(), 0);
 });
