@@ -31,22 +31,42 @@ export const amountsOf = (line) => {
     };
 };
 
+const payIn = (rates, month) => {
+    const {payType = null, payAmount = null} = rateIn(rates, month) ?? {};
+    return {payType, payAmount};
+};
+
 /** The calculated part of one instructor's line, from their records of the month and all their rates. */
 export const calculateLine = (month, records, rates) => {
-    const {payType = null, payAmount = null} = rateIn(rates, month) ?? {};
     const approved = records.filter((record) => record.approved);
     return {
-        payType,
-        payAmount,
+        ...payIn(rates, month),
         minutes: approved.reduce((sum, record) => sum + workedMinutes(record), 0),
         excludedRecords: records.length - approved.length,
     };
 };
 
+export const hasSamePay = (one, other) => one.payType === other.payType && one.payAmount === other.payAmount;
+
+/** A line with a new calculated part. An adjustment was made against one pay, and does not carry over to another. */
+export const recalculateLine = (line, calculated) => ({
+    ...line,
+    ...calculated,
+    ...(line.adjustment !== 0 && !hasSamePay(line, calculated) && {adjustment: 0, droppedAdjustment: line.adjustment}),
+});
+
+/** The pay that now holds in a finalized line's month, with its difference in gross. Null where that is none. */
+export const laterPayOf = (line, month, rates) => {
+    const pay = payIn(rates, month);
+    const difference = calculatedGross({...line, ...pay}) - calculatedGross(line);
+    return difference ? {...pay, difference} : null;
+};
+
 /** The entered part of a line after an edit. Null `deductions` follow gross again. */
 export const editLine = (line, {gross, deductions, note}) => {
+    if (gross !== undefined && !line.payType) throw refusalAt('gross', 'gross_needs_pay');
     const entered = {
-        adjustment: gross === undefined ? line.adjustment : gross - calculatedGross(line),
+        ...(gross !== undefined && {adjustment: gross - calculatedGross(line), droppedAdjustment: 0}),
         typedDeductions: deductions === undefined ? line.typedDeductions : deductions,
         note: note === undefined ? line.note : (note ?? ''),
     };

@@ -1,4 +1,5 @@
-import {addApproved, payHourly, worked, workFebruary} from '../testing/work.js';
+import {readSheet} from 'read-excel-file/node';
+import {addApproved, worked, workFebruary} from '../testing/work.js';
 import {button, checkbox, expect, expectAccessible, field, fillIn, group, tab, test, text} from './support/fixtures.js';
 
 const REFUSED = {expectedErrors: /status of 40[09]/};
@@ -14,6 +15,12 @@ const calculateFebruary = async (page) => {
 const finalize = async (page) => {
     await button(page, 'Finalize all').click();
     await button(page, 'Finalize').click();
+};
+
+const exportGross = async (page) => {
+    const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Excel file').click()]);
+    const [headings, row] = await readSheet(await download.path());
+    return row[headings.indexOf('Gross pay')];
 };
 
 test('should run a month’s payroll, from its totals to the instructor’s statement', async ({academy, open}) => {
@@ -38,6 +45,7 @@ test('should run a month’s payroll, from its totals to the instructor’s stat
         await field(director, 'Deductions').clear();
         await button(director, 'Save').click();
         await expect(line).toContainText('Net pay193,400 won');
+        expect(await exportGross(director)).toBe(200_000);
     });
 
     await test.step('recalculating adds newly approved hours and keeps the edit', async () => {
@@ -47,6 +55,7 @@ test('should run a month’s payroll, from its totals to the instructor’s stat
         await button(director, 'Back').click();
         await button(director, 'Recalculate').click();
         await expect(line).toContainText('Gross pay230,000 won');
+        expect(await exportGross(director)).toBe(230_000);
     });
 
     await test.step('the statement shows only while the month is finalized', async () => {
@@ -81,7 +90,14 @@ test('should lead to the missing pay, and show a later record as unpaid', async 
 
     await button(page, 'Set pay').click();
     await expect(button(page, 'All records')).toBeVisible();
-    await payHourly(director, instructor, 15_000);
+    await button(page, 'Set pay').click();
+    await fillIn(page, {'Amount (won)': '150,000'});
+    await button(page, 'Save').click();
+    await button(page, 'Correct pay: From the start').click();
+    await fillIn(page, {'Amount (won)': '15,000'});
+    await expectAccessible(page);
+    await button(page, 'Save').click();
+    await expect(text(page, '15,000 won an hour')).toBeVisible();
     await button(page, 'Back').click();
     await button(page, 'Recalculate').click();
     await expect(group(page, 'Teacher Lee')).toContainText('Gross pay32,500 won');

@@ -7,6 +7,8 @@ import {formatWon} from '@/helpers/format';
 import {formatMinutes} from '../work/formatMinutes';
 import Amounts from './Amounts';
 
+export const formatDifference = (amount) => `${amount > 0 ? '+' : '−'}${formatWon(Math.abs(amount))}`;
+
 /** How a line's net pay comes about. The director and the instructor see the same. */
 const Breakdown = ({line}) => {
     const {t} = useTranslation();
@@ -21,12 +23,7 @@ const Breakdown = ({line}) => {
                 </>
             )}
             {payType === 'monthly' && <Fact label={t('payroll.monthlyPay')} value={formatWon(calculatedGross)} />}
-            {adjustment !== 0 && (
-                <Fact
-                    label={t('payroll.adjustment')}
-                    value={`${adjustment > 0 ? '+' : '−'}${formatWon(Math.abs(adjustment))}`}
-                />
-            )}
+            {adjustment !== 0 && <Fact label={t('payroll.adjustment')} value={formatDifference(adjustment)} />}
             <Amounts
                 amounts={line}
                 deductionsLabel={t(deductionsTyped ? 'payroll.typedDeductions' : 'payroll.withholding')}

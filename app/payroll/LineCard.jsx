@@ -9,18 +9,21 @@ import Column from '@/components/Column';
 import Notice from '@/components/Notice';
 import Row from '@/components/Row';
 import {lacksPay} from '@/domain/pay';
+import {useNames} from '@/stores/members';
 import Breakdown from './Breakdown';
+import LineNotes from './LineNotes';
 
 /** Without `onEdit` the line is final. */
 const LineCard = ({line, onEdit}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
-    const {displayName: name, membershipId, excludedRecords} = line;
+    const {displayName, membershipId, excludedRecords} = line;
+    const name = useNames()(membershipId) || displayName;
 
     return (
         <Card role="group" aria-label={name}>
             <Row gap="gap">
-                <Avatar name={name} />
+                <Avatar name={displayName} />
                 <Column fills gap="none">
                     <AppText variant="strong">{name}</AppText>
                     {excludedRecords > 0 && (
@@ -44,12 +47,13 @@ const LineCard = ({line, onEdit}) => {
                     <Row>
                         <Button
                             isCompact
-                            label={t('payroll.setPay')}
+                            label={t('pay.set')}
                             onPress={() => navigation.navigate('InstructorDetail', {membershipId})}
                         />
                     </Row>
                 </Notice>
             )}
+            <LineNotes line={line} isDraft={Boolean(onEdit)} />
             <Breakdown line={line} />
         </Card>
     );

@@ -3,11 +3,12 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import Fact from '@/components/Fact';
 import FormField from '@/components/FormField';
+import Notice from '@/components/Notice';
 import Sheet from '@/components/Sheet';
 import SubmitButton from '@/components/SubmitButton';
 import {payLineInput} from '@/domain/inputs/payroll';
 import {afterDeductions} from '@/domain/pay';
-import {formatWon} from '@/helpers/format';
+import {formatError, formatWon} from '@/helpers/format';
 import {useRecordForm} from '@/helpers/useRecordForm';
 import {updatePayLine} from '@/stores/payroll';
 
@@ -33,13 +34,17 @@ const LineSheet = ({line, onClose}) => {
 
     return (
         <Sheet title={line.displayName} form={form} onClose={onClose} footer={<SubmitButton form={form} />}>
-            <FormField
-                form={form}
-                name="gross"
-                kind="number"
-                label={t('payroll.gross')}
-                hint={t('payroll.grossHint', {amount: formatWon(line.calculatedGross)})}
-            />
+            {line.payType ? (
+                <FormField
+                    form={form}
+                    name="gross"
+                    kind="number"
+                    label={t('payroll.gross')}
+                    hint={t('payroll.grossHint', {amount: formatWon(line.calculatedGross)})}
+                />
+            ) : (
+                <Notice message={formatError({code: 'gross_needs_pay'})} />
+            )}
             <FormField
                 form={form}
                 name="deductions"
@@ -49,7 +54,14 @@ const LineSheet = ({line, onClose}) => {
                 placeholder={preview && asTyped(preview.deductions)}
             />
             <Fact isStrong label={t('payroll.net')} value={preview ? formatWon(preview.net) : '–'} />
-            <FormField form={form} name="note" kind="long" label={t('payroll.note')} hint={t('payroll.noteHint')} />
+            <FormField
+                form={form}
+                name="note"
+                kind="long"
+                label={t('payroll.note')}
+                placeholder={t('payroll.noteExample')}
+                hint={t('payroll.noteHint')}
+            />
         </Sheet>
     );
 };

@@ -9,14 +9,14 @@ import {addMonths} from '@/domain/time';
 import {formatMonth} from '@/helpers/format';
 import {useAction} from '@/helpers/useAction';
 import {useToday} from '@/stores/clock';
-import {createRun, useRunOf} from '@/stores/payroll';
+import {createRun, exportRun, useRunOf} from '@/stores/payroll';
 import LineCard from './LineCard';
 import LineSheet from './LineSheet';
 import RunAction from './RunAction';
 import RunSummary from './RunSummary';
 
 const Payroll = () => {
-    const {t} = useTranslation();
+    const {t, i18n} = useTranslation();
     const today = useToday();
     const [chosenMonth, setMonth] = useState(null);
     const month = chosenMonth ?? today.slice(0, 7);
@@ -24,11 +24,24 @@ const Payroll = () => {
     const query = useRunOf(month);
     const run = query.data;
     const [calculate, isCalculating] = useAction((submission) => createRun(month, submission));
+    const [download, isDownloading] = useAction(() => exportRun(run, i18n.language));
 
     return (
         <Screen
             isScrolling={false}
             title={t('payroll.title')}
+            actions={
+                run?.lines.length > 0 && (
+                    <Button
+                        isCompact
+                        variant="plain"
+                        icon="download-outline"
+                        label={t('payroll.export')}
+                        isBusy={isDownloading}
+                        onPress={download}
+                    />
+                )
+            }
             band={<Stepper label={formatMonth(month)} onStep={(step) => setMonth(addMonths(month, step))} />}
             footer={
                 run === null ? (

@@ -27,6 +27,7 @@ const ReopenSheet = ({runId, onClose}) => {
                 name="reason"
                 kind="long"
                 label={t('payroll.reason')}
+                placeholder={t('payroll.reasonExample')}
                 hint={t('payroll.reopenNote')}
             />
         </Sheet>

@@ -2,8 +2,10 @@ import PropTypes from 'prop-types';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '@/components/Button';
-import {formatMonth, formatWon} from '@/helpers/format';
+import Notice from '@/components/Notice';
+import {formatError, formatMonth, formatWon} from '@/helpers/format';
 import {useAction} from '@/helpers/useAction';
+import {useToday} from '@/stores/clock';
 import {confirm} from '@/stores/feedback';
 import {finalizeRun, recalculateRun} from '@/stores/payroll';
 import ReopenSheet from './ReopenSheet';
@@ -11,6 +13,7 @@ import ReopenSheet from './ReopenSheet';
 /** A run's next step: recalculate, finalize or re-open. */
 const RunAction = ({run}) => {
     const {t} = useTranslation();
+    const today = useToday();
     const [isReopening, setIsReopening] = useState(false);
     const [recalculate, isRecalculating] = useAction((submission) => recalculateRun(run.id, submission));
     const [finalize, isFinalizing] = useAction(async (submission) => {
@@ -37,6 +40,7 @@ const RunAction = ({run}) => {
         return (
             <Button icon="refresh" label={t('payroll.recalculate')} isBusy={isRecalculating} onPress={recalculate} />
         );
+    if (run.month > today.slice(0, 7)) return <Notice message={formatError({code: 'month_not_begun'})} />;
     return <Button label={t('payroll.finalizeAll')} isBusy={isFinalizing} onPress={finalize} />;
 };
 

@@ -20,6 +20,7 @@ const RunSummary = ({run}) => {
     const today = useToday();
     const {status, outdatedBy, excludedRecords, unpaidRecords} = run;
     const isDraft = status === 'draft';
+    const repriced = run.lines.filter((line) => line.laterPay);
 
     return (
         <Column>
@@ -44,7 +45,14 @@ const RunSummary = ({run}) => {
                     message={t('payroll.unpaidNote')}
                 />
             )}
-            <Card stripe="accent" role="group" aria-label={t('payroll.total')}>
+            {repriced.length > 0 && (
+                <Notice
+                    tone="warning"
+                    title={t('payroll.repriced', {names: repriced.map((line) => line.displayName).join(', ')})}
+                    message={t('payroll.repricedNote')}
+                />
+            )}
+            <Card role="group" aria-label={t('payroll.total')}>
                 <Row isSpread wraps>
                     <AppText role="heading" aria-level={2} variant="heading">
                         {t('payroll.total')}

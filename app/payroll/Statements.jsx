@@ -1,21 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import AppText from '@/components/AppText';
-import Card from '@/components/Card';
 import EmptyState from '@/components/EmptyState';
 import PagedList from '@/components/PagedList';
 import Screen from '@/components/Screen';
-import {formatMonth} from '@/helpers/format';
 import {useStatements} from '@/stores/payroll';
-import Breakdown from './Breakdown';
+import Statement from './Statement';
 
-const renderStatement = (line) => (
-    <Card role="group" aria-label={formatMonth(line.month)}>
-        <AppText role="heading" aria-level={2} variant="heading">
-            {formatMonth(line.month)}
-        </AppText>
-        <Breakdown line={line} />
-    </Card>
-);
+const renderStatement = (line) => <Statement line={line} />;
 
 const Statements = () => {
     const {t} = useTranslation();

@@ -28,9 +28,9 @@ const BankSheet = ({title, member, onClose}) => {
             <FormField
                 form={form}
                 name="bankAccount"
-                label={t('roster.bankField')}
-                placeholder={t('roster.bankExample')}
-                hint={t('roster.bankHint')}
+                label={t('pay.bankField')}
+                placeholder={t('pay.bankExample')}
+                hint={t('pay.bankHint')}
                 autoComplete="off"
                 autoCorrect={false}
                 selectTextOnFocus

@@ -11,7 +11,7 @@ const OwnPay = ({membershipId}) => {
     const {t} = useTranslation();
     const query = useMember(membershipId);
     return (
-        <Section title={t('roster.pay')}>
+        <Section title={t('pay.title')}>
             <Loaded query={query}>
                 {(member) => (
                     <Card>
@@ -20,7 +20,7 @@ const OwnPay = ({membershipId}) => {
                 )}
             </Loaded>
             <AppText variant="small" tone="muted">
-                {t('roster.ownPayNote')}
+                {t('pay.ownNote')}
             </AppText>
         </Section>
     );

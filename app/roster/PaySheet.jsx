@@ -1,50 +1,71 @@
 import PropTypes from 'prop-types';
-import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import AppText from '@/components/AppText';
+import FormField from '@/components/FormField';
 import Labelled from '@/components/Labelled';
 import Sheet from '@/components/Sheet';
 import Stepper from '@/components/Stepper';
 import SubmitButton from '@/components/SubmitButton';
-import {memberPayInput} from '@/domain/inputs/pay';
+import {rateInput, ratePatchInput} from '@/domain/inputs/pay';
+import {FROM_THE_START} from '@/domain/members';
 import {addMonths} from '@/domain/time';
-import {formatMonth, formatWon} from '@/helpers/format';
+import {formatMonth} from '@/helpers/format';
 import {useRecordForm} from '@/helpers/useRecordForm';
 import {useToday} from '@/stores/clock';
-import {updateMember} from '@/stores/members';
+import {createRate, removeRate, updateRate} from '@/stores/payroll';
+import SheetDelete from '../work/SheetDelete';
 import PayFields, {payValues} from './PayFields';
 
-const PaySheet = ({title, member, onClose}) => {
+const MonthField = ({value, onChange, ...labels}) => (
+    <Labelled {...labels}>
+        <Stepper label={formatMonth(value)} onStep={(step) => onChange(addMonths(value, step))} />
+    </Labelled>
+);
+
+MonthField.propTypes = {value: PropTypes.string.isRequired, onChange: PropTypes.func.isRequired};
+
+/** A pay that holds from the start has no month to choose. */
+const valuesOf = ({fromMonth, ...rate}) => ({...payValues(rate), ...(fromMonth !== FROM_THE_START && {fromMonth})});
+
+/** Corrects the pay entry `rate`, or adds one. */
+const PaySheet = ({title, member, rate, onClose}) => {
     const {t} = useTranslation();
-    const today = useToday();
+    const thisMonth = useToday().slice(0, 7);
     const form = useRecordForm({
-        record: member,
-        valuesOf: (seen) => ({...payValues(seen), payFrom: today.slice(0, 7)}),
-        editSchema: memberPayInput,
-        restsOn: ({payRates}) => ({payRates}),
-        // The three fields make one entry, so all of them go.
-        update: (id, {expected: {payRates}}, submission) =>
-            updateMember(id, {...form.getValues(), expected: {payRates}}, submission),
-        describe: {payRates: (rates) => rates.map((rate) => formatWon(rate.payAmount)).join(' → ')},
-        fieldOf: (path) => (path === 'payRates' ? 'payAmount' : path),
+        record: rate,
+        blank: valuesOf({payType: member.payType, fromMonth: member.payRates.length ? thisMonth : FROM_THE_START}),
+        valuesOf,
+        schema: rateInput,
+        editSchema: ratePatchInput,
+        toInput: (values) => ({...values, membershipId: member.id}),
+        create: createRate,
+        update: updateRate,
+        describe: {payType: (type) => t(`pay.types.${type}`), fromMonth: formatMonth},
         onDone: onClose,
     });
-    const {field, fieldState} = useController({control: form.control, name: 'payFrom'});
 
     return (
         <Sheet title={title} form={form} onClose={onClose} footer={<SubmitButton form={form} />}>
             <PayFields form={form} />
-            {member.payRates.length ? (
-                <Labelled label={t('roster.payFrom')} hint={t('roster.payFromHint')} error={fieldState.error?.message}>
-                    <Stepper
-                        label={formatMonth(field.value)}
-                        onStep={(step) => field.onChange(addMonths(field.value, step))}
-                    />
-                </Labelled>
+            {form.getValues('fromMonth') ? (
+                <FormField
+                    form={form}
+                    name="fromMonth"
+                    as={MonthField}
+                    label={t('pay.from')}
+                    hint={t('pay.fromHint')}
+                />
             ) : (
                 <AppText variant="small" tone="muted">
-                    {t('roster.firstPayHint')}
+                    {t('pay.firstHint')}
                 </AppText>
+            )}
+            {rate && (
+                <SheetDelete
+                    question={t('pay.deleteTitle')}
+                    message={t(rate.id === member.payRates[0]?.id ? 'pay.deleteFirstNote' : 'pay.deleteNote')}
+                    onDelete={(submission) => removeRate(rate.id, onClose, submission)}
+                />
             )}
         </Sheet>
     );
@@ -53,6 +74,7 @@ const PaySheet = ({title, member, onClose}) => {
 PaySheet.propTypes = {
     title: PropTypes.string.isRequired,
     member: PropTypes.object.isRequired,
+    rate: PropTypes.object,
     onClose: PropTypes.func.isRequired,
 };
 

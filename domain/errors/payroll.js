@@ -11,6 +11,11 @@ export default {
         '확정된 정산입니다. 바꾸려면 다시 열어 주세요.',
     ],
     run_not_finalized: [409, 'This payroll is still a draft.', '아직 확정하지 않은 정산입니다.'],
+    month_not_begun: [
+        409,
+        'This month has not begun, so it cannot be finalized yet.',
+        '아직 시작되지 않은 달은 확정할 수 없습니다.',
+    ],
     records_changed: [
         409,
         'Work records changed after this was calculated. Recalculate first.',
@@ -35,6 +40,11 @@ export default {
         409,
         'The deductions of {name} are more than the gross pay. Edit that line.',
         '{name} 선생님의 공제액이 지급액보다 많습니다. 금액을 수정해 주세요.',
+    ],
+    gross_needs_pay: [
+        409,
+        'Set this instructor’s pay and recalculate before you edit the gross pay.',
+        '급여를 등록하고 다시 계산한 뒤에 지급액을 수정할 수 있습니다.',
     ],
     deductions_over_gross: [400, 'Deductions cannot be more than gross pay.', '공제액은 지급액보다 많을 수 없습니다.'],
 };

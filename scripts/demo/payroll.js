@@ -1,16 +1,17 @@
 import {addMonths} from '../../domain/time.js';
 
-/** Sample pay, in the order of the sample instructors. */
+/** Sample pay, in the order of the sample instructors after the first, whose signed contract has set theirs. */
 const PAY = [
-    {payType: 'hourly', payAmount: 25_000},
     {payType: 'monthly', payAmount: 2_800_000},
     {payType: 'hourly', payAmount: 15_000},
     {payType: 'hourly', payAmount: 30_000},
+    ...[2_600_000, 2_400_000, 3_100_000, 1_500_000].map((payAmount) => ({payType: 'monthly', payAmount})),
 ];
 
 /** Last month is finalized, with one adjusted line, and this month is a draft. */
 export const addPayroll = async ({director, instructors, today}) => {
-    for (const [index, pay] of PAY.entries()) await director.patch(`/members/${instructors[index].membership.id}`, pay);
+    for (const [index, pay] of PAY.entries())
+        await director.patch(`/members/${instructors[index + 1].membership.id}`, pay);
 
     const month = today.slice(0, 7);
     const last = await director.post('/payroll-runs', {month: addMonths(month, -1)});

@@ -1,5 +1,5 @@
 import {createHash} from 'node:crypto';
-import {calculateLine} from '../../../domain/pay.js';
+import {calculateLine, hasSamePay, recalculateLine} from '../../../domain/pay.js';
 import {groupBy, insertRows, newId} from '../../db/queries.js';
 import {loadRates} from '../members/store.js';
 import {boundsOf, inMonth} from '../work/store.js';
@@ -50,7 +50,7 @@ export const storeLines = async (db, run, lines) => {
     await insertRows(
         db,
         'pay_lines',
-        lines.map((line) => ({...(before.get(line.membershipId) ?? blank()), ...line})),
+        lines.map((line) => recalculateLine(before.get(line.membershipId) ?? blank(), line)),
     );
 };
 
@@ -61,7 +61,6 @@ export const findChange = async (db, run, lines) => {
     const stored = byMember(lines);
     const pairs = current.lines.map((line) => [line, stored.get(line.membershipId)]);
     if (pairs.length !== lines.length || pairs.some(([, before]) => !before)) return 'staff_changed';
-    return pairs.some(([line, before]) => line.payType !== before.payType || line.payAmount !== before.payAmount)
-        ? 'pay_changed'
-        : null;
+    if (pairs.some(([line, before]) => !hasSamePay(line, before))) return 'pay_changed';
+    return pairs.some(([line, before]) => line.minutes !== before.minutes) ? 'records_changed' : null;
 };

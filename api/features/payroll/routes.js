@@ -1,14 +1,18 @@
 import {Refusal} from '../../../domain/errors/index.js';
 import {listQuery} from '../../../domain/inputs/fields.js';
-import {payLineInput, reopenInput, runInput, runListQuery} from '../../../domain/inputs/payroll.js';
+import {exportQuery, payLineInput, reopenInput, runInput, runListQuery} from '../../../domain/inputs/payroll.js';
 import {amountsOf, editLine, lacksPay} from '../../../domain/pay.js';
+import {runFileName} from '../../../domain/payrollSheet.js';
+import {monthOf} from '../../../domain/time.js';
 import {each, loadRow, newId, paginate, updateRow} from '../../db/queries.js';
 import {changed, toDirectorsAnd, toStaff} from '../../gateways/events.js';
 import {allow} from '../../http/access.js';
+import {notify, settleAlerts} from '../notifications/store.js';
 import {inMonth} from '../work/store.js';
 import {calculateMonth, findChange, storeLines} from './calculate.js';
 import {presentLine, presentRun, presentRunHeader} from './present.js';
 import {loadLines} from './store.js';
+import {workbookOf} from './workbook.js';
 
 const showRun = async (ctx, id) => presentRun(ctx.db, await loadRow(ctx, 'payroll_runs', id));
 
@@ -26,8 +30,8 @@ const loadDraft = async (ctx, id) => {
 
 const announceDraft = ({emit, caller}) => emit(toDirectorsAnd(caller.academyId, [], changed('payroll')));
 
-const requirePayable = async (db, run) => {
-    const lines = await loadLines(db, run);
+const requirePayable = async ({db, now}, run, lines) => {
+    allow(run.month <= monthOf(now), 'month_not_begun');
     const change = await findChange(db, run, lines);
     if (change) throw new Refusal(change);
     for (const line of lines) {
@@ -71,6 +75,18 @@ export default [
         summary: 'A run with its lines, totals and warnings',
         access: 'director',
         handle: (ctx) => showRun(ctx, ctx.params.id),
+    },
+    {
+        route: 'GET /payroll-runs/:id/export',
+        summary: 'A run as an Excel workbook',
+        access: 'director',
+        query: exportQuery,
+        async handle(ctx) {
+            const {language} = ctx.query;
+            const run = await loadRow(ctx, 'payroll_runs', ctx.params.id);
+            const workbook = await workbookOf(run, await loadLines(ctx.db, run), language);
+            ctx.res.attachment(runFileName(run, language)).set('Cache-Control', 'no-store').end(workbook);
+        },
     },
     {
         route: 'POST /payroll-runs',
@@ -120,7 +136,13 @@ export default [
         show: showRun,
         async write(ctx) {
             const run = await loadDraft(ctx, ctx.params.id);
-            await requirePayable(ctx.db, run);
+            const lines = await loadLines(ctx.db, run);
+            await requirePayable(ctx, run, lines);
+            const alert = {academyId: run.academyId, type: 'statement:ready', subjectId: run.id};
+            await notify(
+                ctx,
+                lines.map(({userId}) => ({...alert, userId, details: {month: run.month}})),
+            );
             return setStatus(ctx, run, 'finalized');
         },
     },
@@ -137,6 +159,7 @@ export default [
                 .insertInto('payroll_reopenings')
                 .values({id: newId(), runId: run.id, reason: ctx.body.reason, reopenedAt: ctx.now})
                 .execute();
+            await settleAlerts(ctx, {subjectId: run.id});
             return setStatus(ctx, run, 'draft');
         },
     },

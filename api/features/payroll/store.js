@@ -1,13 +1,13 @@
 import {inMonth} from '../work/store.js';
 
-/** A run's rows, each with its instructor's `displayName`. */
+/** A run's rows, each with its instructor's `userId`, `displayName` and `bankMasked`. */
 export const loadLines = (db, run) =>
     db
         .selectFrom('pay_lines as l')
         .innerJoin('memberships as m', 'm.id', 'l.membershipId')
         .innerJoin('users as u', 'u.id', 'm.userId')
         .selectAll('l')
-        .select('u.displayName')
+        .select(['m.userId', 'm.bankMasked', 'u.displayName'])
         .where('l.runId', '=', run.id)
         .orderBy('u.displayName')
         .orderBy('l.id')

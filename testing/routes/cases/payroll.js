@@ -1,6 +1,6 @@
 import {addApproved, payHourly} from '../../work.js';
 import {DIRECTORS, DIRECTORS_LIST, DIRECTORS_RECORD, EMPTY, kept, PERSONAL_LIST} from '../outcomes.js';
-import {listing, on, plain} from './tools.js';
+import {listing, ofMember, on, plain} from './tools.js';
 import {WORKED} from './work.js';
 
 const run = async ({director, owner}) => {
@@ -11,9 +11,19 @@ const run = async ({director, owner}) => {
 const finalized = async (cast) => cast.director.post(`/payroll-runs/${(await run(cast)).id}/finalize`);
 const lineOf = (make) => async (cast) => (await make(cast)).lines[0];
 
+const PAY = {payType: 'hourly', payAmount: 15000, fromMonth: '2027-03'};
+const rate = (cast) => cast.director.post('/pay-rates', {...PAY, ...ofMember(cast)});
+
 export default {
+    'POST /pay-rates': [DIRECTORS_RECORD, plain((cast) => ({...PAY, ...ofMember(cast)}))],
+    'PATCH /pay-rates/:id': [DIRECTORS_RECORD, on(rate, PAY)],
+    'DELETE /pay-rates/:id': [DIRECTORS_RECORD, on(rate)],
     'GET /payroll-runs': [DIRECTORS_LIST, listing(run, {month: '2027-02'})],
     'GET /payroll-runs/:id': [DIRECTORS_RECORD, on(finalized)],
+    'GET /payroll-runs/:id/export': [
+        DIRECTORS_RECORD,
+        async (cast) => ({...(await on(finalized)(cast)), query: {language: 'en'}}),
+    ],
     'POST /payroll-runs': [DIRECTORS, plain({month: '2027-03'})],
     'POST /payroll-runs/:id/recalculate': [DIRECTORS_RECORD, on(run)],
     'POST /payroll-runs/:id/finalize': [DIRECTORS_RECORD, on(run)],

@@ -61,3 +61,22 @@ test('should show pay, bank and contact details to the member, and to no colleag
     assert.deepEqual(await seenBy(instructor), member);
     assert.deepEqual(await seenBy(colleague), {id, academyId, userId, role, status, joinedAt, displayName});
 });
+
+test('should add, correct and remove each entry, and leave the others', async (t) => {
+    const {director, instructor, path} = await setUp(t);
+    const entry = {membershipId: instructor.membership.id, payType: 'hourly', fromMonth: '2027-03'};
+    const first = await director.post('/pay-rates', {...entry, payAmount: '2,500,000원'});
+    const raise = await director.post('/pay-rates', {...entry, payType: 'monthly', payAmount: 2700000});
+    const slip = await director.post('/pay-rates', {...entry, payAmount: 1, fromMonth: '2027-09'});
+    assert.equal(await director.refusal('POST', '/pay-rates', {...entry, payAmount: 5}), '409 pay_month_taken');
+    assert.equal(await director.refusal('PATCH', `/pay-rates/${slip.id}`, entry), '409 pay_month_taken');
+
+    await director.patch(`/pay-rates/${first.id}`, {payType: 'monthly'});
+    await director.patch(`/pay-rates/${raise.id}`, {fromMonth: '2027-06'});
+    await director.delete(`/pay-rates/${slip.id}`);
+    assert.deepEqual(ratesOf(await director.get(path)), ['0000-01 monthly 2500000', '2027-06 monthly 2700000']);
+
+    await director.delete(`/pay-rates/${first.id}`);
+    const member = await director.get(path);
+    assert.deepEqual([member.payAmount, ratesOf(member)], [null, ['2027-06 monthly 2700000']]);
+});

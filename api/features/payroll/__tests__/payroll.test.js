@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {readSheet} from 'read-excel-file/node';
 import {createAcademy, hire, seoulIso, signUpDirector} from '../../../../testing/academy.js';
 import {backendFor} from '../../../../testing/backend.js';
+import {sendContract} from '../../../../testing/contracts.js';
 import {addApproved, payHourly, worked, workFebruary} from '../../../../testing/work.js';
 
 /** The staff joined in March, so February's run lists only those with records. */
@@ -138,7 +140,7 @@ test('should refuse to finalize, with the cause, until a change is recalculated'
     assert.equal(lineOf(await act('finalize'), colleague).gross, 20_000);
 });
 
-test('should lock a finalized run and the records it paid, and show later ones as unpaid', async (t) => {
+test('should lock a finalized run and the records it paid, and show later ones and a raise as unpaid', async (t) => {
     const {director, instructor, records, path, linePath, act} = await setUp(t);
     const finalized = await act('finalize');
     assert.deepEqual([finalized.finalizedAt, finalized.unpaidRecords], [seoulIso('2027-03-01 08:00'), 1]);
@@ -152,8 +154,13 @@ test('should lock a finalized run and the records it paid, and show later ones a
         assert.equal(await director.refusal(...request), refusal);
 
     await addApproved(director, instructor, worked('2027-02-20', '14:00', '15:00'));
-    await payHourly(director, instructor, 99_000, {payFrom: '2027-01'});
-    assert.deepEqual(await director.get(path), {...finalized, unpaidRecords: 2});
+    await payHourly(director, instructor, 18_000, {payFrom: '2027-01'});
+    const laterPay = {payType: 'hourly', payAmount: 18_000, difference: 30_000};
+    assert.deepEqual(await director.get(path), {
+        ...finalized,
+        unpaidRecords: 2,
+        lines: [{...finalized.lines[0], laterPay}],
+    });
 });
 
 test('should re-open only with a reason, keep each one, and free the records', async (t) => {
@@ -220,4 +227,113 @@ test('should keep runs from instructors and from other academies', async (t) => 
     await stranger.post(`/payroll-runs/${id}/finalize`);
     assert.deepEqual([lines, (await stranger.all('/payroll-runs')).length], [[], 1]);
     assert.ok((await instructor.all('/work-records')).every((record) => !record.paid));
+});
+
+test('should take no gross without a pay, so that setting the pay cannot double it', async (t) => {
+    const {director, colleague, act} = await setUp(t);
+    await addApproved(director, colleague, worked('2027-02-20', '09:00', '19:00'));
+    const linePath = `/pay-lines/${lineOf(await act('recalculate'), colleague).id}`;
+    assert.equal(await director.refusal('PATCH', linePath, {gross: 150_000}), '409 gross_needs_pay');
+
+    await payHourly(director, colleague, 15_000);
+    await act('recalculate');
+    await act('finalize');
+    assert.equal((await colleague.all('/pay-lines'))[0].gross, 150_000);
+});
+
+test('should drop an adjustment when the pay changes under it, and say so until gross is edited', async (t) => {
+    const {director, instructor, path, linePath, act} = await setUp(t);
+    const stateOf = ({lines: [line]}) => [line.gross, line.droppedAdjustment];
+    await director.patch(linePath, {gross: 180_000});
+    await payHourly(director, instructor, 18_000, {payFrom: '2027-02'});
+    assert.deepEqual(stateOf(await act('recalculate')), [180_000, 30_000]);
+    assert.deepEqual(stateOf(await act('recalculate')), [180_000, 30_000]);
+    await director.patch(linePath, {gross: 190_000});
+    assert.deepEqual(stateOf(await director.get(path)), [190_000, 0]);
+});
+
+test('should finalize a month only once it has begun in Seoul', async (t) => {
+    const {backend, director} = await setUp(t);
+    const finalize = `/payroll-runs/${(await director.post('/payroll-runs', {month: '2027-04'})).id}/finalize`;
+    backend.setTime('2027-03-31 23:59');
+    assert.equal(await director.refusal('POST', finalize), '409 month_not_begun');
+    backend.setTime('2027-04-01 00:00');
+    assert.equal((await director.post(finalize)).status, 'finalized');
+});
+
+test('should recount a draft whose minutes were counted with seconds, and leave a finalized run', async (t) => {
+    const {backend, director, path, act} = await setUp(t);
+    const countShort = () =>
+        backend.services.transact([], ({db}) => db.updateTable('pay_lines').set({minutes: 599}).execute());
+    await countShort();
+    assert.equal(await director.refusal('POST', `${path}/finalize`), '409 records_changed');
+    await act('recalculate');
+    await act('finalize');
+    await countShort();
+    const [{gross, laterPay}] = (await director.get(path)).lines;
+    assert.deepEqual([gross, laterPay], [149_750, null]);
+});
+
+test('should say who joined, left or began a contract in mid-month', async (t) => {
+    const {backend, director, instructor, colleague} = await setUp(t);
+    for (const startDate of ['2027-04-01', '2027-04-16'])
+        await instructor.post(`/contracts/${(await sendContract(director, instructor, {startDate})).id}/agree`);
+    await sendContract(director, instructor, {startDate: '2027-04-20'});
+    backend.setTime('2027-04-02 00:00');
+    const newcomer = await hire(director, 'Teacher Choi');
+    backend.setTime('2027-04-29 23:59');
+    await director.delete(`/members/${newcomer.membership.id}`);
+    backend.setTime('2027-04-30 00:00');
+    await director.delete(`/members/${colleague.membership.id}`);
+
+    const run = await director.post('/payroll-runs', {month: '2027-04'});
+    assert.deepEqual(
+        [newcomer, instructor, colleague].map((each) =>
+            lineOf(run, each).midMonth.map(({type, date}) => `${type} ${date}`),
+        ),
+        [['joined 2027-04-02', 'left 2027-04-29'], ['contract 2027-04-16'], []],
+    );
+});
+
+test('should tell each instructor of their statement, until the run is re-opened', async (t) => {
+    const {instructor, colleague, run, act} = await setUp(t);
+    await act('finalize');
+    const [{type, subjectId, details, readAt}] = await instructor.all('/notifications');
+    assert.deepEqual([type, subjectId, details, readAt], ['statement:ready', run.id, {month: '2027-02'}, null]);
+    assert.deepEqual(await colleague.all('/notifications'), []);
+    await act('reopen', {reason: 'A record was missing'});
+    assert.ok((await instructor.all('/notifications'))[0].readAt);
+});
+
+test('should export a run with amounts as numbers and users’ text as text', async (t) => {
+    const {director, instructor, path, linePath, act} = await setUp(t);
+    await instructor.patch('/me', {displayName: '=1+1'});
+    await director.patch(`/members/${instructor.membership.id}`, {bankAccount: '신한 110-987-654321 (2월부터)'});
+    const download = async (query = '') => {
+        const {headers, body} = await director.send('GET', `${path}/export${query}`);
+        return {name: decodeURIComponent(headers.get('content-disposition')), rows: await readSheet(body)};
+    };
+    for (const note of ['3-1', '01012345678', '@SUM(A1)', '<b>주휴수당</b> & "식대",\n포함 😀']) {
+        await director.patch(linePath, {gross: 200_000, note});
+        assert.deepEqual((await download()).rows.slice(1), [
+            [
+                '=1+1',
+                '시급',
+                15_000,
+                10,
+                150_000,
+                50_000,
+                200_000,
+                6600,
+                193_400,
+                '신한 ***-***-**4321 (2월부터)',
+                note,
+            ],
+            ['합계', null, null, null, 150_000, 50_000, 200_000, 6600, 193_400, null, null],
+        ]);
+    }
+    assert.match((await download()).name, /2027-02 급여대장 \(확정 전\)\.xlsx/);
+    await act('finalize');
+    const {name, rows} = await download('?language=en');
+    assert.deepEqual([name, rows[0][0]], ['attachment; filename="2027-02 Payroll.xlsx"', 'Name']);
 });
