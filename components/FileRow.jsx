@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import {SIZE, SPACE} from '@/constants/tokens';
 import {formatSize} from '@/helpers/format';
 import {useAction} from '@/helpers/useAction';
-import {openFile} from '@/stores/files';
+import {CAN_SHARE_FILES, openFile, shareFile} from '@/stores/files';
 import {useUploadProgress} from '@/stores/outbox';
 import AppText from './AppText';
 import Column from './Column';
@@ -18,6 +18,7 @@ import Thumbnail from './Thumbnail';
 const FileRow = ({file, isQueued = false, onPress, onRemove}) => {
     const {t} = useTranslation();
     const [open, isOpening] = useAction(() => openFile(file));
+    const [share, isSharing] = useAction(() => shareFile(file));
     const progress = useUploadProgress(file.id);
     return (
         <Row gap="none">
@@ -28,11 +29,19 @@ const FileRow = ({file, isQueued = false, onPress, onRemove}) => {
                         {file.name}
                     </AppText>
                     <AppText variant="caption" tone="muted">
-                        {isOpening ? t('common.loading') : formatSize(file.sizeBytes)}
+                        {isOpening || isSharing ? t('common.loading') : formatSize(file.sizeBytes)}
                     </AppText>
                     {isQueued && <ProgressBar label={file.name} fraction={file.attachment ? 1 : (progress ?? 0)} />}
                 </Column>
             </Tap>
+            {CAN_SHARE_FILES && !onRemove && (
+                <IconButton
+                    icon="share-outline"
+                    tone="muted"
+                    label={t('common.shareFile', {name: file.name})}
+                    onPress={share}
+                />
+            )}
             {onRemove && (
                 <IconButton
                     icon="close-circle"

@@ -28,7 +28,7 @@ const TaskMark = ({taskId, title, subItemId, label, checked, isEditable}) => {
             value={queued ?? checked}
             isDisabled={!isEditable}
             trailing={clock}
-            onChange={(value) => (subItemId ? queueCheck(task, subItemId, value) : value && queueComplete(task))}
+            onChange={(value) => (subItemId ? queueCheck(task, subItemId, value) : queueComplete(task, value))}
         />
     );
 };

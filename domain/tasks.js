@@ -2,8 +2,9 @@
  * The task status flow. Each step returns the fields that change, or throws a Refusal.
  * `at` is when the assignee took the step, as `madeAtOf` gives it.
  */
+import {agrees} from './changes.js';
 import {Refusal, refusalAt} from './errors/index.js';
-import {toMillis} from './time.js';
+import {addDays, dateOf, endOfDay, HOUR, toMillis} from './time.js';
 
 export const TASK_STATUSES = ['todo', 'done', 'submitted', 'redo', 'accepted'];
 /** The task can be checked, edited and reported. */
@@ -20,6 +21,8 @@ const isCheckedOff = ({status, needs}) => status === 'done' && needs === 'check'
 /** The assignee still has something to do. A check-only task is finished at done. */
 export const isUnfinished = (task) => isOpen(task) && !isCheckedOff(task);
 export const isOverdue = (task, now) => isUnfinished(task) && toMillis(now) > toMillis(task.dueAt);
+
+export const uncheckedOf = (task) => task.subItems.filter((item) => !item.checked);
 
 /** Nothing is checked or written, so moving or withdrawing it loses nobody's work. */
 export const isUntouched = (task) =>
@@ -83,12 +86,23 @@ export const submit = (task, at) => {
     };
 };
 
+export const requireEvidence = (task, attachments) => {
+    if (task.needs === 'photo' && !attachments.some((file) => file.kind === 'image'))
+        throw refusalAt('attachmentIds', 'photo_required');
+};
+
 export const decide = (task, {result, comment, dueAt}, now) => {
     if (task.status !== 'submitted') throw new Refusal('already_reviewed');
     return result === 'accepted'
         ? {status: 'accepted'}
         : {status: 'redo', redoComment: comment, dueAt: dueAt ?? task.dueAt, redoAt: now, seenAt: null};
 };
+
+const TOO_NEAR_FOR_REDO = 3 * HOUR;
+
+/** What to propose with a redo: the end of the next day where the deadline is near or past, and else null. */
+export const deadlineForRedo = (task, now) =>
+    toMillis(task.dueAt) - toMillis(now) < TOO_NEAR_FOR_REDO ? endOfDay(addDays(dateOf(now), 1)) : null;
 
 export const freshSubItems = (taskId, texts, newId) =>
     texts.map((text, order) => ({id: newId(), taskId, text, checked: false, order}));
@@ -125,17 +139,8 @@ export const edit = (task, {subItems, ...fields}, {newId, now}) => {
         ...fields,
         ...(subItems && {subItems: mergeSubItems(task, subItems, newId)}),
         ...(isReassigned && {needsReassignment: false, assignedAt: now, finishedAt: null, firstDueAt: null}),
-        seenAt: null,
     };
-    if (task.status === 'redo') return changes;
-    return {...changes, ...statusAfterEdit(task, {...task, ...changes}, hasNewWork, now)};
-};
-
-/** The history, with each submission's `report` and each decision's `comment`. */
-export const timelineOf = ({history, reports}) => {
-    let round = -1;
-    return history.map((entry) => {
-        if (entry.status === 'submitted') return {...entry, report: reports[++round]};
-        return UNREPORTED_STATUSES.includes(entry.status) ? entry : {...entry, comment: reports[round]?.reviewComment};
-    });
+    if (agrees(changes, task)) return {};
+    const status = task.status !== 'redo' && statusAfterEdit(task, {...task, ...changes}, hasNewWork, now);
+    return {...changes, ...status, seenAt: null};
 };

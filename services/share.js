@@ -1,7 +1,9 @@
 import {setStringAsync} from 'expo-clipboard';
-import {Share} from 'react-native';
+import {Linking, Share} from 'react-native';
 
 export const copyText = (text) => setStringAsync(text);
+
+export const openLink = (url) => Linking.openURL(url);
 
 /** Whether a share sheet opened. Where the browser has none, the text is copied instead. */
 export const shareText = (message) =>

@@ -1,151 +1,165 @@
-/** A report from its first letter until it is queued. A draft is an outbox item that is not sent. */
-import {Refusal} from '@/domain/errors';
+/** A report or a comment, by its `type`, from its first letter until it is queued. A draft is an outbox item that is not sent. */
 import {checkInput} from '@/domain/inputs/check';
-import {reportInput} from '@/domain/inputs/tasks';
+import {commentInput, reportInput} from '@/domain/inputs/tasks';
 import {LIMITS} from '@/domain/limits';
-import {isOpen} from '@/domain/tasks';
+import {isOpen, requireEvidence} from '@/domain/tasks';
 import {isRefusal} from '@/services/failure';
 import {newId} from '@/services/ids';
-import {keepPicked, pick, takeStranded} from '@/services/picker';
+import {pick, takeStranded} from '@/services/picker';
 import {fetchTask} from '@/services/tasks';
+import {keepEach} from './attachments';
 import {showFailure} from './feedback';
 import {newItem, queueComplete} from './outbox';
 import {sendQueued} from './outboxSender';
 import {discardFiles, dropItem, findItem, nextSeq, putItem, replaceItem, useOutbox} from './outboxStore';
 
-export {openDeviceSettings} from '@/services/device';
-export {dropItem as discardReport};
+const isDraft = (item) => item.state === 'draft';
 
-const storedDraft = ({items}, taskId) => items.findLast((item) => item.state === 'draft' && item.taskId === taskId);
+const storedDraft = ({items}, taskId, type) =>
+    items.findLast((item) => isDraft(item) && item.taskId === taskId && item.type === type);
 
-/** After a redo, the author's last report is the starting point. */
-const startingPoint = (task) => {
+/** After a redo, the author's last report is the starting point of the next. */
+const startingPoint = (task, type) => {
     const last = task.reports?.at(-1);
-    if (task.status !== 'redo' || last?.authorId !== task.assigneeId) return {memo: '', files: []};
+    if (type !== 'report' || task.status !== 'redo' || last?.authorId !== task.assigneeId) return {memo: '', files: []};
     return {memo: last.memo, files: last.attachments.map((attachment) => ({...attachment, attachment}))};
 };
 
-const draftOf = (task) =>
-    storedDraft(useOutbox.getState(), task.id) ??
-    newItem(task, {type: 'report', state: 'draft', ...startingPoint(task)});
+const draftOf = (task, type) =>
+    storedDraft(useOutbox.getState(), task.id, type) ??
+    newItem(task, {type, state: 'draft', ...startingPoint(task, type)});
 
-export const useDraft = (task) => useOutbox((state) => storedDraft(state, task.id)) ?? startingPoint(task);
+export const useDraft = (task, type) =>
+    useOutbox((state) => storedDraft(state, task.id, type)) ?? startingPoint(task, type);
 
-export const setMemo = (task, memo) => putItem({...draftOf(task), memo}).catch(showFailure);
+export const isBlank = ({memo, files}) => !memo.trim() && !files.length;
 
-export const removeFile = async (task, file) => {
-    const draft = draftOf(task);
+export const setMemo = (task, type, memo) => putItem({...draftOf(task, type), memo}).catch(showFailure);
+
+export const clearDraft = (task, type) => dropItem(draftOf(task, type)).catch(showFailure);
+
+export const removeFile = async (task, type, file) => {
+    const draft = draftOf(task, type);
     await putItem({...draft, files: draft.files.filter(({id}) => id !== file.id)});
     await discardFiles([file]);
 };
 
-const roomIn = (task) => LIMITS.attachments - draftOf(task).files.length;
+const roomIn = (task, type) => LIMITS.attachments - draftOf(task, type).files.length;
 
-/** Keeps every file of the promised `picked` that it can, and then throws why the first of the others failed. */
-const attach = async (task, picked) => {
+const attach = async (task, type, picking) => {
     const {owner} = useOutbox.getState();
-    const failures = [];
-    for (const asset of await picked) {
-        try {
-            if (roomIn(task) <= 0) throw new Refusal('too_many_files', {max: LIMITS.attachments});
-            const file = await keepPicked(asset);
-            if (useOutbox.getState().owner !== owner) return discardFiles([file]);
-            const draft = draftOf(task);
-            await putItem({...draft, files: [...draft.files, file]});
-        } catch (error) {
-            failures.push(error);
-        }
-    }
-    if (failures.length) throw failures[0];
+    await keepEach(await picking, roomIn(task, type), (file) => {
+        if (useOutbox.getState().owner !== owner) return discardFiles([file]);
+        const draft = draftOf(task, type);
+        return putItem({...draft, files: [...draft.files, file]});
+    });
 };
 
-export const attachFrom = (task, source) => {
+export const attachFrom = (task, type, source) => {
     // It becomes the newest draft, which is the one that `resumeAttaching` takes.
-    putItem({...draftOf(task), seq: nextSeq()}).catch(showFailure);
-    return attach(task, pick(source, roomIn(task)));
+    putItem({...draftOf(task, type), seq: nextSeq()}).catch(showFailure);
+    return attach(task, type, pick(source, roomIn(task, type)));
 };
 
-/** Android may close the app to make room for the camera. This attaches the photo after the restart, and calls `onFound(taskId)`. */
+/**
+ * Android may close the app to make room for the camera. This attaches the photo after the restart,
+ * and calls `onFound(taskId, type)`.
+ */
 export const resumeAttaching = async (onFound) => {
-    const draft = useOutbox.getState().items.findLast((item) => item.state === 'draft');
+    const draft = useOutbox.getState().items.findLast(isDraft);
     const assets = await takeStranded();
     if (!assets.length || !draft) return;
-    await attach({id: draft.taskId, title: draft.title}, assets).finally(() => onFound(draft.taskId));
+    const {taskId, title, type} = draft;
+    await attach({id: taskId, title}, type, assets).finally(() => onFound(taskId, type));
 };
 
-/** `task` has the queue laid over it. A todo task is completed first. The report answers only this round. */
-export const submitDraft = async (task) => {
-    const draft = draftOf(task);
-    checkInput(reportInput, {taskId: task.id, memo: draft.memo, attachmentIds: draft.files.map((file) => file.id)});
-    if (task.status === 'todo') queueComplete(task);
+/** Throws what the server would say against the draft. */
+export const checkDraft = (task, type) => {
+    const {memo, files} = draftOf(task, type);
+    const attachmentIds = files.map((file) => file.id);
+    if (type === 'comment') return checkInput(commentInput, {text: memo, attachmentIds});
+    requireEvidence(task, files);
+    return checkInput(reportInput, {taskId: task.id, memo, attachmentIds});
+};
+
+/** A change to the queue holds in memory even when the device cannot store it, so sending goes on either way. */
+const andSend = (storing, taskId) => storing.finally(() => void sendQueued(taskId));
+
+/** `task` has the queue laid over it. A report completes a todo task first, and answers only this round. */
+export const submitDraft = async (task, type) => {
+    checkDraft(task, type);
+    const draft = draftOf(task, type);
+    if (type === 'report' && task.status === 'todo') queueComplete(task);
     // Its id is its Idempotency-Key. A copy of the draft may have been sent before, and the server would ignore a repeat.
-    const report = newItem(task, {
-        type: 'report',
+    const item = newItem(task, {
+        type,
         memo: draft.memo,
         files: draft.files,
-        expected: {reportCount: task.reportCount},
+        ...(type === 'report' && {expected: {reportCount: task.reportCount}}),
     });
-    // The report is queued in memory even when the device cannot store it.
-    await replaceItem(draft, report).finally(() => void sendQueued(task.id));
+    await andSend(replaceItem(draft, item), task.id);
 };
 
-export const retryUpload = async ({id}) => {
-    const item = findItem(id);
-    await putItem({...item, state: 'waiting'}).finally(() => void sendQueued(item.taskId));
-};
+export const retryUpload = ({id, taskId}) =>
+    andSend(putItem({...findItem(id), state: 'waiting', error: undefined}), taskId);
 
-const reasonToGiveUp = async (taskId) => {
+export const discardUnsent = (item) => andSend(dropItem(item), item.taskId);
+
+const takes = (task, type) => (type === 'comment' ? task.status !== 'accepted' : isOpen(task));
+
+const reasonToGiveUp = async ({taskId, type}) => {
     try {
         const task = await fetchTask(taskId);
-        return isOpen(task) ? null : {code: `task_${task.status}`};
+        return takes(task, type) ? null : {code: `task_${task.status}`};
     } catch (error) {
         return isRefusal(error) ? {code: error.code} : null;
     }
 };
 
 const moveToUnsent = (draft, error) =>
-    (draft.memo.trim() || draft.files.length ? putItem({...draft, state: 'refused', error}) : dropItem(draft)).catch(
-        showFailure,
-    );
+    (isBlank(draft) ? dropItem(draft) : putItem({...draft, state: 'refused', error})).catch(showFailure);
 
-/** A draft whose task was deleted or given away has no form to show in, so it moves to Unsent. */
-export const rescueDraft = (taskId, code) => {
-    const draft = storedDraft(useOutbox.getState(), taskId);
-    if (draft) moveToUnsent(draft, {code});
+/** The drafts of a task that was deleted, given away or accepted have no form to show in, so they move to Unsent. */
+export const rescueDraftsOf = (taskId, code) => {
+    for (const item of useOutbox.getState().items)
+        if (isDraft(item) && item.taskId === taskId) moveToUnsent(item, {code});
 };
 
-/** The same for every draft whose task is not among these, and turns out to take no report. */
+/** The same for every draft whose task is not among these, and turns out not to take it. */
 export const rescueDrafts = async (shownTasks) => {
     const isOutOfSight = (item) =>
-        item.state === 'draft' && !shownTasks.some((task) => task.id === item.taskId && isOpen(task));
+        isDraft(item) && !shownTasks.some((task) => task.id === item.taskId && takes(task, item.type));
     for (const draft of useOutbox.getState().items.filter(isOutOfSight)) {
-        const error = await reasonToGiveUp(draft.taskId);
+        const error = await reasonToGiveUp(draft);
         if (error && findItem(draft.id) === draft) await moveToUnsent(draft, error);
     }
 };
 
-const refusedReports = ({items}, taskId) => items.filter((item) => item.state === 'refused' && item.taskId === taskId);
+const refusedOf = ({items}, taskId) => items.filter((item) => item.state === 'refused' && item.taskId === taskId);
 
-export const useHasUnsentReport = (taskId) => useOutbox((state) => refusedReports(state, taskId).length > 0);
+export const useHasUnsent = (taskId) => useOutbox((state) => refusedOf(state, taskId).length > 0);
 
 /**
- * Makes an unsent report its task's draft again, joined with any draft begun since. Its files
- * upload anew, because the server drops uploads that no report took.
+ * Makes an unsent item its task's draft again, joined with any draft begun since. Its files
+ * upload anew, because the server drops uploads that nothing took.
  */
 export const reopenAsDraft = async (item) => {
-    const since = storedDraft(useOutbox.getState(), item.taskId);
+    const since = storedDraft(useOutbox.getState(), item.taskId, item.type);
     const files = [...item.files, ...(since?.files ?? []).filter(({id}) => !item.files.some((file) => file.id === id))];
-    await putItem({
+    const draft = {
         ...item,
         state: 'draft',
         error: undefined,
         seq: nextSeq(),
         memo: [item.memo, since?.memo].filter(Boolean).join('\n'),
         files: files.map((file) => (file.isLocal ? {...file, attachment: undefined, uploadKey: newId()} : file)),
-    });
+    };
+    await andSend(putItem(draft), item.taskId);
     if (since) await dropItem({...since, files: []});
 };
 
-/** For a report form as it opens: what Unsent kept for its task is the draft again. */
-export const resumeDraft = (taskId) =>
-    Promise.all(refusedReports(useOutbox.getState(), taskId).slice(-1).map(reopenAsDraft)).catch(showFailure);
+/** For a report form as it opens: the report that Unsent kept for its task is the draft again. */
+export const resumeDraft = (taskId) => {
+    const kept = refusedOf(useOutbox.getState(), taskId).findLast((item) => item.type === 'report');
+    return kept && reopenAsDraft(kept).catch(showFailure);
+};

@@ -1,10 +1,12 @@
-/** What the instructor does to a task. It shows at once, and is sent when it can be. */
+/** Checks, Complete, reports and comments. Each shows at once, and is sent when it can be. */
 import {useMemo} from 'react';
 import {useShallow} from 'zustand/react/shallow';
-import {checkSubItem, complete, isOpen} from '@/domain/tasks';
+import {checkSubItem, complete, isOpen, reopen} from '@/domain/tasks';
+import {toIso} from '@/domain/time';
 import {newId} from '@/services/ids';
 import {onStoredByOtherTab} from '@/services/otherTabs';
 import {useConfirmed} from './cache';
+import {serverNow} from './clock';
 import {showFailure} from './feedback';
 import {sendQueued, stopSending} from './outboxSender';
 import {isQueued, loadItems, nextSeq, putItem, reloadItem, unloadItems, useOutbox} from './outboxStore';
@@ -33,6 +35,7 @@ export const newItem = (task, fields) => ({
     state: 'waiting',
     taskId: task.id,
     title: task.title,
+    madeAt: toIso(serverNow()),
     ...fields,
 });
 
@@ -46,19 +49,25 @@ const enqueue = (task, fields) => {
 
 export const queueCheck = (task, subItemId, checked) => enqueue(task, {type: 'check', subItemId, checked});
 
-export const queueComplete = (task) => enqueue(task, {type: 'complete'});
+export const queueComplete = (task, checked = true) => enqueue(task, {type: 'complete', checked});
 
-const applyItem = (task, item) => {
+const changesBy = (task, {type, subItemId, checked = true, madeAt}) => {
+    if (type === 'complete') return task.status !== 'redo' && (checked ? complete : reopen)(task, madeAt);
+    return task.subItems.some(({id}) => id === subItemId) && checkSubItem(task, subItemId, checked, madeAt);
+};
+
+const applyItem = (shown, item) => {
+    const task = item.state === 'upload_failed' ? {...shown, failedUpload: item} : shown;
+    if (item.type === 'comment') return {...task, queuedComments: [...(task.queuedComments ?? []), item]};
     if (!isOpen(task)) return task;
     if (item.type === 'report') return {...task, queuedReport: item};
-    if (item.type === 'complete') return task.status === 'redo' ? task : {...task, ...complete(task), isPending: true};
-    if (!task.subItems.some(({id}) => id === item.subItemId)) return task;
-    return {...task, ...checkSubItem(task, item.subItemId, item.checked), isPending: true};
+    const changes = changesBy(task, item);
+    return changes ? {...task, ...changes, isPending: true} : task;
 };
 
 /**
  * The server's newest copy of a task with its queued items laid over it, so that no refresh undoes
- * a check. It gains `isPending` and `queuedReport`.
+ * a check. It gains `isPending`, `queuedReport`, `queuedComments`, and `failedUpload`, the item that is stuck.
  */
 export const overlay = (task, confirmed, items = []) =>
     items.reduce(applyItem, confirmed?.version > task.version ? {...task, ...confirmed} : task);
@@ -74,15 +83,16 @@ export const useLiveTask = (task) => {
 /** The value that is queued for a sub-item, or with no `subItemId` for Complete; otherwise undefined. */
 export const useQueuedMark = (taskId, subItemId) =>
     useOutbox(({items}) => {
-        const mark = items.findLast(
-            (item) => item.taskId === taskId && item.type !== 'report' && item.subItemId === subItemId,
-        );
+        const mark = items.findLast((item) => item.taskId === taskId && !item.files && item.subItemId === subItemId);
         return mark && (mark.checked ?? true);
     });
 
 export const useUploadProgress = (fileId) => useOutbox((state) => state.progress[fileId]);
 
-/** Reports that the server refused, or whose upload gave up. */
+/** The code with which the server, though it can be reached, is putting off a task's items. */
+export const useHold = (taskId) => useOutbox((state) => state.holds[taskId]);
+
+/** Reports and comments that the server refused, or whose upload gave up. */
 export const useUnsentReports = () =>
     useOutbox(useShallow((state) => state.items.filter((item) => ['refused', 'upload_failed'].includes(item.state))));
 

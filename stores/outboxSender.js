@@ -1,19 +1,30 @@
 /** Sends the queue: in order within a task, and each task apart from the others. */
 import {isRefusal, isUnreachable} from '@/services/failure';
 import {isServerReachable} from '@/services/http';
-import {check, complete, report, uploadFile} from '@/services/tasks';
+import {check, comment, complete, report, uploadFile} from '@/services/tasks';
 import {confirmTask} from './cache';
 import {useConnection} from './connection';
 import {showFailure} from './feedback';
-import {dropItem, findItem, isQueued, isStored, putItem, setProgress, useOutbox, whenStored} from './outboxStore';
+import {
+    dropItem,
+    findItem,
+    isQueued,
+    isStored,
+    putItem,
+    setHold,
+    setProgress,
+    useOutbox,
+    whenStored,
+} from './outboxStore';
 import {refreshSoon} from './queries';
+import {showComment} from './tasks';
 
-const SENDERS = {check, complete, report};
+const SENDERS = {check, complete, report, comment};
 const UPLOAD_RETRIES = 3;
 const FIRST_WAIT_MS = 500;
 const LONGEST_WAIT_MS = 30_000;
 
-/** By task id: `{isSending, timer, failures, failedUploads}`. */
+/** By task id: `{sending, timer, failures, failedUploads}`. */
 let lanes = new Map();
 
 const headOf = (taskId) => useOutbox.getState().items.find((item) => item.taskId === taskId && isQueued(item));
@@ -34,9 +45,9 @@ const uploadNext = async (item, file, isWaiting) => {
 const deliver = async (item, isWaiting) => {
     const reply = await SENDERS[item.type](item);
     if (!isWaiting()) return;
-    const task = reply.task ?? reply;
-    // The repeat of a write gives no task once that is gone.
-    if (task.version) await confirmTask(task);
+    const saved = reply.task ?? reply;
+    // The repeat of a write gives only an id once its task is gone.
+    if (saved.version) await (item.type === 'comment' ? showComment : confirmTask)(saved);
     refreshSoon('tasks');
     if (isWaiting()) await dropItem(item);
 };
@@ -45,7 +56,7 @@ const refuse = (item, failure, file) => {
     const error = failure.code === 'changed' ? {code: 'report_outdated'} : failure;
     showFailure(error, item.title);
     refreshSoon('tasks');
-    return item.type === 'report'
+    return item.files
         ? putItem({
               ...item,
               state: 'refused',
@@ -60,15 +71,18 @@ const advance = async (item, lane, isWaiting) => {
     try {
         await (file ? uploadNext(item, file, isWaiting) : deliver(item, isWaiting));
         Object.assign(lane, {failures: 0, failedUploads: 0});
+        setHold(item.taskId, undefined);
         return true;
     } catch (error) {
         const isFailedUpload = file && isWaiting() && (!isUnreachable(error) || (await isServerReachable()));
         const wasSentElsewhere = error.code === 'file_lost' && isWaiting() && !(await isStored(item));
         if (!isWaiting()) return true;
+        const reason = error.status && !isRefusal(error) && !isUnreachable(error) ? error.code : undefined;
+        setHold(item.taskId, reason);
         if (wasSentElsewhere) await dropItem(item);
         else if (isRefusal(error) || error.code === 'file_lost') await refuse(item, error, file);
         else if (isFailedUpload && (lane.failedUploads += 1) > UPLOAD_RETRIES)
-            await putItem({...item, state: 'upload_failed'});
+            await putItem({...item, state: 'upload_failed', error: reason && {code: reason}});
         else return false;
         return true;
     }
@@ -87,23 +101,25 @@ const drain = async (taskId, lane) => {
     }
 };
 
-const sendLane = async (taskId) => {
+const runLane = async (taskId, lane) => {
     const own = lanes;
-    const lane = own.get(taskId) ?? {failures: 0, failedUploads: 0};
-    if (lane.isSending) return;
-    clearTimeout(lane.timer);
-    own.set(taskId, Object.assign(lane, {isSending: true}));
-
     const isDrained = await drain(taskId, lane).catch((error) => showFailure(error));
-    lane.isSending = false;
+    lane.sending = null;
     if (own !== lanes) return;
     if (!isDrained)
         lane.timer = setTimeout(sendLane, Math.min(FIRST_WAIT_MS * 2 ** lane.failures++, LONGEST_WAIT_MS), taskId);
     else if (headOf(taskId)?.state !== 'waiting') own.delete(taskId);
-    else if (useConnection.getState().isOnline) sendLane(taskId);
+    else if (useConnection.getState().isOnline) await sendLane(taskId);
 };
 
-/** Sends what is waiting now, without sitting out any backoff. */
+const sendLane = (taskId) => {
+    if (!lanes.has(taskId)) lanes.set(taskId, {failures: 0, failedUploads: 0});
+    const lane = lanes.get(taskId);
+    clearTimeout(lane.timer);
+    return (lane.sending ??= runLane(taskId, lane));
+};
+
+/** Sends what is waiting now, without sitting out any backoff. Resolves when no more can be sent. */
 export const sendQueued = (taskId) => {
     const taskIds = taskId
         ? [taskId]

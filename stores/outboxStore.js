@@ -1,17 +1,19 @@
 /**
- * The instructor's unsent work, one stored record per item, under its membership:
- * `{id, seq, type, state, taskId, title}` and
+ * Unsent work, one stored record per item, under its membership:
+ * `{id, seq, type, state, taskId, title, madeAt}` and
  * - type `check`: `subItemId, checked`
- * - type `complete`
- * - type `report`: `memo, files, expected?, error?`; a file is `{id, name, kind, sizeBytes, isLocal, uploadKey, attachment?}`
- * `state` is `waiting`, and for a report also `draft`, `upload_failed` or `refused`.
+ * - type `complete`: `checked`, which is false to take Complete back
+ * - type `report` or `comment`: `memo, files, expected?, error?`; a file is
+ *   `{id, name, kind, sizeBytes, isLocal, uploadKey, attachment?}`
+ * `state` is `waiting`, and for a report or a comment also `draft`, `upload_failed` or `refused`.
+ * Version 0.1.0 stored no `madeAt`, and no `checked` with Complete.
  */
 import {create} from 'zustand';
 import {discard} from '@/services/localFiles';
 import {load, loadAll, remove, save} from '@/services/storage';
 
-/** `progress` is per file. */
-const EMPTY = {owner: null, items: [], progress: {}};
+/** `progress` is per file. `holds` has, per task, the code with which the server is putting its items off. */
+const EMPTY = {owner: null, items: [], progress: {}, holds: {}};
 
 export const useOutbox = create(() => EMPTY);
 
@@ -85,3 +87,6 @@ export const dropItem = async (item) => {
 
 export const setProgress = (fileId, fraction) =>
     useOutbox.setState(({progress}) => ({progress: {...progress, [fileId]: fraction}}));
+
+export const setHold = (taskId, code) =>
+    useOutbox.setState((state) => (state.holds[taskId] === code ? state : {holds: {...state.holds, [taskId]: code}}));

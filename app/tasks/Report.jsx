@@ -3,86 +3,84 @@ import PropTypes from 'prop-types';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppText from '@/components/AppText';
+import AttachButtons from '@/components/AttachButtons';
 import Attachments from '@/components/Attachments';
 import Button from '@/components/Button';
+import Card from '@/components/Card';
 import Chip from '@/components/Chip';
 import Column from '@/components/Column';
-import FieldPair from '@/components/FieldPair';
 import Notice from '@/components/Notice';
 import Row from '@/components/Row';
 import Screen from '@/components/Screen';
 import Section from '@/components/Section';
+import SubItemChecks from '@/components/SubItemChecks';
 import TextField from '@/components/TextField';
 import {LIMITS} from '@/domain/limits';
-import {isOpen} from '@/domain/tasks';
+import {isOpen, uncheckedOf} from '@/domain/tasks';
 import {formatError} from '@/helpers/format';
 import {useAction} from '@/helpers/useAction';
-import {attachFrom, openDeviceSettings, removeFile, resumeDraft, setMemo, submitDraft, useDraft} from '@/stores/drafts';
+import {attachFrom, checkDraft, removeFile, resumeDraft, setMemo, submitDraft, useDraft} from '@/stores/drafts';
+import {confirm} from '@/stores/feedback';
 import {useLiveTask} from '@/stores/outbox';
+import RedoNotice from './RedoNotice';
 import TaskLoader from './TaskLoader';
-
-const SOURCES = {camera: 'camera-outline', library: 'images-outline', files: 'attach-outline'};
+import {describeUnchecked} from './unchecked';
 
 const ReportForm = ({task: stored}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const task = useLiveTask(stored);
-    const {memo, files} = useDraft(task);
-    const [memoError, setMemoError] = useState(null);
-    const [fileError, setFileError] = useState(null);
-    const [busySource, setBusySource] = useState(null);
-    const [remove] = useAction((file) => removeFile(task, file));
+    const {memo, files} = useDraft(task, 'report');
+    const [error, setError] = useState(null);
+    const [isPicking, setIsPicking] = useState(false);
+    const [hasChecklist] = useState(uncheckedOf(task).length > 0);
+    const [remove] = useAction((file) => removeFile(task, 'report', file));
+    const isMemoWrong = Boolean(error?.details.fields.memo);
     const takesReport = isOpen(task);
     useEffect(() => {
         if (takesReport) resumeDraft(task.id);
     }, [task.id, takesReport]);
 
     const handleMemo = (text) => {
-        setMemoError(null);
-        setMemo(task, text);
+        setError(null);
+        setMemo(task, 'report', text);
     };
 
-    const attach = async (source) => {
-        setFileError(null);
-        setMemoError(null);
-        setBusySource(source);
-        await attachFrom(task, source).catch(setFileError);
-        setBusySource(null);
+    const handleAttach = (source) => {
+        setError(null);
+        return attachFrom(task, 'report', source);
     };
 
     const [submit, isSubmitting] = useAction(async () => {
         try {
-            await submitDraft(task);
-        } catch (error) {
-            if (error.code === 'invalid_input') return setMemoError(error);
-            navigation.goBack();
-            throw error;
+            checkDraft(task, 'report');
+        } catch (refusal) {
+            return setError(refusal);
         }
-        navigation.goBack();
+        const unchecked = describeUnchecked(task);
+        if (unchecked && !(await confirm({...unchecked, label: t('report.submitAnyway'), variant: 'primary'}))) return;
+        await submitDraft(task, 'report').finally(navigation.goBack);
     });
 
     return (
         <Screen
             title={t('report.title')}
             footer={
-                <Button
-                    label={t('report.submit')}
-                    isBusy={isSubmitting}
-                    isDisabled={Boolean(busySource)}
-                    onPress={submit}
-                />
+                <>
+                    {error && !isMemoWrong && <Notice tone="error" message={formatError(error)} />}
+                    <Button label={t('report.submit')} isBusy={isSubmitting} isDisabled={isPicking} onPress={submit} />
+                </>
             }
         >
             <AppText variant="heading">{task.title}</AppText>
-            {task.status === 'redo' && (
-                <Notice tone="warning" icon="pin" title={t('report.redoComment')} message={task.redoComment} />
-            )}
+            {task.status === 'redo' && <RedoNotice comment={task.redoComment} />}
             <Column gap="small">
                 <TextField
                     kind="long"
                     label={t('report.memo')}
+                    placeholder={t('report.memoExample')}
                     hint={t('report.draftHint')}
-                    error={memoError ? formatError(memoError) : undefined}
+                    error={isMemoWrong ? formatError(error) : undefined}
                     value={memo}
                     onChange={handleMemo}
                 />
@@ -103,42 +101,25 @@ const ReportForm = ({task: stored}) => {
                 title={t('report.attachments')}
                 action={<AppText tone="muted">{`${files.length}/${LIMITS.attachments}`}</AppText>}
             >
-                <FieldPair leastWidth={90}>
-                    {Object.entries(SOURCES).map(([source, icon]) => (
-                        <Button
-                            key={source}
-                            isCompact
-                            variant="secondary"
-                            icon={icon}
-                            label={t(`report.${source}`)}
-                            isBusy={busySource === source}
-                            isDisabled={Boolean(busySource) || files.length >= LIMITS.attachments}
-                            onPress={() => attach(source)}
-                        />
-                    ))}
-                </FieldPair>
-                {fileError && (
-                    <Notice tone="error" message={formatError(fileError)}>
-                        {fileError.code === 'permission_denied' && (
-                            <Row wraps>
-                                <Button
-                                    variant="plain"
-                                    isCompact
-                                    label={t('report.pickFile')}
-                                    onPress={() => attach('files')}
-                                />
-                                <Button
-                                    variant="plain"
-                                    isCompact
-                                    label={t('report.openSettings')}
-                                    onPress={openDeviceSettings}
-                                />
-                            </Row>
-                        )}
-                    </Notice>
+                {task.needs === 'photo' && (
+                    <AppText variant="small" tone="muted">
+                        {t('report.photoHint')}
+                    </AppText>
                 )}
+                <AttachButtons
+                    isFull={files.length >= LIMITS.attachments}
+                    onAttach={handleAttach}
+                    onBusy={setIsPicking}
+                />
                 <Attachments files={files} onRemove={remove} />
             </Section>
+            {hasChecklist && (
+                <Section title={t('tasks.subItems')}>
+                    <Card>
+                        <SubItemChecks task={task} isEditable={takesReport} />
+                    </Card>
+                </Section>
+            )}
         </Screen>
     );
 };

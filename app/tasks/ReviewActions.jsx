@@ -7,45 +7,60 @@ import Button from '@/components/Button';
 import FieldPair from '@/components/FieldPair';
 import {useAction} from '@/helpers/useAction';
 import {useIsOnline} from '@/stores/connection';
-import {reviewReport, useHome} from '@/stores/home';
+import {clearDraft, useDraft} from '@/stores/drafts';
+import {decideOn} from '@/stores/tasks';
 import RedoSheet from './RedoSheet';
 
-const ReviewActions = ({report}) => {
+/** Accept and Request redo. What stands in the comment box goes with either. */
+const ReviewActions = ({task, report}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const isOnline = useIsOnline();
-    const waiting = useHome().data?.toReview.length;
+    const draft = useDraft(task, 'comment');
+    const comment = draft.memo.trim();
     const [isAskingRedo, setIsAskingRedo] = useState(false);
+    const hasUnsentFiles = draft.files.length > 0 || Boolean(task.failedUpload);
+    const obstacle = isOnline ? hasUnsentFiles && 'commentFirst' : 'needsConnection';
 
     const decide = async (decision, submission) => {
-        const taskId = await reviewReport(report, decision, submission);
-        if (!navigation.isFocused()) return;
+        const taskId = await decideOn(report, decision, submission);
+        clearDraft(task, 'comment');
+        const isStillShown = navigation.isFocused() && navigation.getState().routes.at(-1).params.taskId === task.id;
+        if (!isStillShown) return;
         if (taskId) navigation.setParams({taskId});
         else navigation.goBack();
     };
-    const [accept, isAccepting] = useAction((submission) => decide({result: 'accepted'}, submission));
+    const [accept, isAccepting] = useAction((submission) => decide({result: 'accepted', comment}, submission));
 
     return (
         <>
-            {(!isOnline || waiting > 1) && (
-                <AppText variant="small" tone={isOnline ? 'muted' : 'warning'}>
-                    {isOnline ? t('review.remaining', {count: waiting - 1}) : t('review.needsConnection')}
+            {obstacle && (
+                <AppText variant="small" tone="warning">
+                    {t(`review.${obstacle}`)}
                 </AppText>
             )}
             <FieldPair leastWidth={120}>
                 <Button
                     variant="secondary"
                     label={t('review.redo')}
-                    isDisabled={!isOnline || isAccepting}
+                    isDisabled={Boolean(obstacle) || isAccepting}
                     onPress={() => setIsAskingRedo(true)}
                 />
-                <Button label={t('review.accept')} isDisabled={!isOnline} isBusy={isAccepting} onPress={accept} />
+                <Button
+                    label={t(comment ? 'review.acceptWithComment' : 'review.accept')}
+                    // An accepted task would refuse a comment that is still on its way.
+                    isDisabled={Boolean(obstacle || task.queuedComments)}
+                    isBusy={isAccepting}
+                    onPress={accept}
+                />
             </FieldPair>
-            {isAskingRedo && <RedoSheet onSubmit={decide} onClose={() => setIsAskingRedo(false)} />}
+            {isAskingRedo && (
+                <RedoSheet task={task} comment={comment} onSubmit={decide} onClose={() => setIsAskingRedo(false)} />
+            )}
         </>
     );
 };
 
-ReviewActions.propTypes = {report: PropTypes.object.isRequired};
+ReviewActions.propTypes = {task: PropTypes.object.isRequired, report: PropTypes.object.isRequired};
 
 export default ReviewActions;

@@ -3,16 +3,31 @@ import PropTypes from 'prop-types';
 import {useTranslation} from 'react-i18next';
 import IconButton from '@/components/IconButton';
 import {isOpen} from '@/domain/tasks';
+import {dateOf, timeOf} from '@/domain/time';
+import {formatDate} from '@/helpers/format';
 import {useAction} from '@/helpers/useAction';
-import {ask} from '@/stores/feedback';
+import {ask, showBanner} from '@/stores/feedback';
+import {shareText} from '@/stores/files';
+import {useNames} from '@/stores/members';
 import {stopRule} from '@/stores/rules';
-import {deleteTask} from '@/stores/tasks';
+import {useAccount, useIsDirector} from '@/stores/session';
+import {deleteTask, linkTo} from '@/stores/tasks';
 
-/** The director's Edit and Delete. */
+/** Share, and the director's Edit and Delete. */
 const TaskActions = ({task}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
+    const nameOf = useNames();
+    const isDirector = useIsDirector();
+    const {academy} = useAccount();
     const choice = (value) => ({value, label: t(`tasks.delete.${value}`), variant: 'danger'});
+
+    const [share] = useAction(async () => {
+        // It may be read on another day, so it never says "Today".
+        const due = t('tasks.due', {when: `${formatDate(dateOf(task.dueAt))} ${timeOf(task.dueAt)}`});
+        if (!(await shareText([task.title, due, linkTo(task.id, academy.link)].join('\n'))))
+            showBanner({title: t('tasks.linkCopied')});
+    });
 
     const [remove] = useAction(async (scope, submission) => {
         if (scope === 'series') await stopRule(task.recurringRuleId, submission);
@@ -20,9 +35,13 @@ const TaskActions = ({task}) => {
     });
 
     const handleDelete = async () => {
+        const notes = [
+            task.recurringRuleId ? t('tasks.delete.seriesNote') : task.title,
+            task.status === 'submitted' && t('tasks.delete.reportNote', {name: nameOf(task.assigneeId)}),
+        ];
         const scope = await ask({
             title: t('tasks.delete.title'),
-            message: task.recurringRuleId ? t('tasks.delete.seriesNote') : task.title,
+            message: notes.filter(Boolean).join('\n\n'),
             choices: (task.recurringRuleId ? ['day', 'series'] : ['task']).map(choice),
         });
         if (scope) await remove(scope);
@@ -30,14 +49,15 @@ const TaskActions = ({task}) => {
 
     return (
         <>
-            {isOpen(task) && (
+            <IconButton icon="share-outline" label={t('tasks.share')} onPress={share} />
+            {isDirector && isOpen(task) && (
                 <IconButton
                     icon="create-outline"
                     label={t('common.edit')}
                     onPress={() => navigation.navigate('TaskEditor', {taskId: task.id})}
                 />
             )}
-            {task.status !== 'accepted' && (
+            {isDirector && task.status !== 'accepted' && (
                 <IconButton icon="trash-outline" label={t('common.delete')} onPress={handleDelete} />
             )}
         </>

@@ -1,97 +1,100 @@
-import {useNavigation} from '@react-navigation/native';
 import PropTypes from 'prop-types';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppText from '@/components/AppText';
+import Attachments from '@/components/Attachments';
 import Button from '@/components/Button';
 import Card from '@/components/Card';
-import Column from '@/components/Column';
-import FieldPair from '@/components/FieldPair';
-import Notice from '@/components/Notice';
+import LinkedText from '@/components/LinkedText';
 import Screen from '@/components/Screen';
 import Section from '@/components/Section';
-import SettingRow from '@/components/SettingRow';
 import SubItemChecks from '@/components/SubItemChecks';
-import TaskBadges, {useIsOverdue} from '@/components/TaskBadges';
 import {isOpen} from '@/domain/tasks';
-import {formatInstant} from '@/helpers/format';
-import {useToday} from '@/stores/clock';
-import {useNames} from '@/stores/members';
-import {queueComplete, useLiveTask} from '@/stores/outbox';
+import {rescueDraftsOf} from '@/stores/drafts';
+import {useReadAlerts} from '@/stores/notifications';
+import {useLiveTask, useUnsentReports} from '@/stores/outbox';
 import {useAccount, useIsDirector} from '@/stores/session';
-import ReportContent from './ReportContent';
+import {useMarkSeen} from '@/stores/tasks';
+import CommentBox from './CommentBox';
+import LastReport from './LastReport';
+import RedoNotice from './RedoNotice';
 import ReviewActions from './ReviewActions';
+import ReviewStepper from './ReviewStepper';
 import TaskActions from './TaskActions';
+import TaskHead from './TaskHead';
+import TaskLinks from './TaskLinks';
 import TaskLoader from './TaskLoader';
 import Timeline from './Timeline';
-import UnsentReport from './UnsentReport';
+import UnsentItem from './UnsentItem';
+import {useConversation} from './useConversation';
+import WorkActions from './WorkActions';
 
 const TaskPage = ({task: stored}) => {
     const {t} = useTranslation();
-    const navigation = useNavigation();
-    const today = useToday();
-    const nameOf = useNames();
+    const userId = useAccount().user.id;
     const isDirector = useIsDirector();
     const task = useLiveTask(stored);
-    const isLate = useIsOverdue(task);
-    const isWorkable = useAccount().user.id === task.assigneeId && isOpen(task) && !task.queuedReport;
-    const pending = task.status === 'submitted' && task.reports?.find((report) => report.reviewResult === 'pending');
+    const refused = useUnsentReports().filter((item) => item.taskId === task.id && item.state === 'refused');
+    const {endKey, freshCount, showEnd, handleFocusChange} = useConversation(task, userId);
+    useReadAlerts(task.id);
+    useMarkSeen(task.id, userId);
 
-    const workButtons = isWorkable && (
-        <FieldPair leastWidth={120}>
-            {task.status === 'todo' && (
-                <Button variant="secondary" label={t('tasks.complete')} onPress={() => queueComplete(task)} />
+    const isOwn = userId === task.assigneeId;
+    const isAccepted = task.status === 'accepted';
+    const isWorkable = isOwn && isOpen(task) && !task.queuedReport;
+    const report = isOpen(task) ? undefined : task.reports?.findLast(({reviewResult}) => reviewResult !== 'redo');
+    const isReviewing = isDirector && !isAccepted && Boolean(report);
+
+    // The director's own draft goes with the acceptance.
+    useEffect(() => {
+        if (isAccepted && !isDirector) rescueDraftsOf(task.id, 'task_accepted');
+    }, [task.id, isAccepted, isDirector]);
+
+    const footer = !isAccepted && (
+        <>
+            {freshCount > 0 && (
+                <Button
+                    isCompact
+                    variant="plain"
+                    icon="arrow-down"
+                    label={t('comments.fresh', {count: freshCount})}
+                    onPress={showEnd}
+                />
             )}
-            <Button label={t('report.title')} onPress={() => navigation.navigate('Report', {taskId: task.id})} />
-        </FieldPair>
+            <CommentBox task={task} onFocusChange={handleFocusChange} onSend={showEnd} />
+            {isReviewing && <ReviewActions task={task} report={report} />}
+            {isWorkable && <WorkActions task={task} />}
+        </>
     );
 
     return (
         <Screen
             title={t('tasks.detail')}
-            actions={isDirector && <TaskActions task={task} />}
-            footer={isDirector && pending ? <ReviewActions report={pending} /> : workButtons}
+            actions={<TaskActions task={task} />}
+            band={isReviewing && <ReviewStepper place={task.reviewQueue} />}
+            footer={footer}
+            endKey={endKey}
         >
-            <Column gap="small">
-                <AppText variant="title" selectable>
-                    {task.title}
-                </AppText>
-                <AppText variant="small" tone={isLate ? 'error' : 'muted'}>
-                    {`${nameOf(task.assigneeId)} · ${t('tasks.due', {when: formatInstant(task.dueAt, today)})}`}
-                </AppText>
-                <TaskBadges task={task} />
-                {Boolean(task.description) && <AppText selectable>{task.description}</AppText>}
-            </Column>
-            {task.status === 'redo' && (
-                <Notice tone="warning" icon="pin" title={t('report.redoComment')} message={task.redoComment} />
-            )}
-            {task.queuedReport && <UnsentReport item={task.queuedReport} />}
-            {pending && (
-                <Section title={t('report.pending')}>
-                    <ReportContent report={pending} />
+            <TaskHead task={task} isOwn={isOwn} />
+            {task.status === 'redo' && <RedoNotice comment={task.redoComment} />}
+            {refused.concat(task.queuedReport ?? []).map((item) => (
+                <UnsentItem key={item.id} isOnTask item={item} />
+            ))}
+            {report && <LastReport task={task} report={report} />}
+            {Boolean(task.description) && <LinkedText>{task.description}</LinkedText>}
+            {task.attachments?.length > 0 && (
+                <Section title={t('tasks.files')}>
+                    <Attachments files={task.attachments} />
                 </Section>
             )}
             {task.subItems.length > 0 && (
-                <Section title={t('editor.subItems')}>
+                <Section title={t('tasks.subItems')}>
                     <Card>
                         <SubItemChecks task={task} isEditable={isWorkable} />
                     </Card>
                 </Section>
             )}
-            {task.history && <Timeline task={task} shownAbove={pending?.id} />}
-            {task.recurringRuleId && !isDirector && (
-                <SettingRow
-                    icon="repeat"
-                    label={t('tasks.otherDays')}
-                    onPress={() => navigation.popTo('Tabs', {screen: 'Tasks', params: {ruleId: task.recurringRuleId}})}
-                />
-            )}
-            {task.recurringRuleId && isDirector && (
-                <SettingRow
-                    icon="repeat"
-                    label={t('tasks.openRule')}
-                    onPress={() => navigation.navigate('RuleDetail', {ruleId: task.recurringRuleId})}
-                />
-            )}
+            <TaskLinks task={task} />
+            <Timeline task={task} userId={userId} shownAbove={report?.id} />
         </Screen>
     );
 };

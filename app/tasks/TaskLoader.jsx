@@ -4,7 +4,7 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import EmptyState from '@/components/EmptyState';
 import LoadingScreen from '@/components/LoadingScreen';
-import {rescueDraft, useHasUnsentReport} from '@/stores/drafts';
+import {rescueDraftsOf, useHasUnsent} from '@/stores/drafts';
 import {useIsDirector} from '@/stores/session';
 import {useTask} from '@/stores/tasks';
 
@@ -12,8 +12,8 @@ const TaskGone = ({taskId, code}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const isDirector = useIsDirector();
-    const hasReport = useHasUnsentReport(taskId);
-    useEffect(() => rescueDraft(taskId, code), [taskId, code]);
+    const hasUnsent = useHasUnsent(taskId);
+    useEffect(() => rescueDraftsOf(taskId, code), [taskId, code]);
 
     const cause = t(
         code !== 'not_found'
@@ -25,9 +25,9 @@ const TaskGone = ({taskId, code}) => {
     return (
         <EmptyState
             icon="information-circle-outline"
-            message={hasReport ? `${cause} ${t('tasks.gone.reportKept')}` : cause}
+            message={hasUnsent ? `${cause} ${t('tasks.gone.kept')}` : cause}
             actionLabel={t('tasks.gone.openUnsent')}
-            onAction={hasReport ? () => navigation.replace('Unsent') : undefined}
+            onAction={hasUnsent ? () => navigation.replace('Unsent') : undefined}
         />
     );
 };

@@ -1,63 +1,113 @@
 import PropTypes from 'prop-types';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import AppText from '@/components/AppText';
 import Column from '@/components/Column';
 import Icon from '@/components/Icon';
-import Notice from '@/components/Notice';
+import Row from '@/components/Row';
 import Section from '@/components/Section';
 import {STATUS_LOOK} from '@/components/TaskBadges';
 import {SPACE} from '@/constants/tokens';
-import {useStyles} from '@/context/theme';
-import {timelineOf} from '@/domain/tasks';
+import {timelineOf} from '@/domain/taskTimeline';
 import {formatInstant} from '@/helpers/format';
 import {useToday} from '@/stores/clock';
 import {useNames} from '@/stores/members';
-import ReportContent from './ReportContent';
+import {useHold} from '@/stores/outbox';
+import CommentBubble from './CommentBubble';
+import {formatMade} from './formatMade';
+import ReportCard from './ReportCard';
+import UnsentItem from './UnsentItem';
 
-/** Every change of status, with each round's report and decision in its place. */
-const Timeline = ({task, shownAbove}) => {
+const LOOKS = {
+    ...STATUS_LOOK,
+    created: {tone: 'muted', icon: 'add-circle-outline'},
+    todo: {tone: 'muted', icon: 'arrow-undo-outline'},
+    reassigned: {tone: 'muted', icon: 'swap-horizontal'},
+    deadline: {tone: 'muted', icon: 'calendar-outline'},
+};
+
+/** All that happened to a task and was said about it, with the comments that are still on their way at its end. */
+const Timeline = ({task, userId, shownAbove}) => {
     const {t} = useTranslation();
-    const styles = useStyles(makeStyles);
     const today = useToday();
     const nameOf = useNames();
-    const entries = timelineOf(task);
+    const hold = useHold(task.id);
+    const by = (authorId) => ({name: nameOf(authorId), isOwn: authorId === userId});
+    const formats = {reassigned: nameOf, deadline: (instant) => formatInstant(instant, today)};
+
+    const renderEvent = ({kind, actorId, at, madeAt, from, to, report, text}) => (
+        <>
+            <Row style={styles.event}>
+                <Icon name={LOOKS[kind].icon} size={18} tone={LOOKS[kind].tone} />
+                <Column fills gap="none">
+                    <Row wraps gap="none" style={styles.words}>
+                        <AppText variant="label">{t(`timeline.${kind}`)}</AppText>
+                        <AppText variant="small" tone="muted" style={styles.when}>
+                            {`${nameOf(actorId)} · ${formatMade(madeAt, at, today)}`}
+                        </AppText>
+                    </Row>
+                    {to && <AppText variant="small">{`${formats[kind](from)} → ${formats[kind](to)}`}</AppText>}
+                </Column>
+            </Row>
+            {report && report.id !== shownAbove && <ReportCard task={task} report={report} />}
+            {Boolean(text) && <CommentBubble {...by(actorId)} text={text} />}
+        </>
+    );
+
+    const renderComment = ({authorId, text, attachments, madeAt, createdAt, seenAt}) => {
+        const isForOther = authorId === userId && task.assigneeId !== task.creatorId;
+        const facts = [formatMade(madeAt, createdAt, today), isForOther && t(seenAt ? 'tasks.seen' : 'tasks.notSeen')];
+        return (
+            <CommentBubble {...by(authorId)} text={text} files={attachments} note={facts.filter(Boolean).join(' · ')} />
+        );
+    };
+
+    const renderQueued = (item) =>
+        item.state === 'waiting' && !hold ? (
+            <CommentBubble
+                {...by(userId)}
+                isQueued
+                text={item.memo.trim()}
+                files={item.files}
+                note={t('status.waiting')}
+            />
+        ) : (
+            <UnsentItem isOnTask item={item} />
+        );
+
+    const queued = (task.queuedComments ?? []).filter(({id}) => !task.comments?.some(({clientId}) => clientId === id));
+    const rows = [
+        ...timelineOf(task).map((entry) => [
+            `${entry.version} ${entry.kind}`,
+            entry.comment ? renderComment(entry.comment) : renderEvent(entry),
+        ]),
+        ...queued.map((item) => [item.id, renderQueued(item)]),
+    ];
+    if (!rows.length) return null;
 
     return (
         <Section title={t('timeline.title')}>
-            <View role="list">
-                {entries.map(({status, actorId, at, report, comment}, index) => (
-                    <View key={index} role="listitem" style={styles.entry}>
-                        <View style={styles.rail}>
-                            <Icon name={STATUS_LOOK[status].icon} size={20} tone={STATUS_LOOK[status].tone} />
-                            {index < entries.length - 1 && <View style={styles.line} />}
-                        </View>
-                        <Column fills gap="tiny" style={styles.body}>
-                            <AppText variant="label">{t(index ? `timeline.${status}` : 'timeline.created')}</AppText>
-                            <AppText
-                                variant="small"
-                                tone="muted"
-                            >{`${nameOf(actorId)} · ${formatInstant(at, today)}`}</AppText>
-                            {report && report.id !== shownAbove && <ReportContent report={report} />}
-                            {Boolean(comment) && (
-                                <Notice tone={STATUS_LOOK[status].tone} icon="chatbubble-ellipses" message={comment} />
-                            )}
-                        </Column>
-                    </View>
+            <Column role="list">
+                {rows.map(([key, row]) => (
+                    <Column key={key} role="listitem" gap="small">
+                        {row}
+                    </Column>
                 ))}
-            </View>
+            </Column>
         </Section>
     );
 };
 
-Timeline.propTypes = {task: PropTypes.object.isRequired, shownAbove: PropTypes.string};
+Timeline.propTypes = {
+    task: PropTypes.object.isRequired,
+    userId: PropTypes.string.isRequired,
+    shownAbove: PropTypes.string,
+};
 
-const makeStyles = (colors) =>
-    StyleSheet.create({
-        entry: {flexDirection: 'row', gap: SPACE.gap},
-        rail: {alignItems: 'center', gap: SPACE.tiny, paddingBottom: SPACE.tiny},
-        line: {flex: 1, width: 2, backgroundColor: colors.border},
-        body: {paddingBottom: SPACE.card},
-    });
+const styles = StyleSheet.create({
+    event: {alignItems: 'flex-start'},
+    words: {columnGap: SPACE.small},
+    when: {flexShrink: 1},
+});
 
 export default Timeline;

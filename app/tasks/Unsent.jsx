@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import EmptyState from '@/components/EmptyState';
 import Screen from '@/components/Screen';
 import {useUnsentReports} from '@/stores/outbox';
-import UnsentReport from './UnsentReport';
+import UnsentItem from './UnsentItem';
 
 const Unsent = () => {
     const {t} = useTranslation();
@@ -10,7 +10,7 @@ const Unsent = () => {
     return (
         <Screen title={t('unsent.title')}>
             {items.map((item) => (
-                <UnsentReport key={item.id} item={item} />
+                <UnsentItem key={item.id} item={item} />
             ))}
             {!items.length && <EmptyState icon="cloud-done-outline" message={t('unsent.empty')} />}
         </Screen>

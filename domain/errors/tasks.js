@@ -11,6 +11,8 @@ export default {
     task_in_redo: [409, 'A redo was requested. Send a new report.', '보완 요청된 업무입니다. 다시 보고해 주세요.'],
     not_assignee: [403, 'This task is assigned to someone else.', '다른 강사에게 배정된 업무입니다.'],
     report_empty: [400, 'Add a memo or at least one attachment.', '메모를 쓰거나 파일을 하나 이상 첨부해 주세요.'],
+    photo_required: [400, 'This task needs a photo with its report.', '이 업무는 사진을 첨부해야 보고할 수 있습니다.'],
+    comment_empty: [400, 'Write a comment or attach a file.', '댓글을 쓰거나 파일을 첨부해 주세요.'],
     comment_required: [400, 'Say what needs to be redone.', '보완할 내용을 적어 주세요.'],
     already_reviewed: [409, 'This report was already reviewed.', '이미 검토한 보고입니다.'],
 };

@@ -36,6 +36,8 @@ export const up = async ({table, index, addColumn}, db) => {
         academyId: 'academies',
         taskId: 'tasks',
         authorId: 'users',
+        clientId: 'text?',
+        version: 'int?',
         text: 'text',
         attachments: 'text',
         madeAt: 'text?',

@@ -39,6 +39,9 @@ export const storeUpload = async (files, id, file, fields) => {
     };
 };
 
+/** The condition for an upload that no report, comment, task or template took. */
+export const isUnused = (eb) => eb.and([eb('taskId', 'is', null), eb('isKept', '=', 0)]);
+
 const selectAttachments = (db, ids) => db.selectFrom('attachments').selectAll().where('id', 'in', ids);
 
 const inOrder = (ids, rows) => ids.map((id) => presentAttachment(rows.find((row) => row.id === id)));

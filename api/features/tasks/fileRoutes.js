@@ -1,13 +1,26 @@
+import {sql} from 'kysely';
 import {found, loadRow} from '../../db/queries.js';
 import {allow} from '../../http/access.js';
 import {sendStored} from '../../http/upload.js';
 import {thumbnailKey} from '../attachments/store.js';
-import {loadTask, maySee} from './store.js';
+import {loadVisibleTask, selectTasks} from './store.js';
+
+/** Whether one of the caller's tasks has it among its files to work from. */
+const isGivenTo = ({db, caller}, {id}) =>
+    selectTasks(db, caller.academyId)
+        .select('assigneeId')
+        .where('assigneeId', '=', caller.userId)
+        .where('attachmentIds', '<>', sql.lit('[]'))
+        .where('attachmentIds', 'like', `%"${id}"%`)
+        .limit(1)
+        .executeTakeFirst();
 
 const loadReadable = async (ctx) => {
     const attachment = await loadRow(ctx, 'attachments', ctx.params.id);
-    if (attachment.uploaderId !== ctx.caller.userId)
-        allow(attachment.taskId && maySee(ctx.caller, await loadTask(ctx, attachment.taskId)));
+    if (attachment.uploaderId === ctx.caller.userId || (attachment.isKept && (await isGivenTo(ctx, attachment))))
+        return attachment;
+    allow(attachment.taskId);
+    await loadVisibleTask(ctx, attachment.taskId);
     return attachment;
 };
 

@@ -1,7 +1,10 @@
 import {BLANK_TASK} from '../../../domain/taskFields.js';
 import {isOverdue} from '../../../domain/tasks.js';
-import {allow} from '../../http/access.js';
-import {loadTask, maySee} from './store.js';
+import {pick} from '../../db/queries.js';
+import {isDirector} from '../../http/access.js';
+import {loadAttachments} from '../attachments/store.js';
+import {loadPlaceInQueue} from './reviewQueue.js';
+import {loadComments, loadHistory, loadReports, loadVisibleTask} from './store.js';
 
 const FIELDS = Object.keys(BLANK_TASK);
 const BLANK_REPLY = {...BLANK_TASK, overdue: false};
@@ -14,11 +17,7 @@ export const presentTask = (task, now) => {
     return reply;
 };
 
-export const showTask = async (ctx, id) => {
-    const task = await loadTask(ctx, id);
-    allow(maySee(ctx.caller, task), 'not_assignee');
-    return presentTask(task, ctx.now);
-};
+export const showTask = async (ctx, id) => presentTask(await loadVisibleTask(ctx, id), ctx.now);
 
 export const presentReport = (row) => ({
     id: row.id,
@@ -34,3 +33,22 @@ export const presentReport = (row) => ({
     reviewComment: row.reviewComment,
     reviewedAt: row.reviewedAt,
 });
+
+const commentFields = pick('id', 'taskId', 'authorId', 'clientId', 'version', 'text', 'madeAt', 'createdAt', 'seenAt');
+
+export const presentComment = (row) => ({...commentFields(row), attachments: JSON.parse(row.attachments)});
+
+export const showWholeTask = async (ctx, id) => {
+    const {db, caller} = ctx;
+    const task = await showTask(ctx, id);
+    const reports = task.reportCount ? await loadReports(db, id) : [];
+    const waiting = isDirector(caller) && reports.find((report) => report.reviewResult === 'pending');
+    return {
+        ...task,
+        attachments: await loadAttachments(db, task.attachmentIds),
+        reports: reports.map(presentReport),
+        comments: task.commentCount ? (await loadComments(db, id)).map(presentComment) : [],
+        history: await loadHistory(db, task),
+        reviewQueue: waiting ? await loadPlaceInQueue(db, waiting) : null,
+    };
+};

@@ -1,18 +1,46 @@
-import {reportInput, reviewInput} from '../../../domain/inputs/tasks.js';
-import {decide, submit} from '../../../domain/tasks.js';
-import {loadRow, newId, updateRow} from '../../db/queries.js';
+import {acceptInput, reportInput, reviewInput} from '../../../domain/inputs/tasks.js';
+import {decide, madeAtOf, requireEvidence, submit} from '../../../domain/tasks.js';
+import {found, loadRow, newId, updateRow} from '../../db/queries.js';
 import {allow} from '../../http/access.js';
 import {takeAttachments} from '../attachments/store.js';
 import {selectMembers} from '../members/store.js';
-import {alertAbout, notify} from '../notifications/store.js';
+import {alertAbout, notify, settleAlerts} from '../notifications/store.js';
+import {movedDeadline, takeStep} from './changes.js';
 import {presentReport, presentTask, showTask} from './present.js';
-import {changeTask, loadOwnTask, loadTask} from './store.js';
+import {loadNextToReview} from './reviewQueue.js';
+import {changeTask, loadOwnTask, loadTask, selectTasks, toTask} from './store.js';
 
 const withTask = (report, task, now) => ({...presentReport(report), task: presentTask(task, now)});
 
 const showReport = async (ctx, id) => {
     const report = await loadRow(ctx, 'reports', id);
     return {...presentReport(report), task: await showTask(ctx, report.taskId)};
+};
+
+const withNext = async ({db, caller}, report) => ({
+    ...report,
+    nextTaskId: await loadNextToReview(db, {...report, academyId: caller.academyId}),
+});
+
+const hasLeft = async ({db, caller}, userId) =>
+    (await selectMembers(db, caller.academyId).where('m.userId', '=', userId).executeTakeFirstOrThrow()).status !==
+    'active';
+
+const review = async (ctx, report, before, {result, comment = null, dueAt}) => {
+    const {db, now} = ctx;
+    const needsReassignment = result === 'redo' && (await hasLeft(ctx, before.assigneeId));
+    const task = await changeTask(ctx, before, {...decide(before, {result, comment, dueAt}, now), needsReassignment});
+    const decision = {reviewResult: result, reviewComment: comment, reviewedAt: now};
+    await updateRow(db, 'reports', report.id, decision);
+    await settleAlerts(ctx, {taskId: task.id, types: ['task:reported']});
+    await notify(ctx, [
+        {
+            ...alertAbout(task, `task:${result}`),
+            details: {text: comment, dueAt: movedDeadline(before, task)},
+            readAt: comment ? null : now,
+        },
+    ]);
+    return withTask({...report, ...decision}, task, now);
 };
 
 export default [
@@ -27,27 +55,25 @@ export default [
         async write(ctx) {
             const {db, now, caller, body} = ctx;
             const before = await loadOwnTask(ctx, body.taskId);
-            const task = await changeTask(ctx, before, submit(before, now));
+            const task = await takeStep(ctx, before, (at) => submit(before, at));
+            const attachments = await takeAttachments(ctx, body.attachmentIds, task.id);
+            requireEvidence(task, attachments);
             const report = {
                 id: newId(),
                 academyId: caller.academyId,
                 taskId: task.id,
                 authorId: caller.userId,
                 memo: body.memo ?? '',
-                attachments: JSON.stringify(await takeAttachments(ctx, body.attachmentIds ?? [], task.id)),
+                attachments: JSON.stringify(attachments),
                 submittedAt: now,
+                madeAt: madeAtOf(before, body.madeAt, now),
                 deadline: task.dueAt,
                 reviewResult: 'pending',
                 reviewComment: null,
                 reviewedAt: null,
             };
             await db.insertInto('reports').values(report).execute();
-            const {ownerId} = await db
-                .selectFrom('academies')
-                .select('ownerId')
-                .where('id', '=', caller.academyId)
-                .executeTakeFirstOrThrow();
-            await notify(ctx, [alertAbout(task, 'task:reported', ownerId)]);
+            await notify(ctx, [{...alertAbout(task, 'task:reported', task.creatorId), details: {text: report.memo}}]);
             return withTask(report, task, now);
         },
     },
@@ -55,23 +81,40 @@ export default [
         route: 'POST /reports/:id/review',
         summary: 'Accepts a report, or asks for a redo with a comment and an optional new deadline',
         access: 'director',
-        show: showReport,
+        show: async (ctx, id) => withNext(ctx, await showReport(ctx, id)),
         body: reviewInput,
         async write(ctx) {
-            const {db, now, caller, body} = ctx;
             const report = await loadRow(ctx, 'reports', ctx.params.id);
-            const before = await loadTask(ctx, report.taskId);
+            const task = await loadTask(ctx, report.taskId);
             allow(report.reviewResult === 'pending', 'already_reviewed');
+            return withNext(ctx, await review(ctx, report, task, ctx.body));
+        },
+    },
+    {
+        route: 'POST /reports/accept',
+        summary: 'Accepts several reports; those already decided, or whose task is deleted, are left as they are',
+        access: 'director',
+        counts: ['accepted'],
+        body: acceptInput,
+        async write(ctx) {
+            const {db, caller, body} = ctx;
+            const named = db
+                .selectFrom('reports')
+                .where('academyId', '=', caller.academyId)
+                .where('id', 'in', body.ids);
+            const reports = await named.selectAll().execute();
+            found(reports.length === body.ids.length);
 
-            const assignee = await selectMembers(db, caller.academyId)
-                .where('m.userId', '=', before.assigneeId)
-                .executeTakeFirstOrThrow();
-            const needsReassignment = body.result === 'redo' && assignee.status !== 'active';
-            const task = await changeTask(ctx, before, {...decide(before, body, now), needsReassignment});
-            const decision = {reviewResult: body.result, reviewComment: body.comment ?? null, reviewedAt: now};
-            await updateRow(db, 'reports', report.id, decision);
-            await notify(ctx, [alertAbout(task, `task:${body.result}`)]);
-            return withTask({...report, ...decision}, task, now);
+            const pending = reports.filter((report) => report.reviewResult === 'pending');
+            const rows = await selectTasks(db, caller.academyId)
+                .selectAll()
+                .where('id', 'in', named.select('taskId').where('reviewResult', '=', 'pending'))
+                .execute();
+            for (const task of rows.map(toTask)) {
+                const report = pending.find(({taskId}) => taskId === task.id);
+                await review(ctx, report, task, {result: 'accepted'});
+            }
+            return {accepted: rows.length};
         },
     },
 ];

@@ -1,30 +1,33 @@
-import {checkMarkInput, taskInput, taskPatchInput} from '../../../domain/inputs/tasks.js';
-import {checkSubItem, complete, requireUnaccepted} from '../../../domain/tasks.js';
+import {checkMarkInput, taskBatchInput, taskInput, taskPatchInput} from '../../../domain/inputs/tasks.js';
+import {checkSubItem, complete, reopen} from '../../../domain/tasks.js';
 import {found} from '../../db/queries.js';
 import {allow, isDirector} from '../../http/access.js';
+import {requireAttachable} from '../attachments/store.js';
 import {requireAssignable} from '../members/store.js';
-import {alertAbout, notify} from '../notifications/store.js';
+import {assignTask, deleteTask, markSeen, reviseTask, takeStep} from './changes.js';
+import commentRoutes from './commentRoutes.js';
 import fileRoutes from './fileRoutes.js';
-import {presentReport, presentTask, showTask} from './present.js';
+import {presentTask, showTask, showWholeTask} from './present.js';
 import reportRoutes from './reportRoutes.js';
-import {changeTask, createTask, editTask, loadHistory, loadOwnTask, loadReports, loadTask} from './store.js';
+import {loadOwnTask, loadTask, loadVisibleTask, selectTasks, toTask} from './store.js';
 
-const completeTask = async (ctx) => {
+const STEPS_TO = {done: complete, todo: reopen};
+
+const setStatus = async (ctx, status, others) => {
     const task = await loadOwnTask(ctx, ctx.params.id);
-    allow(ctx.body.status === 'done' && Object.keys(ctx.body).length === 1);
-    return changeTask(ctx, task, complete(task, ctx.now));
+    allow(status in STEPS_TO && !Object.keys(others).length);
+    return takeStep(ctx, task, (at) => STEPS_TO[status](task, at));
 };
 
-const editAsDirector = async (ctx) => {
+const editAsDirector = async (ctx, fields) => {
     const task = await loadTask(ctx, ctx.params.id);
     allow(isDirector(ctx.caller));
-    const fields = ctx.body;
-    const isReassigned = fields.assigneeId && fields.assigneeId !== task.assigneeId;
-    if (isReassigned) await requireAssignable(ctx, fields.assigneeId);
-    const edited = await editTask(ctx, task, fields);
-    if (isReassigned) await notify(ctx, [alertAbout(edited, 'task:assigned')]);
-    return edited;
+    if (fields.assigneeId && fields.assigneeId !== task.assigneeId) await requireAssignable(ctx, fields.assigneeId);
+    await requireAttachable(ctx, fields.attachmentIds);
+    return reviseTask(ctx, task, fields);
 };
+
+const listOf = (tasks, now) => ({items: tasks.map((task) => presentTask(task, now)), nextCursor: null});
 
 export default [
     {
@@ -39,24 +42,15 @@ export default [
         body: checkMarkInput,
         async write(ctx) {
             const task = await loadOwnTask(ctx, ctx.params.id);
-            return presentTask(
-                await changeTask(ctx, task, checkSubItem(task, ctx.params.subItemId, ctx.body.checked, ctx.now)),
-                ctx.now,
-            );
+            const step = (at) => checkSubItem(task, ctx.params.subItemId, ctx.body.checked, at);
+            return presentTask(await takeStep(ctx, task, step), ctx.now);
         },
     },
     {
         route: 'GET /tasks/:id',
-        summary: 'A task with its reports and history',
+        summary: 'A task with its files, history, reports and comments',
         access: 'staff',
-        async handle(ctx) {
-            const task = await showTask(ctx, ctx.params.id);
-            return {
-                ...task,
-                reports: (await loadReports(ctx.db, task.id)).map(presentReport),
-                history: await loadHistory(ctx.db, task),
-            };
-        },
+        handle: (ctx) => showWholeTask(ctx, ctx.params.id),
     },
     {
         route: 'POST /tasks',
@@ -66,36 +60,57 @@ export default [
         body: taskInput,
         status: 201,
         async write(ctx) {
-            const {body, caller} = ctx;
-            await requireAssignable(ctx, body.assigneeId);
-            const task = await createTask(ctx, {
-                ...body,
-                academyId: caller.academyId,
-                creatorId: caller.userId,
-                subItems: body.subItems?.map((item) => item.text),
-            });
-            await notify(ctx, [alertAbout(task, 'task:assigned')]);
-            return presentTask(task, ctx.now);
+            await requireAssignable(ctx, ctx.body.assigneeId);
+            await requireAttachable(ctx, ctx.body.attachmentIds);
+            return presentTask(await assignTask(ctx, ctx.body), ctx.now);
+        },
+    },
+    {
+        route: 'POST /tasks/batch',
+        summary: 'Assigns the same one-off task to several instructors, all or none',
+        access: 'director',
+        async show({db, now, caller}, firstId, lastId) {
+            const made = selectTasks(db, caller.academyId).where('id', '>=', firstId).where('id', '<=', lastId);
+            return listOf((await made.selectAll().orderBy('id').execute()).map(toTask), now);
+        },
+        body: taskBatchInput,
+        status: 201,
+        async write(ctx) {
+            const {assigneeIds, ...fields} = ctx.body;
+            await requireAttachable(ctx, fields.attachmentIds);
+            const tasks = [];
+            for (const assigneeId of assigneeIds) {
+                await requireAssignable(ctx, assigneeId, 'assigneeIds');
+                tasks.push(await assignTask(ctx, {...fields, assigneeId}));
+            }
+            return listOf(tasks, ctx.now);
         },
     },
     {
         route: 'PATCH /tasks/:id',
-        summary: 'The director edits a task; its assignee completes it with {status: "done"}',
+        summary: 'The director edits a task; its assignee sets {status: "done"}, or back to "todo"',
         access: 'staff',
         show: showTask,
         body: taskPatchInput,
-        write: async (ctx) => presentTask(await (ctx.body.status ? completeTask : editAsDirector)(ctx), ctx.now),
+        async write(ctx) {
+            const {status, madeAt: _madeAt, ...fields} = ctx.body;
+            return presentTask(await (status ? setStatus(ctx, status, fields) : editAsDirector(ctx, fields)), ctx.now);
+        },
+    },
+    {
+        route: 'POST /tasks/:id/seen',
+        summary: 'Records that the caller has looked at a task and its comments',
+        access: 'staff',
+        show: showTask,
+        write: async (ctx) => presentTask(await markSeen(ctx, await loadVisibleTask(ctx, ctx.params.id)), ctx.now),
     },
     {
         route: 'DELETE /tasks/:id',
         summary: 'Hides a task',
         access: 'director',
-        async write(ctx) {
-            const task = await loadTask(ctx, ctx.params.id);
-            requireUnaccepted(task);
-            await changeTask(ctx, task, {deletedAt: ctx.now});
-        },
+        write: async (ctx) => deleteTask(ctx, await loadTask(ctx, ctx.params.id)),
     },
     ...reportRoutes,
+    ...commentRoutes,
     ...fileRoutes,
 ];

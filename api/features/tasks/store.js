@@ -5,10 +5,9 @@ import {codecOf} from '../../db/codec.js';
 import {found, newId, prepared} from '../../db/queries.js';
 import {toDirectorsAnd} from '../../gateways/events.js';
 import {allow, isDirector} from '../../http/access.js';
+import {settleAlerts} from '../notifications/store.js';
 
 export const {fromRow: toTask, toRow} = codecOf(BLANK_TASK);
-
-export const maySee = (caller, task) => isDirector(caller) || task.assigneeId === caller.userId;
 
 export const selectTasks = (db, academyId) =>
     db.selectFrom('tasks').where('academyId', '=', academyId).where('deletedAt', 'is', null);
@@ -21,13 +20,19 @@ const selectTask = prepared((db, $) => selectTasks(db, $.academyId).selectAll().
 export const loadTask = async ({db, caller}, id) =>
     toTask(found((await selectTask(db, {id, academyId: caller.academyId}))[0]));
 
+export const loadVisibleTask = async (ctx, id) => {
+    const task = await loadTask(ctx, id);
+    allow(isDirector(ctx.caller) || task.assigneeId === ctx.caller.userId, 'not_assignee');
+    return task;
+};
+
 export const loadOwnTask = async (ctx, id) => {
     const task = await loadTask(ctx, id);
     allow(task.assigneeId === ctx.caller.userId, 'not_assignee');
     return task;
 };
 
-const announce = ({emit}, task, userIds = [task.assigneeId]) =>
+export const announce = ({emit}, task, userIds = [task.assigneeId]) =>
     emit(toDirectorsAnd(task.academyId, userIds, {type: 'task:changed', taskId: task.id}));
 
 const valuesOf = (columns, $) => Object.fromEntries(columns.map((column) => [column, $[column]]));
@@ -92,24 +97,27 @@ export const changeTask = async (tx, task, changes, madeAt) => {
 export const loadHistory = async (db, task) => {
     const rows = await db
         .selectFrom('status_changes')
-        .select(['status', 'actorId', 'at', 'details'])
+        .select(['version', 'status', 'actorId', 'at', 'details'])
         .where('taskId', '=', task.id)
+        .where('version', '<=', task.version)
         .orderBy('version')
         .execute();
     return [
-        {status: 'todo', actorId: task.creatorId, at: task.createdAt},
+        {version: 1, status: 'todo', actorId: task.creatorId, at: task.createdAt},
         ...rows.map(({details, ...entry}) => ({...entry, ...JSON.parse(details)})),
     ];
 };
 
-/** Edits a task and tells nobody. */
+/** Edits a task and raises no alert. Those of an assignee who loses it are settled. */
 export const editTask = async (tx, task, fields) => {
     const history = task.status === 'done' ? await loadHistory(tx.db, task) : [];
-    return changeTask(tx, task, edit({...task, history}, fields, {newId, now: tx.now}));
+    const next = await changeTask(tx, task, edit({...task, history}, fields, {newId, now: tx.now}));
+    if (next.assigneeId !== task.assigneeId) await settleAlerts(tx, {taskId: task.id, userId: task.assigneeId});
+    return next;
 };
 
 export const loadReports = (db, taskId) =>
     db.selectFrom('reports').selectAll().where('taskId', '=', taskId).orderBy('submittedAt').orderBy('id').execute();
 
 export const loadComments = (db, taskId) =>
-    db.selectFrom('comments').selectAll().where('taskId', '=', taskId).orderBy('createdAt').orderBy('id').execute();
+    db.selectFrom('comments').selectAll().where('taskId', '=', taskId).orderBy('version').execute();

@@ -9,63 +9,64 @@ import Notice from '@/components/Notice';
 import Row from '@/components/Row';
 import {formatError} from '@/helpers/format';
 import {useAction} from '@/helpers/useAction';
-import {discardReport, reopenAsDraft, retryUpload} from '@/stores/drafts';
+import {discardUnsent, reopenAsDraft, retryUpload} from '@/stores/drafts';
 import {confirm, showBanner} from '@/stores/feedback';
 import {copyText} from '@/stores/files';
+import {useHold} from '@/stores/outbox';
 
-// After these the task cannot take a report from this person, so editing would lead nowhere.
+/** Where each type of draft is written. */
+export const DRAFT_SCREENS = {report: 'Report', comment: 'TaskDetail'};
+
+// After these the task takes nothing from this person, so editing would lead nowhere.
 const FINAL_CODES = ['not_found', 'not_assignee', 'task_accepted', 'removed'];
 
-/** A report that is still on this device: waiting, stuck on an upload, or refused. */
-const UnsentReport = ({item}) => {
+/** A report or a comment that is still on this device: waiting, put off by the server, stuck on an upload, or refused. */
+const UnsentItem = ({item, isOnTask = false}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
-    const {state, title, memo, files, error} = item;
+    const {type, state, taskId, title, memo, files, error} = item;
     const isWaiting = state === 'waiting';
+    const hold = useHold(taskId);
 
     const [retry] = useAction(() => retryUpload(item));
     const [copy] = useAction(async () => (await copyText(memo)) && showBanner({title: t('common.copied')}));
     const [edit] = useAction(async () => {
         await reopenAsDraft(item);
-        navigation.navigate('Report', {taskId: item.taskId});
+        navigation.navigate(DRAFT_SCREENS[type], {taskId});
     });
     const [discard] = useAction(async () => {
-        if (
-            await confirm({
-                title: t('unsent.discardTitle'),
-                message: t('unsent.discardNote'),
-                label: t('common.discard'),
-            })
-        )
-            await discardReport(item);
+        const question = {title: t(`unsent.${type}.discard`), message: t('unsent.discardNote')};
+        if (await confirm({...question, label: t('common.discard')})) await discardUnsent(item);
     });
 
     return (
-        <Card role="group" aria-label={t('unsent.report', {title})} stripe={isWaiting ? 'warning' : 'error'}>
-            <AppText variant="strong">{isWaiting ? t('unsent.waiting') : title}</AppText>
-            {state === 'refused' && (
-                <Notice tone="error" title={error.details?.fileName} message={formatError(error)} />
+        <Card role="group" aria-label={t(`unsent.${type}.name`, {title})} stripe={isWaiting ? 'warning' : 'error'}>
+            {!isOnTask && <AppText variant="strong">{title}</AppText>}
+            {isWaiting && !hold && <AppText variant="strong">{t('unsent.waiting')}</AppText>}
+            {isWaiting && hold && (
+                <Notice tone="warning" message={`${formatError({code: hold})} ${t('unsent.held')}`} />
             )}
+            {error && <Notice tone="error" title={error.details?.fileName} message={formatError(error)} />}
             {Boolean(memo) && <AppText selectable>{memo}</AppText>}
             <Attachments files={files} isQueued={state !== 'refused'} />
             {state === 'upload_failed' && (
                 <Button isCompact icon="refresh" label={t('status.uploadFailed')} onPress={retry} />
             )}
-            {!isWaiting && (
+            {(!isWaiting || hold) && (
                 <Row wraps>
                     {!FINAL_CODES.includes(error?.code) && (
                         <Button isCompact variant="secondary" label={t('unsent.edit')} onPress={edit} />
                     )}
                     {Boolean(memo) && (
-                        <Button isCompact variant="secondary" label={t('unsent.copyMemo')} onPress={copy} />
+                        <Button isCompact variant="secondary" label={t(`unsent.${type}.copy`)} onPress={copy} />
                     )}
-                    <Button isCompact variant="danger" label={t('common.discard')} onPress={discard} />
+                    <Button isCompact variant="plain" label={t('common.discard')} onPress={discard} />
                 </Row>
             )}
         </Card>
     );
 };
 
-UnsentReport.propTypes = {item: PropTypes.object.isRequired};
+UnsentItem.propTypes = {item: PropTypes.object.isRequired, isOnTask: PropTypes.bool};
 
-export default UnsentReport;
+export default UnsentItem;

@@ -1,0 +1,5 @@
+import {AppState} from 'react-native';
+import {onForeground} from './device';
+
+/** Runs `work` now, or when the app or the browser's tab comes to the front. Returns the function that stops waiting. */
+export const whenInSight = (work) => (AppState.currentState === 'background' ? onForeground(work) : void work());
