@@ -1,46 +1,9 @@
-import {writeFile} from 'node:fs/promises';
-import {Refusal, refusalAt} from '../../../domain/errors/index.js';
-import {checkInput} from '../../../domain/inputs/check.js';
-import {uploadInput} from '../../../domain/inputs/tasks.js';
-import {preparePhoto} from '../../gateways/photos.js';
+import {refusalAt} from '../../../domain/errors/index.js';
 import {presentAttachment} from './present.js';
 
 export const thumbnailKey = (id) => `${id}.thumbnail`;
 
 export const removeFiles = (files, id) => Promise.all([files.remove(id), files.remove(thumbnailKey(id))]);
-
-// A name cannot hold a folder or a line break.
-const plainName = (name) => name.replace(/[/\\\p{Cc}]/gu, '_');
-
-const storeBytes = async (files, key, bytes, scratchFile) => {
-    await writeFile(scratchFile, bytes);
-    await files.keep(scratchFile, key);
-};
-
-/** Puts an upload on disk, and returns the row that describes it. The field `name` overrides the part's file name. */
-export const storeUpload = async (files, id, file, fields) => {
-    if (!file) throw new Refusal('file_missing');
-    if (!file.size) throw new Refusal('file_empty');
-    const name = plainName(checkInput(uploadInput, {name: fields.name ?? file.originalname}).name);
-
-    const picture = await preparePhoto(file.path);
-    if (!picture) {
-        await files.keep(file.path, id);
-        return {id, name, kind: 'file', contentType: 'application/octet-stream', sizeBytes: file.size};
-    }
-    await storeBytes(files, id, picture.photo, file.path);
-    await storeBytes(files, thumbnailKey(id), picture.thumbnail, file.path);
-    return {
-        id,
-        name: picture.isConverted ? name.replace(/(\.\w{3,4})?$/, '.jpg') : name,
-        kind: 'image',
-        contentType: picture.contentType,
-        sizeBytes: picture.photo.length,
-    };
-};
-
-/** The condition for an upload that no report, comment, task or template took. */
-export const isUnused = (eb) => eb.and([eb('taskId', 'is', null), eb('isKept', '=', 0)]);
 
 const selectAttachments = (db, ids) => db.selectFrom('attachments').selectAll().where('id', 'in', ids);
 
