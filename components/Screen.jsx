@@ -16,7 +16,7 @@ import ScrollBody from './ScrollBody';
  * A page: header band, scrolling body and a footer that stays above the keyboard.
  * `isRoot` pages (tabs, sign-in) have no Back. `heading` replaces the title, and `band` goes below it.
  * In a wide window its content keeps to a centred column, unless it `isWide`.
- * When `topKey` changes, the body scrolls to its top.
+ * When `topKey` changes, the body scrolls to its top, and when `endKey` does, to its end.
  */
 const Screen = ({
     title,
@@ -28,6 +28,7 @@ const Screen = ({
     isScrolling = true,
     isWide = false,
     topKey,
+    endKey,
     onBack,
     children,
 }) => {
@@ -64,6 +65,7 @@ const Screen = ({
             {isScrolling ? (
                 <ScrollBody
                     topKey={topKey}
+                    endKey={endKey}
                     tabIndex={0}
 
                     contentContainerStyle={[column, styles.content, !footer && {paddingBottom: SPACE.gutter + bottom}]}
@@ -93,6 +95,7 @@ Screen.propTypes = {
     isScrolling: PropTypes.bool,
     isWide: PropTypes.bool,
     topKey: PropTypes.string,
+    endKey: PropTypes.number,
     onBack: PropTypes.func,
     children: PropTypes.node,
 };

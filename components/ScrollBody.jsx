@@ -20,12 +20,15 @@ const scrollIntoSight = async (scroller, view) => {
  * The scrolling part of a page or a sheet. It brings the first field with an error into sight.
  * When `topKey` changes it goes to its top; a `key` would do that too, but close any open sheet.
  */
-const ScrollBody = ({as: Scroller = ScrollView, topKey, ...rest}) => {
+const ScrollBody = ({as: Scroller = ScrollView, topKey, endKey, ...rest}) => {
     const scroller = useRef(null);
     const first = useRef(null);
     useEffect(() => {
         if (topKey) scroller.current.scrollTo({y: 0, animated: false});
     }, [topKey]);
+    useEffect(() => {
+        if (endKey) requestAnimationFrame(() => scroller.current?.scrollToEnd());
+    }, [endKey]);
 
     const reveal = useCallback((view) => {
         if (first.current) return;
@@ -43,6 +46,6 @@ const ScrollBody = ({as: Scroller = ScrollView, topKey, ...rest}) => {
     );
 };
 
-ScrollBody.propTypes = {as: PropTypes.elementType, topKey: PropTypes.string};
+ScrollBody.propTypes = {as: PropTypes.elementType, topKey: PropTypes.string, endKey: PropTypes.number};
 
 export default ScrollBody;
