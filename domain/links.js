@@ -1,16 +1,11 @@
 // Korean joins a particle to an address without a space, so Hangul belongs to it only where a new part begins.
-const ADDRESS = /\bhttps?:\/(?=\/[\w가-힣])(?:[/=#_+-][가-힣]+|[\w!#-/:;=?@[\]~])+/gi;
-const SENTENCE_MARKS = ".,;:!?'";
-const OPENERS = {')': '(', ']': '['};
+const PIECE = /[/=#_+-][가-힣]+|_\([가-힣]+\)|[\w!#-'*-/:;=?@~]/.source;
+// Brackets belong to it only in pairs.
+const ADDRESS = new RegExp(`\\bhttps?:/(?=/[\\w가-힣])(?:${PIECE}|\\([\\w%.,-]*\\)|\\[\\w*\\])+`, 'gi');
+const SENTENCE_MARKS = ".,;:!?'~";
 
-/** Cuts at a bracket that was opened before the address, and then drops the marks that end a sentence. */
 const withoutPunctuation = (match) => {
-    const open = {'(': 0, '[': 0};
-    let end = 0;
-    for (; end < match.length; end += 1) {
-        if (match[end] in open) open[match[end]] += 1;
-        else if (match[end] in OPENERS && (open[OPENERS[match[end]]] -= 1) < 0) break;
-    }
+    let end = match.length;
     while (SENTENCE_MARKS.includes(match[end - 1])) end -= 1;
     return match.slice(0, end);
 };

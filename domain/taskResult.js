@@ -20,6 +20,6 @@ export const resultOf = (task, now) => {
 /** An occurrence counts in the month of its date, and any other task in that of its deadline. */
 export const countedMonthOf = (task) => task.occurrenceDate?.slice(0, 7) ?? monthOf(task.dueAt);
 
-/** Whether a screen calls this report late: not where the task reached its author after the deadline. */
+/** Whether a screen calls this report late. A task's only report is as late as the task's result says. */
 export const isLateReport = (task, report) =>
-    report.late && (report.authorId !== task.assigneeId || wasTheirs(task, report.deadline));
+    task.reportCount === 1 && task.finishedAt ? resultOf(task) === 'late' : report.late;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {assignTask, joinWithCode, reportTask, seoul, signUpDirector} from '../../../../testing/academy.js';
+import {assignTask, joinWithCode, reportTask, seoul, seoulIso, signUpDirector} from '../../../../testing/academy.js';
 import {readTables, sceneFor} from '../../../../testing/scene.js';
 
 const setUp = async (t) => {
@@ -72,9 +72,9 @@ test('should complete a task whatever is checked, and one without sub-items only
     assert.equal((await instructor.patch(`/tasks/${bare.id}`, {status: 'done'})).status, 'done');
 });
 
-test('should let the assignee send nothing but done, and the director no status', async (t) => {
+test('should let the assignee send nothing but done or todo, and the director no status', async (t) => {
     const {director, instructor, path} = await setUp(t);
-    for (const body of [{status: 'accepted'}, {status: 'todo'}, {title: 'Mine'}, {status: 'done', title: 'Mine'}])
+    for (const body of [{status: 'accepted'}, {status: 'redo'}, {title: 'Mine'}, {status: 'done', title: 'Mine'}])
         assert.equal(await instructor.refusal('PATCH', path, body), '403 forbidden');
     assert.equal(await director.refusal('PATCH', path, {status: 'done'}), '403 not_assignee');
 });
@@ -189,4 +189,64 @@ test('should count done, submitted and accepted tasks in today’s progress', as
 
     const {done, total, overdue} = (await director.get('/home')).progress.find(({userId}) => userId === instructor.id);
     assert.deepEqual({done, total, overdue}, {done: 3, total: 5, overdue: 1});
+});
+
+test('should take Complete back and keep the checks, until the task is reported', async (t) => {
+    const {instructor, task, path, check, complete, decide} = await setUp(t);
+    await check(0);
+    await complete();
+    const unticked = await instructor.patch(path, {status: 'todo'});
+    assert.deepEqual([unticked.status, checksOf(unticked)], ['todo', [true, false, false]]);
+
+    const report = await reportTask(instructor, task);
+    assert.equal(await instructor.refusal('PATCH', path, {status: 'todo'}), '409 task_submitted');
+    await decide(report, 'redo');
+    assert.equal(await instructor.refusal('PATCH', path, {status: 'todo'}), '409 task_in_redo');
+});
+
+test('should complete a task whose last unchecked sub-item is removed, only where checked ones remain', async (t) => {
+    const {director, instructor, task, path, check} = await setUp(t);
+    const [first, second] = task.subItems;
+    await check(0);
+    assert.equal((await director.patch(path, {subItems: [first, second]})).status, 'todo');
+    assert.equal((await director.patch(path, {subItems: [first]})).status, 'done');
+
+    await instructor.patch(path, {status: 'todo'});
+    assert.equal((await director.patch(path, {subItems: [{...first, text: 'Renamed'}]})).status, 'todo');
+    assert.equal((await director.patch(path, {subItems: []})).status, 'todo');
+});
+
+test('should record each reassignment and each moved deadline', async (t) => {
+    const {director, instructor, colleague, task, path} = await setUp(t);
+    const dueAt = seoulIso('2027-03-02 18:00');
+    await director.patch(path, {title: 'Renamed', dueAt: task.dueAt});
+    await director.patch(path, {dueAt});
+    await director.patch(path, {assigneeId: colleague.id});
+    assert.deepEqual(
+        (await director.get(path)).history
+            .slice(1)
+            .map(({actorId, assignee, deadline}) => [actorId, assignee, deadline]),
+        [
+            [director.id, undefined, {from: task.dueAt, to: dueAt}],
+            [director.id, {from: instructor.id, to: colleague.id}, undefined],
+        ],
+    );
+});
+
+test('should give one task to several instructors, each their own, or to none', async (t) => {
+    const {director, instructor, colleague, task} = await setUp(t);
+    const body = {title: 'Hand in plans', dueAt: task.dueAt, subItems: [{text: 'March'}]};
+    const assigneeIds = [instructor.id, colleague.id];
+    const withStranger = {...body, assigneeIds: [...assigneeIds, 'nobody']};
+    assert.equal(await director.refusal('POST', '/tasks/batch', withStranger), '400 assignee_inactive');
+    assert.deepEqual([await colleague.all('/tasks'), await colleague.all('/notifications')], [[], []]);
+
+    const {items} = await director.post('/tasks/batch', {...body, assigneeIds});
+    assert.deepEqual(
+        items.map(({assigneeId}) => assigneeId),
+        assigneeIds,
+    );
+    await instructor.patch(`/tasks/${items[0].id}/sub-items/${items[0].subItems[0].id}`, {checked: true});
+    assert.deepEqual(checksOf(await colleague.get(`/tasks/${items[1].id}`)), [false]);
+    assert.equal((await colleague.all('/notifications'))[0].taskId, items[1].id);
 });

@@ -119,3 +119,51 @@ test('should send live events only to those who may see the task', async (t) => 
     await toColleague.flush();
     assert.deepEqual(toColleague.messages, [{type: 'ready'}]);
 });
+
+const reportSeveral = async ({director, instructor}, count) => {
+    const reports = [];
+    while (reports.length < count) reports.push(await reportTask(instructor, await assignTask(director, instructor)));
+    return reports;
+};
+
+test('should accept a selection, and leave what is decided, deleted or a newer round as it is', async (t) => {
+    const scene = await sceneFor(t);
+    const {director, instructor} = scene;
+    const reports = await reportSeveral(scene, 5);
+    const [first, second, redone, unselected, deleted] = reports;
+    await review(director, redone, {result: 'redo', comment: 'Again'});
+    await reportTask(instructor, redone.task);
+    await director.delete(`/tasks/${deleted.taskId}`);
+    const ids = [first, second, redone, deleted].map(({id}) => id);
+
+    assert.equal(await director.refusal('POST', '/reports/accept', {ids: [...ids, 'none']}), '404 not_found');
+    assert.deepEqual(await director.post('/reports/accept', {ids}), {accepted: 2});
+    assert.deepEqual(await director.post('/reports/accept', {ids}), {accepted: 0});
+    const tasks = await Promise.all(
+        [first, second, redone, unselected].map(({taskId}) => director.get(`/tasks/${taskId}`)),
+    );
+    assert.deepEqual(
+        tasks.map(({status, reports: rounds}) => `${status} ${rounds.map(({reviewResult}) => reviewResult)}`),
+        ['accepted accepted', 'accepted accepted', 'submitted redo,pending', 'submitted pending'],
+    );
+});
+
+test('should tell the director a report’s neighbours in the queue, and what follows a decision', async (t) => {
+    const scene = await sceneFor(t);
+    const {director, instructor} = scene;
+    const [first, deleted, second, third] = await reportSeveral(scene, 4);
+    await director.delete(`/tasks/${deleted.taskId}`);
+    const placeOf = async ({taskId}, reader = director) => (await reader.get(`/tasks/${taskId}`)).reviewQueue;
+
+    assert.deepEqual(await Promise.all([first, second, third].map((report) => placeOf(report))), [
+        {position: 1, count: 3, previousTaskId: null, nextTaskId: second.taskId},
+        {position: 2, count: 3, previousTaskId: first.taskId, nextTaskId: third.taskId},
+        {position: 3, count: 3, previousTaskId: second.taskId, nextTaskId: null},
+    ]);
+    assert.equal(await placeOf(first, instructor), null);
+
+    const following = [];
+    for (const report of [second, third, first])
+        following.push((await review(director, report, {result: 'accepted'})).nextTaskId);
+    assert.deepEqual(following, [third.taskId, first.taskId, null]);
+});
