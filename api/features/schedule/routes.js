@@ -1,16 +1,13 @@
 import {Refusal} from '../../../domain/errors/index.js';
-import {eventInput, eventListQuery, eventPatchInput} from '../../../domain/inputs/schedule.js';
-import {MOST_EVENT_DAYS, repeatWeekly, requireSpan} from '../../../domain/schedule.js';
+import {eventInput, eventListQuery, eventPatchInput, eventScopeQuery} from '../../../domain/inputs/schedule.js';
+import {followEdit, MOST_EVENT_DAYS, repeatWeekly, requireSpan} from '../../../domain/schedule.js';
 import {addDays, endOfDay, startOfDay} from '../../../domain/time.js';
 import {each, insertRows, loadRow, newId, paginate, updateRow} from '../../db/queries.js';
-import {changed, toStaff} from '../../gateways/events.js';
 import {isDirector} from '../../http/access.js';
 import {requireAssignable} from '../members/store.js';
+import {announceEvents, fromRow, naming, toRow} from './store.js';
 
-const FIELDS = ['id', 'academyId', 'type', 'title', 'start', 'end', 'instructorIds', 'room'];
-
-const toEvent = (row) => ({...row, instructorIds: JSON.parse(row.instructorIds)});
-const toRow = (event) => ({...event, instructorIds: JSON.stringify(event.instructorIds)});
+const FIELDS = ['id', 'academyId', 'seriesId', 'type', 'title', 'start', 'end', 'instructorIds', 'room'];
 
 /** An instructor sees the events that name them, and those that name nobody. */
 const selectEvents = ({db, caller}) =>
@@ -19,14 +16,31 @@ const selectEvents = ({db, caller}) =>
         .select(FIELDS)
         .where('academyId', '=', caller.academyId)
         .$if(!isDirector(caller), (own) =>
-            own.where((eb) => eb('instructorIds', '=', '[]').or('instructorIds', 'like', `%"${caller.userId}"%`)),
+            own.where((eb) => eb('instructorIds', '=', '[]').or(naming(caller.userId)(eb))),
         );
 
 const loadEvent = async (ctx, id = ctx.params.id) => {
     const row = await selectEvents(ctx).where('id', '=', id).executeTakeFirst();
-    if (row) return toEvent(row);
+    if (row) return fromRow(row);
     await loadRow(ctx, 'events', id);
     throw new Refusal('forbidden');
+};
+
+/** The rest of an event's series, from its start on. */
+const loadFollowing = async (ctx, {id, seriesId, start}) => {
+    if (!seriesId) return [];
+    const following = selectEvents(ctx)
+        .where('seriesId', '=', seriesId)
+        .where('start', '>=', start)
+        .where('id', '!=', id);
+    return (await following.execute()).map(fromRow);
+};
+
+const loadOthersInScope = (ctx, event) => (ctx.query.scope === 'following' ? loadFollowing(ctx, event) : []);
+
+const showEvent = async (ctx, id) => {
+    const event = await loadEvent(ctx, id);
+    return {...event, following: (await loadFollowing(ctx, event)).length};
 };
 
 const listEvents = (ctx) => {
@@ -36,7 +50,7 @@ const listEvents = (ctx) => {
     // An event's length is limited, which bounds the scan of the index. On later pages the cursor does.
     if (from && !cursor) events = events.where('start', '>=', startOfDay(addDays(from, -MOST_EVENT_DAYS)));
     if (to) events = events.where('start', '<=', endOfDay(to));
-    return paginate(events, ctx.query, {by: ['start', 'id']}, each(toEvent));
+    return paginate(events, ctx.query, {by: ['start', 'id']}, each(fromRow));
 };
 
 /** Someone who has left may stay on an event, but cannot be added to one. */
@@ -44,8 +58,6 @@ const requireNewInstructors = async (ctx, before = []) => {
     for (const userId of ctx.body.instructorIds ?? [])
         if (!before.includes(userId)) await requireAssignable(ctx, userId, 'instructorIds');
 };
-
-const announce = ({caller, emit}) => emit(toStaff(caller.academyId, changed('events')));
 
 export default [
     {
@@ -55,52 +67,59 @@ export default [
         query: eventListQuery,
         handle: listEvents,
     },
-    {route: 'GET /events/:id', summary: 'An event', access: 'staff', handle: (ctx) => loadEvent(ctx)},
+    {
+        route: 'GET /events/:id',
+        summary: 'An event, with a count of those that follow it in its series',
+        access: 'staff',
+        handle: (ctx) => showEvent(ctx),
+    },
     {
         route: 'POST /events',
-        summary:
-            'Creates an event and, with repeatUntil, its weekly copies; gives the first, with a count of the copies',
+        summary: 'Creates an event or, with repeatUntil, a weekly series; gives the first, with a count of the copies',
         access: 'director',
         counts: ['copies'],
-        show: loadEvent,
+        show: showEvent,
         body: eventInput,
         status: 201,
         async write(ctx) {
-            const events = repeatWeekly({instructorIds: [], room: null, ...ctx.body}).map((event) => ({
-                id: newId(),
-                academyId: ctx.caller.academyId,
-                ...event,
-            }));
+            const {academyId} = ctx.caller;
+            const seriesId = ctx.body.repeatUntil ? newId() : null;
+            const events = repeatWeekly({academyId, seriesId, instructorIds: [], room: null, ...ctx.body});
+            const rows = events.map((event) => toRow({id: newId(), ...event}));
             await requireNewInstructors(ctx);
-            await insertRows(ctx.db, 'events', events.map(toRow));
-            announce(ctx);
-            return {...(await loadEvent(ctx, events[0].id)), copies: events.length - 1};
+            await insertRows(ctx.db, 'events', rows);
+            announceEvents(ctx, academyId);
+            return {...(await showEvent(ctx, rows[0].id)), copies: rows.length - 1};
         },
     },
     {
         route: 'PATCH /events/:id',
-        summary: 'Edits one event',
+        summary: 'Edits one event or, with scope=following, the rest of its series too',
         access: 'director',
-        show: loadEvent,
+        show: showEvent,
+        query: eventScopeQuery,
         body: eventPatchInput,
         async write(ctx) {
             const before = await loadEvent(ctx);
-            const event = {...before, ...ctx.body};
-            requireSpan(event);
+            const edited = {...before, ...ctx.body};
+            requireSpan(edited);
             await requireNewInstructors(ctx, before.instructorIds);
-            await updateRow(ctx.db, 'events', event.id, toRow(event));
-            announce(ctx);
-            return event;
+            const others = (await loadOthersInScope(ctx, before)).map((other) => followEdit(other, before, ctx.body));
+            for (const event of [edited, ...others]) await updateRow(ctx.db, 'events', event.id, toRow(event));
+            announceEvents(ctx, before.academyId);
+            return showEvent(ctx);
         },
     },
     {
         route: 'DELETE /events/:id',
-        summary: 'Deletes one event',
+        summary: 'Deletes one event or, with scope=following, the rest of its series too',
         access: 'director',
+        query: eventScopeQuery,
         async write(ctx) {
-            const {id} = await loadEvent(ctx);
-            await ctx.db.deleteFrom('events').where('id', '=', id).execute();
-            announce(ctx);
+            const event = await loadEvent(ctx);
+            const ids = [event, ...(await loadOthersInScope(ctx, event))].map(({id}) => id);
+            await ctx.db.deleteFrom('events').where('id', 'in', ids).execute();
+            announceEvents(ctx, event.academyId);
         },
     },
 ];

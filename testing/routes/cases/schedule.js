@@ -8,7 +8,7 @@ const eventFields = ({owner}) => eventBody({instructorIds: [owner.id], room: '30
 export default {
     'GET /events': [OWN_LIST, listing(event, {from: DAY, to: '2027-03-07'})],
     'GET /events/:id': [OWN_RECORD, on(event)],
-    'POST /events': [ASSIGNING, plain((cast) => ({...eventFields(cast), repeatUntil: '2027-03-08'}))],
+    'POST /events': [ASSIGNING, plain((cast) => ({...eventFields(cast), weekdays: [1, 3], repeatUntil: '2027-03-08'}))],
     'PATCH /events/:id': [DIRECTORS_RECORD, on(event, eventFields)],
     'DELETE /events/:id': [DIRECTORS_RECORD, on(event)],
 };

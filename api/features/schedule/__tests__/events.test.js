@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {dateOf, timeOf} from '../../../../domain/time.js';
 import {createAcademy, seoulIso, signUpDirector} from '../../../../testing/academy.js';
 import {backendFor} from '../../../../testing/backend.js';
 import {addEvent, between, eventBody} from '../../../../testing/schedule.js';
@@ -21,6 +22,8 @@ test('should create, edit and delete an event, and tell the staff each time', as
         ...eventBody({type: 'exam', title: '중2 수학', room: null, instructorIds: [instructor.id]}),
         id,
         academyId: director.academy.id,
+        seriesId: null,
+        following: 0,
     });
 
     await director.delete(`/events/${id}`);
@@ -88,6 +91,58 @@ test('should make weekly copies up to and including the date, each on its own', 
     );
 });
 
+const outline = async (client) =>
+    (await client.all('/events')).map(({title, start, end, room}) =>
+        [dateOf(start).slice(8), timeOf(start), timeOf(end), title, room].join(' ').trim(),
+    );
+
+test('should repeat on several weekdays, and change only the named fields of this and the following', async (t) => {
+    const {director} = await setUp(t);
+    await addEvent(director, {weekdays: [4, 2], repeatUntil: '2027-03-16'});
+    await addEvent(director, {
+        title: 'Other',
+        ...between('2027-03-12 16:00', '2027-03-12 17:00'),
+        repeatUntil: '2027-03-19',
+    });
+    const [, second, third, fourth] = await director.all('/events');
+    assert.equal((await director.get(`/events/${second.id}`)).following, 3);
+
+    await director.patch(`/events/${third.id}`, {
+        title: 'Revision',
+        ...between('2027-03-09 10:00', '2027-03-09 11:00'),
+    });
+    await director.patch(`/events/${second.id}?scope=following`, {room: '301', start: seoulIso('2027-03-04 17:00')});
+    assert.deepEqual(await outline(director), [
+        '02 16:00 17:30 Algebra',
+        '04 17:00 17:30 Algebra 301',
+        '09 17:00 17:30 Revision 301',
+        '11 17:00 17:30 Algebra 301',
+        '12 16:00 17:00 Other',
+        '16 17:00 17:30 Algebra 301',
+        '19 16:00 17:00 Other',
+    ]);
+    await director.delete(`/events/${fourth.id}?scope=following`);
+    assert.deepEqual(await titles(director), ['Algebra', 'Algebra', 'Revision', 'Other', 'Other']);
+});
+
+test('should move only that weekday when the date of this and the following changes', async (t) => {
+    const {director} = await setUp(t);
+    const {id} = await addEvent(director, {weekdays: [1, 3], repeatUntil: '2027-03-10'});
+    await director.patch(`/events/${id}?scope=following`, between('2027-03-05 16:00', '2027-03-05 17:30'));
+    assert.deepEqual(
+        await outline(director),
+        ['03', '05', '10', '12'].map((day) => `${day} 16:00 17:30 Algebra`),
+    );
+});
+
+test('should take no other single event for one that follows', async (t) => {
+    const {director} = await setUp(t);
+    const {id} = await addEvent(director);
+    await addEvent(director, between('2027-03-08 16:00', '2027-03-08 17:30'));
+    await director.delete(`/events/${id}?scope=following`);
+    assert.deepEqual(await outline(director), ['08 16:00 17:30 Algebra']);
+});
+
 test('should save a year of copies once when the request is repeated', async (t) => {
     const {director} = await setUp(t);
     const send = () => director.post('/events', eventBody({repeatUntil: '2028-03-05'}), {'idempotency-key': 'term'});
@@ -105,6 +160,8 @@ test('should refuse bad input at its field and save nothing', async (t) => {
         [{end: seoulIso('2027-03-01 16:00')}, 'end', 'end_before_start'],
         [{end: seoulIso('2027-04-01 16:01')}, 'end', 'event_too_long'],
         [{repeatUntil: '2027-03-07'}, 'repeatUntil', 'repeat_too_early'],
+        [{repeatUntil: '2027-02-01'}, 'repeatUntil', 'repeat_too_early'],
+        [{weekdays: [1, 3]}, 'repeatUntil', 'repeat_needs_end'],
         [{repeatUntil: '2028-03-06'}, 'repeatUntil', 'repeat_too_long'],
         [{repeatUntil: '2027-06-01', instructorIds: [stranger.id]}, 'instructorIds', 'assignee_inactive'],
     ]) {
