@@ -56,6 +56,8 @@ const askModel = async (values, original) => {
         body: JSON.stringify({
             model: values.POLISH_MODEL,
             stream: false,
+            // Ollama's thinking models would otherwise spend the time allowed on thinking.
+            reasoning_effort: 'none',
             temperature: 0.2,
             messages: [
                 {role: 'system', content: INSTRUCTIONS},

@@ -71,6 +71,7 @@ export default [
         body: polishInput,
         async handle({db, caller, body, services}) {
             allow((await presentUser(db, caller.userId)).polishConsentAt, 'polish_consent_needed');
+            await services.limiter.count('polish', caller.academyId);
             return services.polisher.polish(body.text, services.log);
         },
     },

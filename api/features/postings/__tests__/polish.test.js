@@ -51,6 +51,7 @@ for (const path of ['', '/', '/v1/']) {
         assert.deepEqual(await director.post('/polish', {text}), {text: REWORDED, engine: 'model'});
 
         const [{route, headers, body}] = model.requests;
+        assert.equal(body.reasoning_effort, 'none');
         assert.deepEqual(
             [route, headers.authorization, body.model, body.stream, body.messages.at(-1)],
             ['POST /v1/chat/completions', 'Bearer sample-key', 'sample-model', false, {role: 'user', content: text}],
