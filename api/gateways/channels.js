@@ -9,8 +9,10 @@ const TIMEOUT_MS = 10_000;
  * The mail and SMS connections of the one academy that the settings name. `senders` and `inboxes`
  * hold those that are set up, by channel. Each has `check()`, and fails with a Refusal that says why.
  * - `sender.send({id, to, fromName, subject, text})` gives `'sent'`, or `'pending'` until
- *   `sender.follow(id)` says otherwise. With `ignoresRepeats`, an id is sent once however often it is given.
- * - `inbox.read({since, cursor}, take)` calls `take(items)` for what may be new, and gives the next cursor.
+ *   `sender.follow(id)` says otherwise; that gives `'unknown'` for an id that never arrived. With `ignoresRepeats`,
+ *   an id is sent once however often it is given.
+ * - `inbox.read({since, cursor}, take)` calls `take(items)` for what may be new, each with the inbox's own date `at`,
+ *   and gives the next cursor.
  */
 export const openChannels = ({env, channelTimeoutMs: timeoutMs = TIMEOUT_MS}) => {
     const {academyId, smtp, imap, sms} = readChannelSettings(env);

@@ -9,6 +9,16 @@ export default {
         'This parent has no e-mail address. Add one first.',
         '학부모의 이메일을 먼저 등록해 주세요.',
     ],
+    parent_has_landline: [
+        400,
+        'A landline cannot receive texts. Add a mobile number or an e-mail address.',
+        '유선 전화로는 문자를 보낼 수 없습니다. 휴대폰 번호나 이메일을 등록해 주세요.',
+    ],
+    sms_too_long: [
+        400,
+        'This text would go as {parts} parts, and the most is {max}. Shorten it, or send an e-mail.',
+        '문자 {parts}통 분량입니다. {max}통 이하로 줄이거나 이메일로 보내 주세요.',
+    ],
     parent_not_yours: [
         403,
         'Only the director, or whoever added a parent, can delete them.',

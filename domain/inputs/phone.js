@@ -14,4 +14,12 @@ export const formatPhone = (e164) => {
     return number.country === 'KR' ? number.formatNational() : number.formatInternational();
 };
 
-export const phone = () => typed().refine(toE164, failWith('bad_phone')).transform(toE164);
+// The library still allows the seven digits that the older mobile prefixes had.
+const SHORT_010 = /^\+8210(?!\d{8}$)/;
+
+const isComplete = (e164) => e164 && !SHORT_010.test(e164);
+
+export const phone = () =>
+    typed()
+        .refine((value) => isComplete(toE164(value)), failWith('bad_phone'))
+        .transform(toE164);

@@ -46,7 +46,8 @@ export const startMailServers = async ({clock = Date.now} = {}) => {
     const inbox = imap.getMailbox('INBOX');
 
     /** Puts a raw mail, a Buffer or a string, in the academy's inbox. */
-    const deliver = (raw) => imap.appendMessage(inbox, [], new Date(clock()), Buffer.from(raw).toString('binary'));
+    const deliver = (raw, at = clock()) =>
+        imap.appendMessage(inbox, [], new Date(at), Buffer.from(raw).toString('binary'));
 
     return {
         env: {

@@ -9,6 +9,7 @@ const DATE_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{3})?(Z|[+-]\d\d:\d\d)$/;
  * A stand-in for the local server of SMS Gateway for Android, after its API's documentation and source.
  * It sends nothing: `sent` collects what it took. `behaviour.state` is what then becomes of a message,
  * `behaviour.status` answers every call with that error, and `behaviour.onMessage(message)` can stall.
+ * `behaviour.hangsUp` drops each call, 'before' or 'after' acting on it.
  */
 export const startSmsPhone = async ({clock = Date.now} = {}) => {
     const sent = [];
@@ -27,9 +28,12 @@ export const startSmsPhone = async ({clock = Date.now} = {}) => {
             : [202, present(message, 'Pending')];
     };
 
-    const list = ({from, limit = 50, offset = 0}) => {
+    const list = ({from, includeAttachments, limit = 50, offset = 0}) => {
         if (limit < 1 || limit > 500 || (from && !DATE_TIME.test(from))) return [400, {message: 'Invalid query'}];
-        const entries = inbox.filter((entry) => !from || Date.parse(entry.createdAt) >= Date.parse(from));
+        if (Date.parse(from) > clock()) return [400, {message: 'Start date cannot be after end date'}];
+        const entries = inbox
+            .filter(({createdAt}) => Date.parse(createdAt) <= clock() && !(Date.parse(createdAt) < Date.parse(from)))
+            .map((entry) => (includeAttachments === 'true' ? entry : {...entry, attachments: []}));
         entries.reverse().sort((a, b) => b.createdAt.localeCompare(a.createdAt));
         return [200, entries.slice(Number(offset)).slice(0, Number(limit))];
     };
@@ -46,8 +50,10 @@ export const startSmsPhone = async ({clock = Date.now} = {}) => {
     };
 
     const server = createServer(async (req, res) => {
+        if (behaviour.hangsUp === 'before') return res.destroy();
         const [status, body] = await answer(req);
-        res.writeHead(status, {'Content-Type': 'application/json'}).end(JSON.stringify(body));
+        if (behaviour.hangsUp === 'after') return res.destroy();
+        return res.writeHead(status, {'Content-Type': 'application/json'}).end(JSON.stringify(body));
     });
     await once(server.listen(0, '127.0.0.1'), 'listening');
 
@@ -59,12 +65,13 @@ export const startSmsPhone = async ({clock = Date.now} = {}) => {
         },
         sent,
         behaviour,
-        receive: (sender, contentPreview, {type = 'SMS', at = clock()} = {}) =>
+        receive: (sender, contentPreview, {type = 'SMS', at = clock(), files = []} = {}) =>
             inbox.push({
                 id: `text:${inbox.length}`,
                 type,
                 sender,
                 contentPreview,
+                attachments: files.map((name, partId) => ({partId, name, size: 1000, contentType: 'image/jpeg'})),
                 createdAt: new Date(at).toISOString(),
             }),
         close: () => new Promise((resolve) => server.close(resolve).closeAllConnections()),

@@ -1,20 +1,29 @@
 import {refusalAt} from '../../../domain/errors/index.js';
 import {listQuery} from '../../../domain/inputs/fields.js';
 import {messageInput} from '../../../domain/inputs/parents.js';
-import {ADDRESS_FIELD, composeMessage, senderLabelOf} from '../../../domain/messages.js';
+import {
+    ADDRESS_FIELD,
+    channelsOf,
+    composeMessage,
+    countSmsParts,
+    MOST_SMS_PARTS,
+    senderLabelOf,
+} from '../../../domain/messages.js';
 import {each, loadRow, paginate, updateRow} from '../../db/queries.js';
 import {allow} from '../../http/access.js';
 import {loadMember} from '../members/store.js';
+import {settleAlerts} from '../notifications/store.js';
 import {announceMessage, presentMessage} from '../outgoing/present.js';
-import {academyNameOf, languageOf, queueDelivery} from '../outgoing/store.js';
+import {academyNameOf, doubtedTryOf, languageOf, queueDelivery} from '../outgoing/store.js';
 import {addMessage} from './store.js';
 
 const showMessage = async (ctx, id) => presentMessage(await loadRow(ctx, 'messages', id));
 
 /** Queues a message for the contact's present number or address, and gives its new state. */
-const queueMessage = async (ctx, contact, {channel, language, senderLabel, body}) => {
+const queueMessage = async (ctx, contact, {channel, language, senderLabel, body}, earlierId = null) => {
     const to = contact[ADDRESS_FIELD[channel]];
     if (!to) throw refusalAt('channel', `parent_has_no_${ADDRESS_FIELD[channel]}`);
+    if (!channelsOf(contact).includes(channel)) throw refusalAt('channel', 'parent_has_landline');
     const content = composeMessage({
         academy: await academyNameOf(ctx),
         student: contact.studentName,
@@ -22,7 +31,9 @@ const queueMessage = async (ctx, contact, {channel, language, senderLabel, body}
         body,
         language,
     });
-    return queueDelivery(ctx, {contactId: contact.id, channel, language, content: {...content, to}});
+    const parts = channel === 'sms' ? countSmsParts(content.text) : 0;
+    if (parts > MOST_SMS_PARTS) throw refusalAt('body', 'sms_too_long', {parts, max: MOST_SMS_PARTS});
+    return queueDelivery(ctx, {contactId: contact.id, channel, language, earlierId, content: {...content, to}});
 };
 
 export default [
@@ -56,6 +67,7 @@ export default [
                 senderLabel: senderLabelOf(sender, language),
             };
             const message = await addMessage(ctx, contact, {...fields, ...(await queueMessage(ctx, contact, fields))});
+            await settleAlerts(ctx, {subjectId: contact.id, types: ['parent:replied']});
             return announceMessage(ctx, 'message:status', message);
         },
     },
@@ -67,8 +79,10 @@ export default [
         async write(ctx) {
             const message = await loadRow(ctx, 'messages', ctx.params.id);
             allow(message.status === 'failed', 'message_not_failed');
-            const state = await queueMessage(ctx, await loadRow(ctx, 'parent_contacts', message.contactId), message);
+            const contact = await loadRow(ctx, 'parent_contacts', message.contactId);
+            const state = await queueMessage(ctx, contact, message, await doubtedTryOf(ctx, message));
             await updateRow(ctx.db, 'messages', message.id, state);
+            await settleAlerts(ctx, {subjectId: contact.id, types: ['message:failed']});
             return announceMessage(ctx, 'message:status', {...message, ...state});
         },
     },

@@ -1,22 +1,32 @@
+import {withoutQuote} from '../../../domain/replies.js';
 import {pick} from '../../db/queries.js';
+import {selectLastWritten} from '../outgoing/alerts.js';
 import {presentMessage} from '../outgoing/present.js';
 
 const PREVIEW_LENGTH = 120;
 
 const presentContact = pick('id', 'academyId', 'name', 'studentName', 'phone', 'email', 'createdBy');
 
-/** Each with the start of its newest message. */
+const previewOf = (message) => ({
+    ...presentMessage(message),
+    body: withoutQuote(message).slice(0, PREVIEW_LENGTH).toWellFormed(),
+});
+
+/** Each with the start of its newest message, and whether the last one that staff wrote failed. */
 export const presentContacts = async (db, contacts) => {
     const ids = contacts.map((contact) => contact.lastMessageId).filter(Boolean);
-    const messages = ids.length ? await db.selectFrom('messages').selectAll().where('id', 'in', ids).execute() : [];
-    const previews = new Map(
-        messages.map((message) => [
-            message.id,
-            {...presentMessage(message), body: message.body.slice(0, PREVIEW_LENGTH).toWellFormed()},
-        ]),
-    );
-    return contacts.map((contact) => ({
-        ...presentContact(contact),
-        lastMessage: previews.get(contact.lastMessageId) ?? null,
-    }));
+    const newest = db
+        .selectFrom('messages as newest')
+        .selectAll('newest')
+        .select((eb) => selectLastWritten(eb, eb.ref('newest.contactId')).select('status').as('writtenStatus'))
+        .where('newest.id', 'in', ids);
+    const messages = new Map((ids.length ? await newest.execute() : []).map((message) => [message.id, message]));
+    return contacts.map((contact) => {
+        const message = messages.get(contact.lastMessageId);
+        return {
+            ...presentContact(contact),
+            lastMessage: message ? previewOf(message) : null,
+            hasFailure: message?.writtenStatus === 'failed',
+        };
+    });
 };

@@ -1,14 +1,16 @@
 /**
  * Reads a channel's inbox. Reads overlap, after a crash and between processes, so each item's digest is
  * stored in the transaction that files it, and an item with a stored digest is passed over.
+ * The position moves by the dates of what arrives, not by this server's clock, which may be wrong for a while.
  */
 import {createHash} from 'node:crypto';
 import {Refusal} from '../../../domain/errors/index.js';
-import {DAY, HOUR, MINUTE, toIso} from '../../../domain/time.js';
+import {DAY, MINUTE, toIso} from '../../../domain/time.js';
 import {fileItem} from './replies.js';
 
 // A text is dated by the carrier, which holds it while the phone has no signal.
 const LOOK_BACK_MS = 3 * DAY;
+const DIGESTS_KEPT_MS = 30 * DAY;
 // Mail providers lock an account that keeps trying a wrong password.
 const PAUSE_AFTER_LOGIN_MS = 10 * MINUTE;
 const DIGESTS_PER_QUERY = 500;
@@ -35,7 +37,7 @@ const takeItems = async ({database, transact}, {academyId, channel}, items) => {
             await transact([academyId], async (tx) => {
                 const isNew = await tx.db
                     .insertInto('inbox_seen')
-                    .values({digest})
+                    .values({digest, channel, datedAt: toIso(item.at)})
                     .onConflict((conflict) => conflict.doNothing())
                     .returning('digest')
                     .executeTakeFirst();
@@ -45,14 +47,22 @@ const takeItems = async ({database, transact}, {academyId, channel}, items) => {
     }
 };
 
+/** What is dated before this has no digest any more, and is never taken. */
+const horizonOf = ({newestAt}) => (newestAt ? Date.parse(newestAt) - DIGESTS_KEPT_MS : 0);
+
 const savePosition = async ({transact}, place, position) => {
-    await transact([place.academyId], ({db}) =>
-        db
+    await transact([place.academyId], async ({db}) => {
+        await db
             .insertInto('inbox_positions')
             .values({...place, ...position})
             .onConflict((conflict) => conflict.columns(['academyId', 'channel']).doUpdateSet(position))
-            .execute(),
-    );
+            .execute();
+        await db
+            .deleteFrom('inbox_seen')
+            .where('channel', '=', place.channel)
+            .where('datedAt', '<', toIso(horizonOf(position)))
+            .execute();
+    });
     return position;
 };
 
@@ -60,29 +70,38 @@ const readInbox = async (services, place, inbox) => {
     const now = services.clock();
     const stored = await services.database.read
         .selectFrom('inbox_positions')
-        .selectAll()
+        .select(['readAt', 'newestAt', 'cursor'])
         .where((eb) => eb.and(place))
         .executeTakeFirst();
     // Saved before the first try, so that what arrives while a new channel is still failing is read later.
-    const position = stored ?? (await savePosition(services, place, {readAt: toIso(now), cursor: null}));
-    const readAt = Date.parse(position.readAt);
+    const position =
+        stored ?? (await savePosition(services, place, {readAt: toIso(now), newestAt: null, cursor: null}));
+    let {newestAt} = position;
+    const reached = newestAt ? Date.parse(newestAt) : Math.min(Date.parse(position.readAt), now);
 
-    const next = await inbox.read({since: toIso(readAt - LOOK_BACK_MS), cursor: JSON.parse(position.cursor)}, (items) =>
-        takeItems(services, place, items),
-    );
+    const take = (items) => {
+        // An inbox's clock can be wrong too.
+        for (const {at} of items) if (at <= now + DAY && toIso(at) > (newestAt ?? '')) newestAt = toIso(at);
+        return takeItems(
+            services,
+            place,
+            items.filter(({at}) => at >= horizonOf(position)),
+        );
+    };
+    const next = await inbox.read({since: toIso(reached - LOOK_BACK_MS), cursor: JSON.parse(position.cursor)}, take);
     const cursor = next ? JSON.stringify(next) : null;
-    if (cursor !== position.cursor || now - readAt >= HOUR)
-        await savePosition(services, place, {readAt: toIso(now), cursor});
+    if (cursor !== position.cursor || newestAt !== position.newestAt)
+        await savePosition(services, place, {...position, newestAt, cursor});
 };
 
 export const createReceiver = (channel) => (services) => {
     const {channels, clock, log} = services;
     let lastFailure = null;
-    let pausedUntil = 0;
+    let refusedAt = -Infinity;
 
     return async () => {
         const inbox = channels.inboxes[channel];
-        if (!inbox || clock() < pausedUntil) return;
+        if (!inbox || Math.abs(clock() - refusedAt) < PAUSE_AFTER_LOGIN_MS) return;
         try {
             await readInbox(services, {academyId: channels.academyId, channel}, inbox);
             lastFailure = null;
@@ -91,7 +110,7 @@ export const createReceiver = (channel) => (services) => {
             if (error.code !== lastFailure)
                 log.warn({channel, failure: error.code, cause: error.details?.cause}, 'Replies cannot be read');
             lastFailure = error.code;
-            if (error.code === 'channel_login') pausedUntil = clock() + PAUSE_AFTER_LOGIN_MS;
+            if (error.code === 'channel_login') refusedAt = clock();
         }
     };
 };

@@ -2,6 +2,7 @@ import {contactChanges, contactInput, contactQuery} from '../../../domain/inputs
 import {loadRow, newId, paginate, updateRow} from '../../db/queries.js';
 import {changed, toStaff} from '../../gateways/events.js';
 import {allow, isDirector} from '../../http/access.js';
+import {eraseAlerts} from '../notifications/store.js';
 import {channelsSetUp} from '../outgoing/store.js';
 import messageRoutes from './messageRoutes.js';
 import {presentContacts} from './present.js';
@@ -78,11 +79,12 @@ export default [
     },
     {
         route: 'DELETE /parents/:id',
-        summary: 'Erases a contact and its conversation, for the director or whoever added it',
+        summary: 'Erases a contact with its conversation and alerts, for the director or whoever added it',
         access: 'staff',
         async write(ctx) {
             const {id, createdBy} = await loadContact(ctx);
             allow(isDirector(ctx.caller) || createdBy === ctx.caller.userId, 'parent_not_yours');
+            await eraseAlerts(ctx, {subjectId: id});
             for (const table of ['deliveries', 'messages'])
                 await ctx.db.deleteFrom(table).where('contactId', '=', id).execute();
             await ctx.db.deleteFrom('parent_contacts').where('id', '=', id).execute();

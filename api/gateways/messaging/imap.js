@@ -1,8 +1,8 @@
 import {channelFailure, isTlsFault, isUnreachable} from './failures.js';
 import {readMail} from './readMail.js';
 
-// A mail's text comes before its attachments, which are not kept.
-const MOST_BYTES = 1024 * 1024;
+// Words can follow a photo, so a mail is read whole. Few providers take a larger one than this.
+const MOST_BYTES = 50 * 1024 * 1024;
 const MAILS_PER_READ = 200;
 
 const reasonFor = (error) => {
@@ -61,12 +61,17 @@ export const openImap = ({host, port, encryption, auth, timeoutMs}) => {
                 .slice(0, MAILS_PER_READ);
             for (const uid of uids) {
                 const mail = await explained(
-                    client.fetchOne(String(uid), {source: {maxLength: MOST_BYTES}}, {uid: true}),
+                    client.fetchOne(
+                        String(uid),
+                        {internalDate: true, size: true, source: {maxLength: MOST_BYTES}},
+                        {uid: true},
+                    ),
                 );
                 // One mail that cannot be parsed must not hold up those behind it.
-                const item = mail?.source && (await readMail(mail.source).catch(() => null));
+                const item =
+                    mail?.source && (await readMail(mail.source, {isCut: mail.size > MOST_BYTES}).catch(() => null));
                 if (!mail && !client.usable) throw channelFailure('channel_error', 'FETCH');
-                if (item) await take([item]);
+                if (item) await take([{...item, at: Number(mail.internalDate) || Date.parse(since)}]);
             }
             return {mailbox, uid: uids.at(-1) ?? after ?? (uidNext ? uidNext - 1 : undefined)};
         });

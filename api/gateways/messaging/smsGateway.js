@@ -4,9 +4,27 @@ import {channelFailure, isUnreachable} from './failures.js';
 /** The phone drops a message that it could not send within this time. */
 export const SMS_TTL_SECONDS = 300;
 
+/** Past 30 parts in a minute, Android waits for a tap on the phone. The 10 seconds more allow for a slow start. */
+export const SMS_PACE = {parts: 30, ms: 70_000};
+
 const PAGE_SIZE = 500;
 // Korean carriers deliver a long text as an MMS. The type `MMS` is only its announcement.
 const TEXT_TYPES = ['SMS', 'MMS_DOWNLOADED'];
+const MMS_WITHOUT_TEXT = 'MMS content';
+
+const itemOf = ({id, type, sender, contentPreview, attachments = [], createdAt}) => {
+    const hasText = type === 'SMS' || contentPreview !== MMS_WITHOUT_TEXT;
+    const at = Date.parse(createdAt);
+    return {
+        // The phone's id is a 32-bit hash, so alone it could repeat.
+        key: `${id} ${at}`,
+        at,
+        from: toE164(sender),
+        text: hasText ? contentPreview : '',
+        files: hasText || attachments.length ? attachments.map(({name}) => name) : ['image'],
+        answers: [],
+    };
+};
 
 const outcomeOf = ({state}) => {
     if (state === 'Failed' || state === 'Cancelled') throw channelFailure('send_refused', state);
@@ -74,25 +92,25 @@ export const openSmsGateway = ({url, user, password, timeoutMs}) => {
                 });
             }),
 
-        follow: async (id) => outcomeOf(await call(`/messages/${id}`)),
+        follow: (id) =>
+            call(`/messages/${id}`).then(outcomeOf, (error) =>
+                error.details.cause === 404 ? 'unknown' : Promise.reject(error),
+            ),
 
         /** The list is newest first, so an arrival between two pages repeats an entry and hides none. */
         async read({since}, take) {
             const entries = [];
             for (let isFull = true; isFull;) {
-                const page = await list({from: since, limit: PAGE_SIZE, offset: entries.length});
+                const page = await list({
+                    from: since,
+                    includeAttachments: true,
+                    limit: PAGE_SIZE,
+                    offset: entries.length,
+                });
                 entries.push(...page);
                 isFull = page.length === PAGE_SIZE;
             }
-            const items = entries
-                .filter((entry) => TEXT_TYPES.includes(entry.type))
-                // The phone's id is a 32-bit hash, so alone it could repeat.
-                .map(({id, sender, contentPreview, createdAt}) => ({
-                    key: `${id} ${Date.parse(createdAt)}`,
-                    from: toE164(sender),
-                    text: contentPreview,
-                    answers: [],
-                }));
+            const items = entries.filter((entry) => TEXT_TYPES.includes(entry.type)).map(itemOf);
             await take(items.filter((item) => item.from).reverse());
         },
     };

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {signUpDirector} from '../../../../testing/academy.js';
 import {addParent, PARENT, writeTo} from '../../../../testing/parents.js';
+import {listTables} from '../../../db/tables.js';
 import {setUp} from './setUp.js';
 
 const students = async (staff, search = '') =>
@@ -23,9 +24,12 @@ test('should store a contact as typed in clean form, for all staff', async (t) =
         email: 'mom@example.com',
         createdBy: instructor.id,
         lastMessage: null,
+        hasFailure: false,
     });
     for (const [fields, refusal] of [
         [{phone: '010-12'}, '400 bad_phone'],
+        [{phone: '010-1234-567'}, '400 bad_phone'],
+        [{phone: '010-1234-56789'}, '400 bad_phone'],
         [{email: 'mom@'}, '400 bad_email'],
         [{studentName: ' '}, '400 required'],
     ])
@@ -52,6 +56,44 @@ test('should find contacts by name, student, address or number, and take wildcar
     const edited = await director.patch(`/parents/${parent.id}`, {studentName: '한시우', phone: null});
     assert.deepEqual([edited.phone, edited.email], [null, PARENT.email]);
     assert.deepEqual([await students(director, '시우'), await students(director, '1234')], [['한시우'], []]);
+});
+
+test('should find a number by any text that saves it', async (t) => {
+    const {director, parent} = await setUp(t);
+    for (const phone of [
+        '\u202D010-1644-5678\u202C',
+        '010\u20111644\u20115678',
+        '+82 (0)10 1644 5678',
+        '０１０.1644.5678\u200B',
+    ]) {
+        assert.equal((await director.patch(`/parents/${parent.id}`, {phone})).phone, '+821016445678');
+        assert.deepEqual(await students(director, phone), ['한도윤'], phone);
+    }
+    assert.deepEqual(await students(director, '1644-5678'), ['한도윤']);
+});
+
+test('should erase a deleted contact from every table', async (t) => {
+    const {backend, instructor, parent, phone, mail, exchange, rowsOf} = await setUp(t);
+    const {read, kind} = backend.services.database;
+    const tablesWithTraces = async () => {
+        const traces = new RegExp(
+            [parent.id, parent.name, parent.studentName, '1012345678', parent.email, '비밀'].join('|'),
+        );
+        const names = [];
+        for (const {name} of await listTables(read, kind))
+            if (traces.test(JSON.stringify(await rowsOf(name)))) names.push(name);
+        return names.sort();
+    };
+    phone.behaviour.state = 'Failed';
+    await instructor.post(`/parents/${parent.id}/messages`, {channel: 'sms', body: '비밀'}, {'idempotency-key': 'one'});
+    await mail.receive({from: parent.email, text: '비밀'});
+    await exchange();
+    await writeTo(instructor, parent, 'email', '비밀');
+    assert.deepEqual(await tablesWithTraces(), ['deliveries', 'messages', 'notifications', 'parent_contacts']);
+
+    await instructor.delete(`/parents/${parent.id}`);
+    await exchange();
+    assert.deepEqual(await tablesWithTraces(), []);
 });
 
 test('should list the latest conversation first, and page a thread from its newest message', async (t) => {

@@ -125,6 +125,89 @@ test('should read EUC-KR, HTML, attachments and characters that a database canno
     assert.deepEqual(await replies(), ['감사합니다 똠', '알겠습니다 & 감사', '보냅니다\n[진단서.pdf]', 'ab', '제목만']);
 });
 
+test('should show every word that a parent wrote, and name every file', async (t) => {
+    const {director, parent, mail, phone, exchange, replies} = await setUp(t);
+    await writeTo(director, parent, 'email', undefined, {language: 'ko'});
+    await exchange();
+    const [{subject, messageId: inReplyTo}] = mail.sent;
+    const photo = {filename: '사진.jpg', content: 'photo', cid: 'photo'};
+    const cp949 = Buffer.from('b0a8bbe7', 'hex').toString('base64');
+    const cases = [
+        [
+            {html: '<p>내일 결석합니다</p>', attachments: [{filename: 'note.pdf', content: 'pdf'}]},
+            '내일 결석합니다\n[note.pdf]',
+        ],
+        [{subject: '내일 결석합니다', text: '나의 iPhone에서 보냄'}, '내일 결석합니다\n나의 iPhone에서 보냄'],
+        [{subject: `RE: 답장: ${subject}`, inReplyTo, text: '네'}, '네'],
+        [{subject: `Re: ${subject} - 결석`, inReplyTo, text: '네'}, `${subject} - 결석\n네`],
+        [{text: '숙제', html: '숙제<img src="cid:photo">', attachments: [photo]}, '숙제\n[사진.jpg]'],
+        [
+            {html: '<h1>Note</h1><table><tr><td>월<td>수</table><img src="data:image/png;base64,AAAA">'},
+            'Note\n월\n수\n\n[image]',
+        ],
+        [
+            lines(
+                ...[`From: ${from}`, 'Content-Type: multipart/mixed; boundary=b', ''],
+                ...['--b', 'Content-Type: text/plain', '', 'Before'],
+                ...['--b', 'Content-Type: image/jpeg; name=big.jpg', '', `${'A'.repeat(76)}\r\n`.repeat(15_000)],
+                ...['--b', 'Content-Type: text/plain', '', 'After'],
+                ...['--b', 'Content-Type: application/pdf; name=last.pdf', '', 'pdf', '--b--'],
+            ),
+            'Before\nAfter\n[big.jpg]\n[last.pdf]',
+        ],
+        [
+            lines(
+                ...[`From: ${from}`, `Subject: =?uhc?B?${cp949}?= 1`, 'Content-Transfer-Encoding: base64'],
+                ...['Content-Type: text/plain; charset="x-windows-949"', '', cp949],
+            ),
+            '감사 1\n감사',
+        ],
+    ];
+    phone.receive('01012345678', 'MMS content', {type: 'MMS_DOWNLOADED', files: ['IMG_1.jpg']});
+    phone.receive('01012345678', 'MMS content', {type: 'MMS_DOWNLOADED'});
+    phone.receive('01012345678', '진단서예요', {type: 'MMS_DOWNLOADED', files: ['IMG_2.jpg']});
+    for (const [sent] of cases) await (typeof sent === 'string' ? mail.deliver(sent) : mail.receive({from, ...sent}));
+    await exchange();
+    assert.deepEqual(await replies(), [
+        '[IMG_1.jpg]',
+        '[image]',
+        '진단서예요\n[IMG_2.jpg]',
+        ...cases.map(([, body]) => body),
+    ]);
+});
+
+test('should tell a plain bounce from a delay and from an automatic reply, and store none as the parent’s', async (t) => {
+    const {director, parent, mail, exchange, states} = await setUp(t);
+    const daemon = 'Mail Delivery System <Mailer-Daemon@example.net>';
+    const cases = [
+        [{from: daemon, quotes: true}, 'send_bounced'],
+        [{from: 'postmaster@example.net'}, 'send_bounced'],
+        [{from: 'noreply@example.net', headers: {'Return-Path': '<>'}, quotes: true}, 'send_bounced'],
+        [{headers: {'X-Failed-Recipients': from}}, 'send_bounced'],
+        [{from: daemon, subject: 'Warning: message delayed 24 hours', quotes: true}, 'sent'],
+        [{headers: {'Return-Path': '<>'}}, 'sent'],
+        [{headers: {'X-Autoreply': 'yes'}}, 'sent'],
+        [{headers: {Precedence: 'auto_reply'}}, 'sent'],
+        [{headers: {'X-Auto-Response-Suppress': 'All'}}, 'sent'],
+        [{subject: '[자동응답] 휴가 중입니다'}, 'sent'],
+    ];
+    for (const [{quotes, ...fields}] of cases) {
+        await writeTo(director, parent, 'email');
+        await exchange();
+        const {messageId} = mail.sent.at(-1);
+        await mail.receive({
+            from,
+            ...(quotes ? {text: `Message-ID: ${messageId}`} : {text: 'Sorry', inReplyTo: messageId}),
+            ...fields,
+        });
+    }
+    await exchange();
+    assert.deepEqual(
+        await states(),
+        cases.map(([, state]) => state),
+    );
+});
+
 test('should fail a message that bounces, but not for a delay or an earlier try’s bounce', async (t) => {
     const {director, parent, mail, exchange, states} = await setUp(t);
     const {id} = await writeTo(director, parent, 'email');

@@ -9,7 +9,9 @@ export const stall = () => new Promise(() => {});
 export const setUp = async (t, options) => {
     const backend = await backendFor(t, options);
     const academy = await createAcademy(backend.url);
-    const local = await startLocalChannels(academy.director.academy.id, {clock: backend.services.clock});
+    let clockError = 0;
+    const trueTime = () => backend.services.clock() - clockError;
+    const local = await startLocalChannels(academy.director.academy.id, {clock: trueTime});
     t.after(local.close);
     const connect = (changes, settings) => connectChannels(backend, {...local.env, ...changes}, settings);
     connect();
@@ -25,6 +27,12 @@ export const setUp = async (t, options) => {
         thread,
         exchange: () => exchangeMessages(backend),
         pass: (ms) => backend.setTime(backend.services.clock() + ms),
+        /** Sets the server's clock this far from the true time, which the phone and the mailbox keep. */
+        misset(ms) {
+            backend.jumpClock(trueTime() + ms);
+            clockError = ms;
+        },
+        rowsOf: (table) => backend.services.database.read.selectFrom(table).selectAll().execute(),
         /** Each message's failure, or else its status. */
         states: async (contact) => (await thread(contact)).map(({status, failure}) => failure ?? status),
         replies: async (contact) =>
