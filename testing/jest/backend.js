@@ -8,13 +8,17 @@ export const startBackendProcess = async (options = {}) => {
     const [{url}] = await once(child, 'message');
     const call =
         (method) =>
-        (...args) =>
-            Promise.all([once(child, 'message'), child.send([method, ...args])]);
+        async (...args) => {
+            child.send([method, ...args]);
+            return (await once(child, 'message'))[0].result;
+        };
     return {
         url,
         anonymous: createClient(url),
         advance: call('advance'),
         runJob: call('runJob'),
+        connectChannels: call('connectChannels'),
+        sendMail: call('sendMail'),
         close: () => Promise.all([once(child, 'exit'), child.disconnect()]),
     };
 };
