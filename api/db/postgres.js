@@ -1,6 +1,9 @@
 import {Socket} from 'node:net';
 import {Kysely, PostgresDialect, sql} from 'kysely';
 import pg from 'pg';
+import {DAY} from '../../domain/time.js';
+import {createTurns} from '../turns.js';
+import {prepared, statementNames} from './queries.js';
 
 const {INT8, NUMERIC} = pg.types.builtins;
 const types = {
@@ -9,10 +12,38 @@ const types = {
 
 // A machine that vanishes in the middle of a write must not keep its academy's lock.
 const ABANDONED_TRANSACTION_MS = 60_000;
+// A table that is known to be tiny gets plans that scan it, which outlast its growth.
+const LEAST_ANALYZED_BYTES = 1024 * 1024;
+
+const takeLocks = prepared((db, $) =>
+    db
+        .selectFrom(sql`unnest(${$.locks}::text[])`.as('name'))
+        .select(sql`pg_advisory_xact_lock(hashtextextended(name, 0))`.as('lock')),
+);
+
+/** The pool as Kysely uses it. A statement with a name is parsed and planned once for each connection. */
+const namingStatements = (pool) => ({
+    async connect() {
+        const client = await pool.connect();
+        return {
+            query: (text, values) => client.query({name: statementNames.get(text), text, values}),
+            release: client.release,
+        };
+    },
+});
+
+/** Autovacuum does the same, but not for a migration's new columns, and not at once after a restore. */
+const gatherStatistics = async (db, signal) => {
+    const {rows} = await sql`select relname from pg_stat_user_tables
+        where schemaname = current_schema() and pg_relation_size(relid) > ${LEAST_ANALYZED_BYTES}`.execute(db);
+    for (const {relname} of rows)
+        if (!signal?.aborted) await sql`analyze (skip_locked) ${sql.table(relname)}`.execute(db);
+};
 
 /**
  * PostgreSQL. A write first takes the locks that it names, in a fixed order, so the writes of one
- * academy run one after another, as they do in SQLite.
+ * academy run one after another, as they do in SQLite. They wait for their turn without a connection,
+ * which leaves the pool to the other academies.
  */
 export const openPostgres = (connectionString, log) => {
     const config = {
@@ -32,21 +63,27 @@ export const openPostgres = (connectionString, log) => {
     // A broken connection also fails its query; an unheard `error` event would end the process.
     pool.on('connect', (client) => client.on('error', () => {}));
     pool.on('error', ({code}) => log.warn({code}, 'An idle database connection was lost'));
-    const read = new Kysely({dialect: new PostgresDialect({pool})});
+    const read = new Kysely({dialect: new PostgresDialect({pool: namingStatements(pool)})});
 
-    const write = (locks, work) =>
-        read.transaction().execute(async (trx) => {
-            await sql`select pg_advisory_xact_lock(hashtextextended(name, 0)) from unnest(${[...new Set(locks)].sort()}::text[]) as name`.execute(
-                trx,
-            );
-            return work(trx);
-        });
+    const inTurn = createTurns();
+    const write = (names, work) => {
+        const locks = [...new Set(names)].sort();
+        const transact = () =>
+            read.transaction().execute(async (trx) => {
+                await takeLocks(trx, {locks});
+                return work(trx);
+            });
+        const whenFree = ([lock, ...others]) => (lock ? inTurn(lock, () => whenFree(others)) : transact());
+        return whenFree(locks);
+    };
 
     return {
         kind: 'postgres',
         pool,
         read,
         write,
+        statisticsEveryMs: DAY,
+        gatherStatistics: (signal) => gatherStatistics(read, signal),
         /** A client outside the pool, not yet connected. */
         newClient: (options) => new pg.Client({...config, ...options}),
         /**

@@ -21,6 +21,14 @@ const placeholderOf = (db) => {
     return placeholders.get(db);
 };
 
+/** The name of each `prepared` statement, by its SQL. */
+export const statementNames = new Map();
+
+const named = (query) => {
+    if (!statementNames.has(query.sql)) statementNames.set(query.sql, `s${statementNames.size}`);
+    return query;
+};
+
 /**
  * Compiles a hot query once. `build(db, $)` uses `$.name` where a value goes; the result is
  * `(db, values) => rows`.
@@ -28,7 +36,7 @@ const placeholderOf = (db) => {
 export const prepared = (build) => {
     const compiled = {};
     return async (db, values) => {
-        const query = (compiled[placeholderOf(db)] ??= build(db, parameters).compile());
+        const query = (compiled[placeholderOf(db)] ??= named(build(db, parameters).compile()));
         const bound = query.parameters.map((value) => (value instanceof Parameter ? values[value.name] : value));
         return (await db.executeQuery({...query, parameters: bound})).rows;
     };
