@@ -4,6 +4,7 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import pg from 'pg';
 import {createPasswords} from '../api/gateways/passwords.js';
+import {createLog} from '../api/log.js';
 import {startServer} from '../api/server.js';
 import {readSettings} from '../api/settings.js';
 import {seoul, START} from './academy.js';
@@ -79,4 +80,10 @@ export const backendFor = async (t, options) => {
     const backend = await startBackend(options);
     t.after(backend.close);
     return backend;
+};
+
+/** A `log` to give a backend, and the entries that it has written, from `level` up. */
+export const recordLog = (level = 'warn') => {
+    const entries = [];
+    return {entries, log: createLog(level, {write: (line) => entries.push(JSON.parse(line))})};
 };

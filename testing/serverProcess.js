@@ -34,12 +34,16 @@ export const spawnServer = async (env, {nodeArgs = [], launcher = [], cli = CLI}
 };
 
 /** Runs the command-line program to its end, with `input` as its standard input. */
-export const runCli = async (args, env, input = '') => {
-    const child = spawn(process.execPath, [CLI, ...args], {env: {PATH: process.env.PATH, ...env}});
+export const runCli = async (args, env, input = '', launcher = []) => {
+    const [command, ...rest] = [...launcher, process.execPath, CLI, ...args];
+    const child = spawn(command, rest, {env: {PATH: process.env.PATH, ...env}});
     child.stdin.on('error', () => {}).end(input);
     const [stdout, stderr, [code]] = await Promise.all([text(child.stdout), text(child.stderr), once(child, 'exit')]);
     return {code, stdout, stderr};
 };
+
+/** A `launcher` under which no file can grow past `kilobytes`, or half of that, by the shell's block size. */
+export const withFileLimit = (kilobytes) => ['sh', '-c', `ulimit -f ${kilobytes} && exec "$@"`, 'sh'];
 
 /** `nodeArgs` that make a server's clock run on from `instant`, as if it were that time at this call. */
 export const clockFrom = (instant) => [

@@ -11,6 +11,7 @@ import {backendFor} from '../../testing/backend.js';
 import {fileForm} from '../../testing/client.js';
 import {at, deploymentFor} from '../../testing/deployment.js';
 import {eventually} from '../../testing/eventually.js';
+import {runCli, withFileLimit} from '../../testing/serverProcess.js';
 import {listen} from '../../testing/socket.js';
 import {createJobs} from '../jobs.js';
 
@@ -44,8 +45,7 @@ describe('a full disk', () => {
 
     it('should refuse an upload that does not fit, and keep no part of it', async (t) => {
         const {env, serve} = await deploymentFor(t);
-        // 4 or 8 MB, by the shell's block size.
-        const server = await serve({launcher: ['sh', '-c', 'ulimit -f 8192 && exec "$@"', 'sh']});
+        const server = await serve({launcher: withFileLimit(8192)});
         const director = await signUpDirector(server.url);
 
         const tooMuch = fileForm('large.bin', Buffer.alloc(9 * 1024 * 1024, 'x'));
@@ -55,6 +55,24 @@ describe('a full disk', () => {
         );
         const {blobUrl} = await director.upload('small.txt', 'fits');
         assert.equal(String(await director.get(blobUrl)), 'fits');
+    });
+});
+
+describe('a second server on one SQLite folder', () => {
+    it('should be refused while the first runs, and start at once when that is killed', async (t) => {
+        const deployment = await deploymentFor(t);
+        const env = {...deployment.env, DATABASE_URL: '', PORT: '0'};
+        const first = await deployment.serve({}, env);
+        const director = await signUpDirector(first.url);
+
+        const {code, stderr} = await runCli(['serve'], env);
+        assert.match(stderr, /^Another server is already using/);
+        assert.equal(code, 1);
+        await director.patch('/me', {displayName: 'Still served'});
+
+        first.stop('SIGKILL');
+        const {user} = await at(await deployment.serve({}, env), director).get('/me');
+        assert.equal(user.displayName, 'Still served');
     });
 });
 

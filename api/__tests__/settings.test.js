@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {describe, it} from 'node:test';
 import {backendFor} from '../../testing/backend.js';
+import {linkTo} from '../http/links.js';
 import {readSettings} from '../settings.js';
 
 /** Uses up one caller's guesses through a proxy on loopback, then gives the status for other forwarded addresses. */
@@ -46,5 +47,41 @@ describe('TRUST_PROXY', () => {
         ];
         for (const TRUST_PROXY of [...unsafe, '-1', 'nginx', '10.0.0.0/33', '10.0.0', '10.0.0.1/8/8'])
             assert.throws(() => readSettings({TRUST_PROXY}), /TRUST_PROXY: must name your own proxies/, TRUST_PROXY);
+    });
+});
+
+describe('PUBLIC_URL', () => {
+    const linkWith = (PUBLIC_URL) => linkTo({settings: readSettings({PUBLIC_URL})}, '/app/');
+
+    it('should give the same link however the address is pasted, and none without one', () => {
+        for (const pasted of [
+            'https://staff.example.com',
+            ' HTTPS://Staff.example.com:443/ ',
+            'https://staff.example.com/app/',
+        ])
+            assert.equal(linkWith(pasted), 'https://staff.example.com/app/');
+        assert.equal(linkWith('http://192.168.0.7:4000'), 'http://192.168.0.7:4000/app/');
+        assert.equal(linkWith(''), null);
+    });
+
+    it('should refuse an address at which the app cannot be', () => {
+        for (const wrong of [
+            'staff.example.com',
+            'example.com:4000',
+            'https://example.com/staff',
+            'https://me:pw@example.com',
+        ])
+            assert.throws(() => linkWith(wrong), /PUBLIC_URL: must be like/, wrong);
+    });
+});
+
+describe('an academy’s limits', () => {
+    it('should name a setting that is wrong', () => {
+        for (const [name, value] of Object.entries({
+            UPLOAD_MB_PER_DAY: '1GB',
+            DISK_RESERVE_MB: '-1',
+            NEW_ACADEMIES: 'no',
+        }))
+            assert.throws(() => readSettings({[name]: value}), new RegExp(`${name}: `));
     });
 });

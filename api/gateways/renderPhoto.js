@@ -7,31 +7,36 @@ import {isScrollCapture, storedSize} from '../../domain/pictures.js';
 import {isShortOfMemory} from './sideProcess.js';
 
 const THUMBNAIL_SIDE = 320;
+const HEIC_BYTES_PER_PIXEL = 13;
 // Optimised coding would hold the whole picture once more, for a slightly smaller file.
 const PHOTO_JPEG = {quality: 85, optimiseCoding: false};
+// Like a phone or a browser, show what there is of a picture with a flaw.
+const OPENING = {failOn: 'none', limitInputPixels: false, autoOrient: true};
 
 sharp.cache(false);
 
 /** A small picture takes under a second. The video codecs are slower, and so are small only at the size that the app sends. */
 const mostSmallPixels = (mime) => LIMITS.imageSide ** 2 * (/hei[cf]|avif/.test(mime) ? 1 : 4);
 
+const decodeHeic = async ({width, height, decode}) => {
+    try {
+        return sharp((await decode()).data, {raw: {width, height, channels: 4}});
+    } catch (error) {
+        // The decoder fails alike on damage and on a lack of memory. This throws only on the second.
+        Buffer.allocUnsafe(width * height * HEIC_BYTES_PER_PIXEL);
+        throw error;
+    }
+};
+
 /** sharp has no HEVC decoder, so a WebAssembly one gives it the pixels. */
 const withHeic = async (file, use) => {
     const {default: decoder} = await import('heic-decode');
     const images = await decoder.all({buffer: await readFile(file)});
-    try {
-        return await use(images[0], async () => {
-            const {data, width, height} = await images[0].decode();
-            return sharp(data, {raw: {width, height, channels: 4}});
-        });
-    } finally {
-        images.dispose();
-    }
+    return use(images[0], () => decodeHeic(images[0])).finally(images.dispose);
 };
 
-/** Like a phone or a browser, this shows what it can of a picture with a flaw. */
 const withPicture = async (file, use) => {
-    const image = sharp(file, {limitInputPixels: false, failOn: 'none', autoOrient: true});
+    const image = sharp(file, OPENING);
     const {autoOrient, pages} = await image.metadata();
     return use({...autoOrient, pages}, () => image);
 };
@@ -49,9 +54,24 @@ const render = async (image, size, mime) => {
     return {photo, thumbnail, contentType, isConverted: contentType !== mime};
 };
 
+const headerOf = (file) =>
+    sharp(file, OPENING)
+        .metadata()
+        .catch(() => null);
+
+/** Whether what cannot be decoded here is kept as a plain file, which another program may well show. */
+const isWorthKeeping = async (file, mime) => {
+    // Any text that starts with "GIF" is taken for one, and TIFF holds much besides photos.
+    if (mime === 'image/gif' || mime === 'image/tiff') return true;
+    const header = await headerOf(file);
+    // These two can hold a location.
+    return Boolean(header) && !header.exif && !header.xmp;
+};
+
 export default async ({file, mime, isSmallOnly}) => {
+    const isHeic = /hei[cf]/.test(mime) && (await headerOf(file))?.compression !== 'av1';
     try {
-        return await (/hei[cf]/.test(mime) ? withHeic : withPicture)(file, async ({width, height, pages}, decode) => {
+        return await (isHeic ? withHeic : withPicture)(file, async ({width, height, pages}, decode) => {
             if (width * height > LIMITS.imagePixels)
                 throw new Refusal('image_too_large', {max: LIMITS.imagePixels / 1e6});
             // A single picture would cut an animation or a scan of several pages short.
@@ -61,8 +81,7 @@ export default async ({file, mime, isSmallOnly}) => {
         });
     } catch (error) {
         if (error instanceof Refusal || error.syscall || isShortOfMemory(error)) throw error;
-        // Any text that starts with three letters is taken for a GIF, and TIFF holds much besides photos.
-        if (mime === 'image/gif' || mime === 'image/tiff') return null;
+        if (!isHeic && (await isWorthKeeping(file, mime))) return null;
         throw new Refusal('image_unreadable');
     }
 };

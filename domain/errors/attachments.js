@@ -12,11 +12,7 @@ export default {
         'The server has no room for more files. Tell whoever runs it. Checks and reports without files still work.',
         '서버에 파일을 저장할 공간이 없습니다. 서버 관리자에게 알려 주세요. 체크와 파일 없는 보고는 계속할 수 있습니다.',
     ],
-    too_many_files: [
-        400,
-        'A report can have at most {max} attachments.',
-        '파일은 보고 하나에 {max}개까지 첨부할 수 있습니다.',
-    ],
+    too_many_files: [400, 'There can be at most {max} attachments.', '파일은 {max}개까지 첨부할 수 있습니다.'],
     image_too_large: [413, 'A photo can be at most {max} megapixels.', '사진은 {max}메가픽셀까지 첨부할 수 있습니다.'],
     image_unreadable: [400, 'This photo is damaged and cannot be read.', '손상되어 읽을 수 없는 사진입니다.'],
     attachment_unknown: [

@@ -4,10 +4,11 @@ import {mkdir, readdir, readFile, rm, stat, truncate, writeFile} from 'node:fs/p
 import path from 'node:path';
 import {describe, it} from 'node:test';
 import {gzipSync} from 'node:zlib';
-import {assignTask, createAcademy, reportTask} from '../../../testing/academy.js';
+import {assignTask, createAcademy, reportTask, signUpDirector} from '../../../testing/academy.js';
+import {startBackend} from '../../../testing/backend.js';
 import {contentsOf, expectSuccess, fillWithSample, inDatabase, newPathFor} from '../../../testing/backups.js';
 import {at, deploymentFor} from '../../../testing/deployment.js';
-import {runCli} from '../../../testing/serverProcess.js';
+import {runCli, withFileLimit} from '../../../testing/serverProcess.js';
 import {SQLITE_FILE} from '../../db/index.js';
 import {appliedMigrations, applyMigrations, knownMigrations} from '../../db/migrate.js';
 import {openSqlite} from '../../db/sqlite.js';
@@ -80,6 +81,21 @@ describe('backup and restore', () => {
             reported,
         );
         for (const id of column('attachments', 'id')) assert.ok(contents[id], `The file ${id} is missing`);
+    });
+
+    it('should back up a stopped server whose disk takes nothing more', async (t) => {
+        const source = {DATA_DIR: await newPathFor(t)};
+        const backend = await startBackend({storage: {env: source}});
+        await (await signUpDirector(backend.url)).upload('점수.txt', '100');
+        await backend.close();
+
+        // The backup's own files are smaller than the 32 KB that SQLite wants beside a database.
+        const folder = await newPathFor(t);
+        const {code, stderr} = await runCli(['backup', folder], source, '', withFileLimit(24));
+        assert.equal(code, 0, stderr);
+        const target = await deploymentFor(t);
+        await expectSuccess(['restore', folder], target.env);
+        assert.deepEqual(await contentsOf(target.env), await contentsOf(source));
     });
 
     it('should overwrite no data and no backup', async (t) => {

@@ -119,16 +119,72 @@ test('should take 120 megapixels, and refuse one row more', async (t) => {
     }
 });
 
-test('should refuse a photo that is cut short, and take the next one', async (t) => {
+test('should take a photo with a flaw that devices overlook', async (t) => {
     const {instructor} = await sceneFor(t);
-    const photo = await drawWorksheet();
-    for (const whole of [photo, await sharp(photo).png().toBuffer(), await fixture('wide.heic')]) {
-        for (const length of [100, Math.floor(whole.length / 2)]) {
-            const form = fileForm('photo', whole.subarray(0, length));
-            assert.equal(await instructor.refusal('POST', '/attachments', form), '400 image_unreadable');
+    const [jpeg, png] = await Promise.all(
+        ['jpeg', 'png'].map((format) => drawFlag(640, 320).toFormat(format).toBuffer()),
+    );
+    const scan = jpeg.indexOf(Buffer.from('ffda', 'hex'));
+    for (const [format, bytes] of [
+        ['jpeg', jpeg.subarray(0, -2)],
+        ['jpeg', jpeg.subarray(0, -200)],
+        ['jpeg', Buffer.concat([jpeg.subarray(0, scan), Buffer.from('stray'), jpeg.subarray(scan)])],
+        ['jpeg', Buffer.concat([jpeg, Buffer.alloc(5000, 'a motion photo’s video')])],
+        ['png', png.subarray(0, -20)],
+    ])
+        assert.equal(await roundTrip(instructor, 'board', bytes), `board ${format} 640×320 top-left`);
+
+    const avifAsHeif = await drawFlag(64, 32).avif().toBuffer();
+    avifAsHeif.write('mif1', 8);
+    assert.equal(await roundTrip(instructor, 'board.heif', avifAsHeif), 'board.jpg jpeg 64×32 top-left');
+});
+
+test('should keep a picture that only a device can show as a file, unless it may hold a location', async (t) => {
+    const {instructor} = await sceneFor(t);
+    const cutShort = async (image) => (await image.png({progressive: true}).toBuffer()).subarray(0, -200);
+    const bytes = await cutShort(drawFlag(640, 320));
+    const {kind, blobUrl} = await instructor.upload('board.png', bytes);
+    assert.deepEqual([kind, await instructor.get(blobUrl)], ['file', bytes]);
+
+    const located = fileForm('board.png', await cutShort(drawFlag(640, 320).withExif(LOCATION)));
+    assert.equal(await instructor.refusal('POST', '/attachments', located), '400 image_unreadable');
+});
+
+test('should refuse a photo of which nothing can be shown, and take the next one', async (t) => {
+    const {instructor} = await sceneFor(t);
+    const [photo, heic] = [await drawWorksheet(), await fixture('wide.heic')];
+    for (const bytes of [photo.subarray(0, 100), heic.subarray(0, 100), heic.subarray(0, heic.length / 2)])
+        assert.equal(
+            await instructor.refusal('POST', '/attachments', fileForm('photo', bytes)),
+            '400 image_unreadable',
+        );
+    assert.equal((await instructor.upload('sheet.jpg', photo)).kind, 'image');
+});
+
+test('should show black on a transparent ground as black on white, in the thumbnail too', async (t) => {
+    const {instructor} = await sceneFor(t);
+    const ink =
+        '<svg xmlns="http://www.w3.org/2000/svg" width="400" height="400"><rect width="50%" height="100%"/></svg>';
+    for (const format of ['png', 'webp', 'gif']) {
+        const bytes = await sharp(Buffer.from(ink)).toFormat(format).toBuffer();
+        const {blobUrl, thumbnailUrl} = await instructor.upload('ink', bytes);
+        for (const url of [blobUrl, thumbnailUrl]) {
+            const {isOpaque, channels} = await sharp(await instructor.get(url)).stats();
+            assert.deepEqual([isOpaque, channels[0].min, channels[0].max], [true, 0, 255], `${format} ${url}`);
         }
     }
-    assert.equal((await instructor.upload('sheet.jpg', photo)).kind, 'image');
+});
+
+test('should keep a scroll capture wide enough to read, and show its top as the thumbnail', async (t) => {
+    const {instructor} = await sceneFor(t);
+    const capture = await drawFlag(1080, 14_000).png().toBuffer();
+    assert.equal(await roundTrip(instructor, 'chat.png', capture), 'chat.png png 568×7373 top-left');
+
+    const sideways = await drawFlag(5000, 500).withMetadata({orientation: 6}).jpeg().toBuffer();
+    assert.equal(await roundTrip(instructor, 'chat.jpg', sideways), 'chat.jpg jpeg 500×5000 top-right');
+    const {thumbnailUrl} = await instructor.upload('chat.jpg', sideways);
+    const [red] = (await sharp(await instructor.get(thumbnailUrl)).stats()).channels;
+    assert.equal(Math.round(red.mean / 25.5), 5);
 });
 
 test('should keep a text that happens to start with GIF as a file', async (t) => {
