@@ -9,7 +9,7 @@ import {useTaskListKept} from '@/stores/taskList';
 
 const Tab = createBottomTabNavigator();
 
-const countToReview = (home) => home.toReview?.length;
+const countToReview = (home) => home.toReviewCount;
 const drawBar = (props) => <TabBar {...props} />;
 
 const TabNavigator = ({tabs, menu}) => {

@@ -6,10 +6,14 @@ import {SPACE} from '@/constants/tokens';
 import Button from './Button';
 import Loaded, {hasData} from './Loaded';
 
-/** A long list, for a Screen with `isScrolling={false}`. `query` comes from `usePages` or `useRead`. */
-const PagedList = ({query, renderItem, empty, header, ...rest}) => {
+/** A long list, for a Screen with `isScrolling={false}`. `query` comes from `usePages` or `useRead`. `gap` names a space. */
+const PagedList = ({query, renderItem, empty, header, footer, gap = 'gap', ...rest}) => {
     const {t} = useTranslation();
-    const drawItem = useCallback(({item}) => <View style={styles.row}>{renderItem(item)}</View>, [renderItem]);
+    // Padding, not a gap: when a window's edge falls between two rows, FlatList finds neither and draws the whole list.
+    const drawItem = useCallback(
+        ({item}) => <View style={{paddingBottom: SPACE[gap]}}>{renderItem(item)}</View>,
+        [renderItem, gap],
+    );
     return (
         <FlatList
             data={hasData(query) ? query.data : []}
@@ -23,8 +27,9 @@ const PagedList = ({query, renderItem, empty, header, ...rest}) => {
             onEndReached={query.loadMore}
             onEndReachedThreshold={2}
             ListHeaderComponent={header}
-            ListHeaderComponentStyle={styles.row}
+            ListHeaderComponentStyle={{paddingBottom: SPACE[gap]}}
             ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
+            ListFooterComponentStyle={{paddingTop: SPACE.small}}
             ListFooterComponent={
                 query.hasMore ? (
                     <Button
@@ -33,7 +38,9 @@ const PagedList = ({query, renderItem, empty, header, ...rest}) => {
                         isBusy={query.isFetching}
                         onPress={query.loadMore}
                     />
-                ) : null
+                ) : (
+                    footer || null
+                )
             }
             {...rest}
         />
@@ -45,12 +52,10 @@ PagedList.propTypes = {
     renderItem: PropTypes.func.isRequired,
     empty: PropTypes.node.isRequired,
     header: PropTypes.element,
+    footer: PropTypes.node,
+    gap: PropTypes.string,
 };
 
-const styles = StyleSheet.create({
-    content: {padding: SPACE.gutter},
-    // Not a gap: when a window's edge falls between two rows, FlatList finds neither and draws the whole list.
-    row: {paddingBottom: SPACE.gap},
-});
+const styles = StyleSheet.create({content: {padding: SPACE.gutter}});
 
 export default PagedList;

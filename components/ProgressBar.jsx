@@ -16,7 +16,7 @@ const ProgressBar = ({label, fraction}) => {
             aria-valuenow={percent}
             style={styles.track}
         >
-            <View style={[styles.fill, percent === 100 && styles.full, {width: `${percent}%`}]} />
+            <View style={[styles.fill, {width: `${percent}%`}]} />
         </View>
     );
 };
@@ -25,9 +25,8 @@ ProgressBar.propTypes = {label: PropTypes.string.isRequired, fraction: PropTypes
 
 const makeStyles = (colors) =>
     StyleSheet.create({
-        track: {height: 8, borderRadius: RADIUS.pill, overflow: 'hidden', backgroundColor: colors.border},
-        fill: {height: '100%', borderRadius: RADIUS.pill, backgroundColor: colors.accent},
-        full: {backgroundColor: colors.success},
+        track: {height: 6, borderRadius: RADIUS.pill, overflow: 'hidden', backgroundColor: colors.border},
+        fill: {height: '100%', borderRadius: RADIUS.pill, backgroundColor: colors.success},
     });
 
 export default ProgressBar;

@@ -1,5 +1,25 @@
-import {UNREPORTED_STATUSES} from './tasks.js';
+import {isLateReport} from './taskResult.js';
+import {isUnfinished} from './tasks.js';
 import {dateOf, endOfDay, startOfDay} from './time.js';
+
+/** How many waiting reports the director's Home holds. */
+export const REVIEWS_ON_HOME = 20;
+
+/** The Seoul day of an instant, with its first and last millisecond. */
+export const dayOf = (now) => {
+    const date = dateOf(now);
+    return {date, start: startOfDay(date), end: endOfDay(date)};
+};
+
+/**
+ * Whether a task is among a day's to-dos. An occurrence is, from its date until the day on which it is finished
+ * or falls due. Any other task is on the day of its deadline.
+ */
+export const isTodoOn = (task, {date, start, end}) =>
+    task.dueAt >= start &&
+    (task.occurrenceDate && task.occurrenceDate <= date
+        ? isUnfinished(task) || task.finishedAt >= start
+        : task.dueAt <= end);
 
 const byDeadline = (a, b) => (a.dueAt === b.dueAt ? (a.id < b.id ? -1 : 1) : a.dueAt < b.dueAt ? -1 : 1);
 
@@ -14,18 +34,29 @@ const foldMisses = (tasks) => {
 };
 
 /**
- * Sorts an instructor's tasks into the sections of Home. The app runs it again on its cached
+ * Sorts an instructor's tasks into the sections of Home on a `dayOf`. The app runs it again on its cached
  * copy, so that the day rolls over without a connection.
  */
-export const groupHome = (tasks, now) => {
-    const date = dateOf(now);
-    const [start, end] = [startOfDay(date), endOfDay(date)];
+export const groupHome = (tasks, day) => {
     const home = {redo: [], today: [], overdue: [], upcoming: []};
     for (const task of [...tasks].sort(byDeadline)) {
         if (task.status === 'redo') home.redo.push(task);
-        else if (task.dueAt >= start && task.dueAt <= end) home.today.push(task);
-        else if (UNREPORTED_STATUSES.includes(task.status))
-            (task.dueAt < start ? home.overdue : home.upcoming).push(task);
+        else if (isTodoOn(task, day)) home.today.push(task);
+        else if (isUnfinished(task)) (task.dueAt < day.start ? home.overdue : home.upcoming).push(task);
     }
     return {...home, overdue: foldMisses(home.overdue)};
 };
+
+/** Every task on an instructor's Home. */
+export const tasksOn = ({redo, today, overdue, upcoming}) => [...redo, ...today, ...overdue, ...upcoming];
+
+export const checksOf = ({subItems}) => ({
+    done: subItems.filter((item) => item.checked).length,
+    total: subItems.length,
+});
+
+/** Why a waiting report deserves a closer look. One with no concerns is routine. */
+export const concernsOf = ({task, report, checks}) =>
+    [isLateReport(task, report) && 'late', checks.done < checks.total && 'unchecked', task.redoAt && 'redone'].filter(
+        Boolean,
+    );

@@ -1,59 +1,19 @@
-import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
-import EmptyState from '@/components/EmptyState';
 import Loaded from '@/components/Loaded';
-import Section from '@/components/Section';
-import {useNames} from '@/stores/members';
+import {useToday} from '@/stores/clock';
 import {useHome} from '@/stores/home';
-import HandoverNotice from '../rules/HandoverNotice';
-import ProgressCard from './ProgressCard';
-import ReviewCard from './ReviewCard';
-import SomeOf from './SomeOf';
+import Halves from './Halves';
+import ProgressSection from './ProgressSection';
+import ReviewSection from './ReviewSection';
 
 const DirectorBlocks = () => {
-    const {t} = useTranslation();
-    const navigation = useNavigation();
-    const nameOf = useNames();
-
+    const today = useToday();
     return (
         <Loaded query={useHome()}>
-            {({toReview, progress}) => (
-                <>
-                    <Section title={t('home.toReview')} count={toReview.length}>
-                        <SomeOf first={5} items={toReview}>
-                            {({task, report}) => (
-                                <ReviewCard
-                                    key={report.id}
-                                    task={task}
-                                    report={report}
-                                    authorName={nameOf(report.authorId)}
-                                />
-                            )}
-                        </SomeOf>
-                        {!toReview.length && (
-                            <EmptyState
-                                icon="checkmark-done-outline"
-                                message={t('home.nothingToReview')}
-                                actionLabel={t('tasks.create')}
-                                onAction={() => navigation.navigate('TaskEditor')}
-                            />
-                        )}
-                    </Section>
-                    <Section title={t('home.progress')}>
-                        <HandoverNotice />
-                        <SomeOf first={12} items={progress}>
-                            {(entry) => <ProgressCard key={entry.userId} {...entry} name={nameOf(entry.userId)} />}
-                        </SomeOf>
-                        {!progress.length && (
-                            <EmptyState
-                                icon="people-outline"
-                                message={t('home.noInstructors')}
-                                actionLabel={t('roster.invite')}
-                                onAction={() => navigation.navigate('Invite')}
-                            />
-                        )}
-                    </Section>
-                </>
+            {({toReview, toReviewCount, progress, date, isClosed}) => (
+                <Halves
+                    first={<ReviewSection oldest={toReview} count={toReviewCount} />}
+                    second={<ProgressSection progress={progress} isClosed={isClosed && date === today} />}
+                />
             )}
         </Loaded>
     );

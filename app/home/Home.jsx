@@ -7,17 +7,17 @@ import Row from '@/components/Row';
 import Screen from '@/components/Screen';
 import {formatDate} from '@/helpers/format';
 import {useToday} from '@/stores/clock';
-import {useNotifications} from '@/stores/notifications';
 import {useIsDirector} from '@/stores/session';
+import AlertBell from '../alerts/AlertBell';
 import ScheduleBlock from '../schedule/ScheduleBlock';
 import DirectorBlocks from './DirectorBlocks';
 import InstructorBlocks from './InstructorBlocks';
+import UnsentNotice from './UnsentNotice';
 
 const Home = ({navigation}) => {
     const {t} = useTranslation();
     const today = useToday();
     const isDirector = useIsDirector();
-    const unread = useNotifications().data?.filter((alert) => !alert.readAt).length;
 
     const heading = (
         <Column fills>
@@ -34,12 +34,7 @@ const Home = ({navigation}) => {
     );
     const actions = (
         <>
-            <IconButton
-                icon="notifications-outline"
-                label={t('alerts.title')}
-                count={unread}
-                onPress={() => navigation.navigate('Notifications')}
-            />
+            <AlertBell />
             {isDirector && (
                 <IconButton
                     isFilled
@@ -52,7 +47,8 @@ const Home = ({navigation}) => {
     );
 
     return (
-        <Screen isRoot heading={heading} actions={actions}>
+        <Screen isRoot isWide heading={heading} actions={actions}>
+            <UnsentNotice />
             {isDirector ? <DirectorBlocks /> : <InstructorBlocks />}
             <ScheduleBlock />
         </Screen>

@@ -1,58 +1,79 @@
 import {useNavigation} from '@react-navigation/native';
+import PropTypes from 'prop-types';
 import {useTranslation} from 'react-i18next';
-import Button from '@/components/Button';
+import AppText from '@/components/AppText';
 import EmptyState from '@/components/EmptyState';
 import Loaded from '@/components/Loaded';
 import Notice from '@/components/Notice';
 import Section from '@/components/Section';
 import TaskRow from '@/components/TaskRow';
-import {useUnsentReports} from '@/stores/outbox';
 import {useTodos} from '@/stores/home';
+import Halves from './Halves';
+import LaterToday from './LaterToday';
+import SectionLink from './SectionLink';
 import SomeOf from './SomeOf';
+import TodaySection from './TodaySection';
 import TodoCard from './TodoCard';
 
-const SECTIONS = [
-    {name: 'redo', tone: 'warning', first: 10, Item: TodoCard},
-    {name: 'today', first: 30, Item: TodoCard},
-    {name: 'overdue', tone: 'error', first: 5, Item: TaskRow},
-    {name: 'upcoming', first: 3, Item: TaskRow},
-];
+const FIRST = {redo: 10, overdue: 5, upcoming: 3};
 
-const InstructorBlocks = () => {
+const drawRow = (task) => <TaskRow key={task.id} task={task} />;
+
+const Todos = ({home: {redo, today, later, overdue, upcoming, upcomingCount, isClosed}}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
-    const unsent = useUnsentReports().length;
 
-    return (
+    const thisDay = (
         <>
-            {unsent > 0 && (
-                <Notice tone="error" title={t('unsent.notice', {count: unsent})}>
-                    <Button
-                        variant="plain"
-                        isCompact
-                        label={t('unsent.open')}
-                        onPress={() => navigation.navigate('Unsent')}
-                    />
-                </Notice>
+            {redo.length > 0 && (
+                <Section gap="small" title={t('home.redo')} tone="warning" count={redo.length}>
+                    <SomeOf first={FIRST.redo} items={redo}>
+                        {(task) => <TodoCard key={task.id} task={task} />}
+                    </SomeOf>
+                </Section>
             )}
-            <Loaded query={useTodos()}>
-                {(home) =>
-                    SECTIONS.filter(({name}) => name === 'today' || home[name].length).map(
-                        ({name, tone, first, Item}) => (
-                            <Section key={name} title={t(`home.${name}`)} tone={tone} count={home[name].length}>
-                                <SomeOf first={first} items={home[name]}>
-                                    {(task) => <Item key={task.id} task={task} />}
-                                </SomeOf>
-                                {!home[name].length && (
-                                    <EmptyState icon="cafe-outline" message={t('home.nothingToday')} />
-                                )}
-                            </Section>
-                        ),
-                    )
-                }
-            </Loaded>
+            <TodaySection tasks={today}>
+                {isClosed && <Notice icon="moon-outline" message={t('home.closed')} />}
+                {!isClosed && !today.length && later.length > 0 && (
+                    <AppText tone="muted">{t('home.nothingYet')}</AppText>
+                )}
+                {!isClosed && !today.length && !later.length && (
+                    <EmptyState icon="cafe-outline" message={t('home.nothingToday')} />
+                )}
+            </TodaySection>
+            <LaterToday items={later} />
         </>
     );
+    const allUpcoming = (
+        <SectionLink label={t('home.seeAll')} onPress={() => navigation.navigate('TasksOf', {when: 'upcoming'})} />
+    );
+    const otherDays = (
+        <>
+            {overdue.length > 0 && (
+                <Section gap="small" title={t('home.overdue')} tone="error" count={overdue.length}>
+                    <SomeOf first={FIRST.overdue} items={overdue}>
+                        {drawRow}
+                    </SomeOf>
+                </Section>
+            )}
+            {upcoming.length > 0 && (
+                <Section
+                    gap="small"
+                    title={t('home.upcoming')}
+                    count={upcomingCount}
+                    action={upcomingCount > FIRST.upcoming && allUpcoming}
+                >
+                    {upcoming.slice(0, FIRST.upcoming).map(drawRow)}
+                </Section>
+            )}
+        </>
+    );
+
+    return <Halves first={thisDay} second={overdue.length + upcoming.length > 0 && otherDays} />;
 };
+
+Todos.propTypes = {home: PropTypes.object.isRequired};
+
+const InstructorBlocks = () => <Loaded query={useTodos()}>{(home) => <Todos home={home} />}</Loaded>;
 
 export default InstructorBlocks;

@@ -2,44 +2,56 @@ import {useNavigation} from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import AppText from '@/components/AppText';
-import Avatar from '@/components/Avatar';
-import Badge from '@/components/Badge';
 import Card from '@/components/Card';
-import Column from '@/components/Column';
+import Icon from '@/components/Icon';
 import ProgressBar from '@/components/ProgressBar';
 import Row from '@/components/Row';
+import Tap from '@/components/Tap';
+import {SPACE} from '@/constants/tokens';
+import {useStyles} from '@/context/theme';
 
-const ProgressCard = ({userId, name, done, total, overdue}) => {
+/** One instructor's day. The card opens today's tasks, and the count at its side those of earlier days. */
+const ProgressCard = ({userId, name, done, total, overdue, later}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
+    const styles = useStyles(makeStyles);
+    const open = (when) => () => navigation.navigate('TasksOf', {assigneeId: userId, when});
+
     return (
-        <Card onPress={() => navigation.navigate('Tasks', {assigneeId: userId})}>
-            <Row gap="gap">
-                <Avatar name={name} />
-                <Column fills gap="small">
-                    <Row>
-                        <Column fills>
-                            <AppText variant="strong" numberOfLines={1}>
-                                {name}
-                            </AppText>
-                        </Column>
-                        <AppText variant="label" tone="muted">
-                            {total ? `${done}/${total}` : t('home.noneToday')}
+        <Card role="group" aria-label={name} style={styles.card}>
+            <Tap onPress={open('today')} style={styles.today}>
+                <AppText variant="label" numberOfLines={1}>
+                    {name}
+                </AppText>
+                <ProgressBar label={t('home.progressOf', {name})} fraction={total && done / total} />
+                <Row wraps gap="none" style={styles.counts}>
+                    {total > 0 && <AppText variant="caption">{`${done}/${total}`}</AppText>}
+                    {(later > 0 || !total) && (
+                        <AppText variant="caption" tone="muted" style={styles.note}>
+                            {later ? t('home.laterCount', {count: later}) : t('home.noneToday')}
+                        </AppText>
+                    )}
+                </Row>
+            </Tap>
+            {overdue > 0 && (
+                <Tap
+                    aria-label={t('home.overdueEarlier', {count: overdue})}
+                    onPress={open('behind')}
+                    style={styles.behind}
+                >
+                    <Row style={styles.figure}>
+                        <Icon name="alert-circle" size={14} tone="error" />
+                        <AppText variant="strong" tone="error">
+                            {overdue}
                         </AppText>
                     </Row>
-                    <ProgressBar label={t('home.progressOf', {name})} fraction={total && done / total} />
-                    {overdue > 0 && (
-                        <Row>
-                            <Badge
-                                tone="error"
-                                icon="alert-circle"
-                                label={t('home.overdueEarlier', {count: overdue})}
-                            />
-                        </Row>
-                    )}
-                </Column>
-            </Row>
+                    <AppText variant="caption" tone="error" style={styles.note}>
+                        {t('home.behind')}
+                    </AppText>
+                </Tap>
+            )}
         </Card>
     );
 };
@@ -50,6 +62,23 @@ ProgressCard.propTypes = {
     done: PropTypes.number.isRequired,
     total: PropTypes.number.isRequired,
     overdue: PropTypes.number.isRequired,
+    later: PropTypes.number.isRequired,
 };
+
+const makeStyles = (colors) =>
+    StyleSheet.create({
+        card: {flexGrow: 1, flexDirection: 'row', gap: 0, padding: 0},
+        today: {flex: 1, gap: SPACE.tiny, paddingHorizontal: SPACE.gap, paddingVertical: SPACE.small},
+        counts: {columnGap: SPACE.small},
+        note: {fontWeight: '400'},
+        behind: {
+            alignItems: 'center',
+            justifyContent: 'center',
+            paddingHorizontal: SPACE.tiny,
+            borderLeftWidth: 1,
+            borderColor: colors.border,
+        },
+        figure: {gap: 2},
+    });
 
 export default memo(ProgressCard);

@@ -2,59 +2,87 @@ import {useNavigation} from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import {memo, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import Card from '@/components/Card';
-import Column from '@/components/Column';
 import Notice from '@/components/Notice';
 import Row from '@/components/Row';
 import SubItemChecks from '@/components/SubItemChecks';
 import Tap from '@/components/Tap';
 import TaskBadges, {stripeOf, useIsOverdue} from '@/components/TaskBadges';
 import TaskMark from '@/components/TaskMark';
-import {describeProgress} from '@/components/TaskRow';
+import TaskRowRetry from '@/components/TaskRowRetry';
+import TaskRowTitle from '@/components/TaskRowTitle';
+import {SIZE, SPACE} from '@/constants/tokens';
 import {isOpen, PROGRESS_STATUSES} from '@/domain/tasks';
-import {formatInstant} from '@/helpers/format';
+import {dateOf} from '@/domain/time';
+import {describeChecks, describeDue, describeOccurrence, joinFacts} from '@/helpers/describeTask';
 import {useToday} from '@/stores/clock';
 import {useLiveTask} from '@/stores/outbox';
 
 const MOST_SUB_ITEMS = 8;
+const BADGE_HEIGHT = 24;
 
 const Todo = ({task}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const today = useToday();
     const isLate = useIsOverdue(task);
-    const {title, status, subItems} = task;
+    const {title, status, needs, subItems} = task;
+    const isRedo = status === 'redo';
+    const isTicked = PROGRESS_STATUSES.includes(status);
     const isWorkable = isOpen(task) && !task.queuedReport;
+    const facts = joinFacts(describeDue(task, today, today) || t('home.dueToday'), describeChecks(task));
     const open = (screen) => () => navigation.navigate(screen, {taskId: task.id});
 
     return (
-        <Card role="group" aria-label={title} stripe={stripeOf(task, isLate)}>
+        <Card
+            role="group"
+            aria-label={title}
+            stripe={isTicked && !isLate ? 'success' : stripeOf(task, isLate)}
+            style={styles.card}
+        >
             <Row gap="none">
-                {status !== 'redo' && (
+                {!isRedo && (
                     <TaskMark
                         taskId={task.id}
                         title={title}
                         label={t('tasks.completeNamed', {title})}
-                        checked={PROGRESS_STATUSES.includes(status)}
-                        isEditable={status === 'todo'}
+                        checked={isTicked}
+                        isEditable={isWorkable}
                     />
                 )}
                 <Tap aria-label={title} onPress={open('TaskDetail')} style={styles.title}>
-                    <AppText variant="strong" numberOfLines={3}>
-                        {title}
-                    </AppText>
-                    <AppText variant="small" tone={isLate ? 'error' : 'muted'}>
-                        {[t('tasks.due', {when: formatInstant(task.dueAt, today)}), describeProgress(t, task)]
-                            .filter(Boolean)
-                            .join(' · ')}
-                    </AppText>
+                    <TaskRowTitle
+                        title={title}
+                        day={describeOccurrence(task, today, dateOf(task.dueAt))}
+                        isTicked={isTicked}
+                    />
+                    <Row wraps style={styles.facts}>
+                        <AppText variant="small" tone={isLate ? 'error' : 'muted'}>
+                            {facts}
+                        </AppText>
+                        <TaskBadges isQuiet task={task} />
+                    </Row>
                 </Tap>
+                {isWorkable && (isRedo || needs !== 'check') && (
+                    <Button
+                        isCompact
+                        variant={status === 'todo' ? 'secondary' : 'primary'}
+                        icon={needs === 'photo' ? 'camera-outline' : undefined}
+                        label={t('home.report')}
+                        spokenLabel={t('report.title')}
+                        onPress={open('Report')}
+                    />
+                )}
             </Row>
-            {status === 'redo' && <Notice tone="warning" icon="chatbubble-ellipses" message={task.redoComment} />}
-            {isWorkable && subItems.length > 0 && <SubItemChecks task={task} isEditable most={MOST_SUB_ITEMS} />}
+            {isRedo && <Notice tone="warning" icon="chatbubble-ellipses" message={task.redoComment} />}
+            {isWorkable && subItems.length > 0 && (
+                <View style={isRedo ? styles.underRedo : styles.underTitle}>
+                    <SubItemChecks task={task} isEditable most={MOST_SUB_ITEMS} />
+                </View>
+            )}
             {isWorkable && subItems.length > MOST_SUB_ITEMS && (
                 <Button
                     variant="plain"
@@ -63,19 +91,7 @@ const Todo = ({task}) => {
                     onPress={open('TaskDetail')}
                 />
             )}
-            <Row>
-                <Column fills>
-                    <TaskBadges task={task} />
-                </Column>
-                {isWorkable && (
-                    <Button
-                        isCompact
-                        variant={status === 'todo' ? 'secondary' : 'primary'}
-                        label={t('report.title')}
-                        onPress={open('Report')}
-                    />
-                )}
-            </Row>
+            {task.failedUpload && <TaskRowRetry item={task.failedUpload} />}
         </Card>
     );
 };
@@ -89,6 +105,13 @@ const TodoCard = ({task}) => <KeptTodo task={useDeferredValue(useLiveTask(task))
 
 TodoCard.propTypes = {task: PropTypes.object.isRequired};
 
-const styles = StyleSheet.create({title: {flex: 1, justifyContent: 'center'}});
+const styles = StyleSheet.create({
+    card: {gap: SPACE.tiny, paddingVertical: SPACE.gap, paddingRight: SPACE.gap},
+    title: {flex: 1, justifyContent: 'center', marginRight: SPACE.small},
+    // As high as a badge from the start, so that one that appears moves no box.
+    facts: {minHeight: BADGE_HEIGHT, rowGap: SPACE.tiny, alignContent: 'center'},
+    underTitle: {marginLeft: SIZE.touch - 2},
+    underRedo: {marginLeft: SPACE.gap - 2},
+});
 
 export default memo(TodoCard);

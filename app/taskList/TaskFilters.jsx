@@ -23,11 +23,14 @@ const TaskFilters = ({filters, onChange}) => {
     const [open, setOpen] = useState(null);
     const [otherDate, setOtherDate] = useState('');
 
-    const dates = [...new Set([addDays(today, -1), today, addDays(today, 1), filters.date ?? today])];
+    const dates = [...new Set([addDays(today, -1), today, addDays(today, 1), 'upcoming', filters.date ?? today])];
     const fields = {
         status: [...TASK_STATUSES, 'overdue'].map((value) => ({value, label: t(`status.${value}`)})),
-        ...(isDirector && {assigneeId: members.map(({userId, displayName}) => ({value: userId, label: displayName}))}),
-        date: dates.map((value) => ({value, label: formatDay(value, today)})),
+        ...(isDirector && {assigneeId: members.map(({userId, label}) => ({value: userId, label}))}),
+        date: dates.map((value) => ({
+            value,
+            label: value === 'upcoming' ? t('home.upcoming') : formatDay(value, today),
+        })),
     };
     const choose = (value) => {
         onChange({[open]: value});

@@ -6,6 +6,8 @@ import Screen from '@/components/Screen';
 import Segmented from '@/components/Segmented';
 import {useIsDirector} from '@/stores/session';
 import RuleList from '../rules/RuleList';
+import Agenda from './Agenda';
+import SearchField from './SearchField';
 import TaskFilters from './TaskFilters';
 import TaskRows from './TaskRows';
 
@@ -14,10 +16,26 @@ const NO_FILTERS = {status: undefined, assigneeId: undefined, date: undefined, r
 const TaskList = ({navigation, route}) => {
     const {t} = useTranslation();
     const isDirector = useIsDirector();
-    const {status, assigneeId, date, ruleId, view} = route.params ?? {};
+    const {status, assigneeId, date, ruleId, search, view} = route.params ?? {};
     const isRecurring = isDirector && view === 'recurring';
-    const filters = {assigneeId, date, ruleId, ...(status === 'overdue' ? {overdue: true} : {status})};
+    const isSearching = typeof search === 'string';
     const create = () => navigation.navigate('TaskEditor', isRecurring ? {repeat: 'daily'} : undefined);
+
+    const actions = (
+        <>
+            <IconButton
+                icon={isSearching ? 'close' : 'search-outline'}
+                label={t(isSearching ? 'taskList.endSearch' : 'taskList.search')}
+                onPress={() => navigation.setParams({search: isSearching ? undefined : '', view: undefined})}
+            />
+            <IconButton
+                icon="stats-chart-outline"
+                label={t('summary.title')}
+                onPress={() => navigation.navigate('MonthTable')}
+            />
+            {isDirector && <IconButton isFilled icon="add" label={t('tasks.new')} onPress={create} />}
+        </>
+    );
 
     const views = [
         {value: undefined, label: t('rules.tasksTab')},
@@ -25,7 +43,8 @@ const TaskList = ({navigation, route}) => {
     ];
     const band = (
         <>
-            {isDirector && (
+            {isSearching && <SearchField initial={search} onChange={navigation.setParams} />}
+            {!isSearching && isDirector && (
                 <Segmented
                     isLabelHidden
                     label={t('rules.view')}
@@ -40,13 +59,14 @@ const TaskList = ({navigation, route}) => {
         </>
     );
 
+    const isFiltered = Boolean(status || assigneeId || date || ruleId);
     const empty =
-        status || assigneeId || date || ruleId ? (
+        isFiltered || search ? (
             <EmptyState
-                icon="funnel-outline"
-                message={t('taskList.noMatch')}
+                icon={search ? 'search-outline' : 'funnel-outline'}
+                message={t(isFiltered ? 'taskList.noMatch' : 'taskList.notFound')}
                 actionLabel={t('taskList.clearFilters')}
-                onAction={() => navigation.setParams(NO_FILTERS)}
+                onAction={isFiltered ? () => navigation.setParams(NO_FILTERS) : undefined}
             />
         ) : (
             <EmptyState
@@ -57,15 +77,30 @@ const TaskList = ({navigation, route}) => {
             />
         );
 
+    const filters = {
+        assigneeId,
+        ruleId,
+        search: search?.trim() || undefined,
+        ...(status === 'overdue' ? {overdue: true} : {status}),
+        ...(date === 'upcoming' ? {when: date} : {date}),
+    };
+    // Each choice of filters is a new list, which starts at its own beginning.
+    const key = JSON.stringify(filters);
+    const tasks =
+        status || date || search ? (
+            <TaskRows key={key} filters={filters} empty={empty} />
+        ) : (
+            <Agenda
+                key={key}
+                filters={filters}
+                empty={empty}
+                onShowUpcoming={() => navigation.setParams({date: 'upcoming'})}
+            />
+        );
+
     return (
-        <Screen
-            isRoot
-            isScrolling={false}
-            title={t('tasks.title')}
-            actions={isDirector && <IconButton isFilled icon="add" label={t('tasks.new')} onPress={create} />}
-            band={band}
-        >
-            {isRecurring ? <RuleList onCreate={create} /> : <TaskRows filters={filters} empty={empty} />}
+        <Screen isRoot isScrolling={false} title={t('tasks.title')} actions={actions} band={band}>
+            {isRecurring ? <RuleList onCreate={create} /> : tasks}
         </Screen>
     );
 };

@@ -1,6 +1,8 @@
 import * as z from 'zod';
+import {LIMITS} from '../limits.js';
+import {FIGURES} from '../summary.js';
 import {TASK_STATUSES} from '../tasks.js';
-import {date, id, listQuery} from './fields.js';
+import {date, failWith, id, listQuery, month, text} from './fields.js';
 
 export const taskListQuery = listQuery({
     status: z.enum(TASK_STATUSES).optional(),
@@ -8,4 +10,12 @@ export const taskListQuery = listQuery({
     date: date().optional(),
     ruleId: id().optional(),
     overdue: z.literal('true').optional(),
-});
+    when: z.enum(['upcoming', 'soFar', 'today', 'behind']).optional(),
+    month: month().optional(),
+    figure: z.enum(FIGURES).optional(),
+    search: text(LIMITS.title).optional(),
+}).refine((query) => query.month || !query.figure, failWith('required', {}, ['month']));
+
+export const summaryQuery = listQuery({month: month().optional()});
+
+export const laterQuery = z.object({assigneeId: id()});

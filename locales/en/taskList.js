@@ -8,5 +8,18 @@ export default {
         otherDate: 'Another date',
         showDate: 'Show that day',
         filters: {status: 'Status', assigneeId: 'Assignee', date: 'Date', ruleId: 'One recurring task'},
+        none: 'No tasks here.',
+        deleted: 'Deleted',
+        allUpcoming: 'All upcoming tasks',
+        search: 'Search',
+        endSearch: 'Close search',
+        searchHint: 'Titles, memos and comments',
+        notFound: 'No title, memo or comment has these words. Try fewer.',
+    },
+    summary: {
+        title: 'By month',
+        share: 'On-time share',
+        figures: {onTime: 'On time', late: 'Late', missed: 'Missed', open: 'Open', redone: 'Redone'},
+        note: 'Tap a figure to see its tasks. A task is judged by its first report, or by its check if it needs no report. One that was sent back also counts under Redone.',
     },
 };

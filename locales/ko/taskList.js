@@ -8,5 +8,18 @@ export default {
         otherDate: '다른 날짜',
         showDate: '그날 업무 보기',
         filters: {status: '상태', assigneeId: '담당 강사', date: '날짜', ruleId: '반복 업무 하나'},
+        none: '해당하는 업무가 없습니다.',
+        deleted: '삭제됨',
+        allUpcoming: '다가오는 업무 전체 보기',
+        search: '검색',
+        endSearch: '검색 닫기',
+        searchHint: '제목, 메모, 댓글 검색',
+        notFound: '검색 결과가 없습니다. 검색어를 줄여 보세요.',
+    },
+    summary: {
+        title: '월별 현황',
+        share: '기한 준수율',
+        figures: {onTime: '기한 내 보고', late: '지연 보고', missed: '미보고', open: '진행 중', redone: '보완 요청'},
+        note: '숫자를 누르면 해당 업무가 열립니다. 첫 보고 시각이 기준이며, 체크만 하는 업무는 체크한 시각이 기준입니다. 보완 요청을 받은 업무는 보완 요청 칸에도 함께 집계됩니다.',
     },
 };

@@ -1,43 +1,25 @@
 import {sql} from 'kysely';
-import {OPEN_STATUSES, PROGRESS_STATUSES} from '../../../domain/tasks.js';
-import {dateOf, endOfDay, startOfDay} from '../../../domain/time.js';
-import {prepared} from '../../db/queries.js';
-import {presentReport, presentTask} from '../tasks/present.js';
-import {selectTasks, toTask} from '../tasks/store.js';
+import {dayOf} from '../../../domain/home.js';
+import {PROGRESS_STATUSES} from '../../../domain/tasks.js';
+import {groupBy, prepared} from '../../db/queries.js';
+import {loadLaterToday} from '../rules/laterToday.js';
+import {selectTasks} from '../tasks/store.js';
+import {bytesOf, fitInto, loadOldestReviews} from './reviews.js';
+import {countDueBefore, isRedo, isTodoOn, isUnreported} from './store.js';
 
-const isIn = (statuses) => sql`status in (${sql.join(statuses.map(sql.lit))})`;
+// Each check in the academy makes the director's phone fetch this again.
+const HOME_BYTES = 49_000;
 
-const selectPending = prepared((db, $) =>
-    db
-        .selectFrom('reports as r')
-        .crossJoin('tasks as t')
-        .whereRef('t.id', '=', 'r.taskId')
-        .selectAll('t')
-        .select([
-            'r.id as reportId',
-            'taskId',
-            'authorId',
-            'memo',
-            'attachments',
-            'submittedAt',
-            'deadline',
-            'reviewResult',
-            'reviewComment',
-            'reviewedAt',
-        ])
-        .where('r.academyId', '=', $.academyId)
-        .where('reviewResult', '=', sql.lit('pending'))
-        .where('t.deletedAt', 'is', null)
-        .orderBy('submittedAt')
-        .orderBy('r.id'),
-);
+const COUNT = sql`count(*)`;
 
 const selectCounts = prepared((db, $) => {
-    const countOf = (tasks) => tasks.select(sql`count(*)`.as('count')).whereRef('assigneeId', '=', 'm.userId');
+    const countOf = (rows, count = COUNT) => rows.select(count.as('count')).whereRef('assigneeId', '=', 'm.userId');
     const tasks = selectTasks(db, $.academyId);
-    const today = tasks.where('dueAt', '>=', $.start).where('dueAt', '<=', $.end);
-    const open = tasks.where(isIn(OPEN_STATUSES));
-    const whenRemoved = (count) => sql`case when m.status = 'inactive' then ${count} else 0 end`;
+    const today = tasks.where(isTodoOn($));
+    const unfinished = (count) =>
+        sql`${countOf(tasks.where(isUnreported), count)} + ${countOf(tasks.where(isRedo), count)}`;
+    const when = (status, count) => sql`case when m.status = ${sql.lit(status)} then ${count} else 0 end`;
+    const rules = db.selectFrom('rules').where('academyId', '=', $.academyId).where('deletedAt', 'is', null);
     return db
         .selectFrom('memberships as m')
         .select([
@@ -46,36 +28,42 @@ const selectCounts = prepared((db, $) => {
             'm.role',
             'm.status as memberStatus',
             countOf(today).as('total'),
-            countOf(today.where(isIn(PROGRESS_STATUSES))).as('done'),
-            countOf(open.where('dueAt', '<', $.start)).as('overdue'),
-            whenRemoved(countOf(open)).as('tasks'),
-            whenRemoved(
-                countOf(db.selectFrom('rules').where('academyId', '=', $.academyId).where('deletedAt', 'is', null)),
-            ).as('rules'),
+            countOf(today.where('status', 'in', PROGRESS_STATUSES.map(sql.lit))).as('done'),
+            when('active', unfinished(countDueBefore($.start))).as('overdue'),
+            when('inactive', unfinished()).as('tasks'),
+            when('inactive', countOf(rules)).as('rules'),
         ])
         .where('m.academyId', '=', $.academyId)
         .where('m.joinedAt', 'is not', null)
         .orderBy('m.id');
 });
 
-export const directorHome = async ({db, now, caller: {academyId}}) => {
-    const date = dateOf(now);
-    const pending = await selectPending(db, {academyId});
-    const members = await selectCounts(db, {academyId, start: startOfDay(date), end: endOfDay(date)});
-    return {
-        toReview: pending.map((row) => ({
-            task: presentTask(toTask(row), now),
-            report: presentReport({...row, id: row.reportId}),
+const countSubmitted = prepared((db, $) =>
+    selectTasks(db, $.academyId).select(COUNT.as('count')).where('status', '=', sql.lit('submitted')),
+);
+
+export const directorHome = async (ctx) => {
+    const day = dayOf(ctx.now);
+    const values = {academyId: ctx.caller.academyId, ...day};
+    const members = await selectCounts(ctx.db, values);
+    const {isClosed, items} = await loadLaterToday(ctx);
+    const coming = groupBy(items, 'userId');
+    const hasCard = ({memberStatus, role, userId, total, overdue}) =>
+        memberStatus === 'active' && (role === 'instructor' || total || overdue || coming.has(userId));
+    const home = {
+        toReviewCount: (await countSubmitted(ctx.db, values))[0].count,
+        progress: members.filter(hasCard).map(({userId, done, total, overdue}) => ({
+            userId,
+            done,
+            total,
+            overdue,
+            later: coming.get(userId)?.length ?? 0,
         })),
-        progress: members
-            .filter(
-                (member) =>
-                    member.memberStatus === 'active' &&
-                    (member.role === 'instructor' || member.total || member.overdue),
-            )
-            .map(({userId, done, total, overdue}) => ({userId, done, total, overdue})),
         handovers: members
             .filter((member) => member.tasks || member.rules)
             .map(({membershipId, userId, tasks, rules}) => ({membershipId, userId, tasks, rules})),
+        date: day.date,
+        isClosed,
     };
+    return {toReview: fitInto(HOME_BYTES - bytesOf(home), await loadOldestReviews(ctx)), ...home};
 };

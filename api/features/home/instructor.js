@@ -1,62 +1,75 @@
 import {sql} from 'kysely';
-import {groupHome} from '../../../domain/home.js';
+import {dayOf, groupHome} from '../../../domain/home.js';
 import {LIMITS} from '../../../domain/limits.js';
-import {UNREPORTED_STATUSES} from '../../../domain/tasks.js';
-import {dateOf, endOfDay, startOfDay} from '../../../domain/time.js';
-import {prepared} from '../../db/queries.js';
+import {pick, prepared} from '../../db/queries.js';
+import {loadLaterToday} from '../rules/laterToday.js';
 import {presentTask} from '../tasks/present.js';
 import {selectTasks, toTask} from '../tasks/store.js';
+import {countDueBefore, isRedo, isTodoOn, isUnreported} from './store.js';
 
-const ISO_LENGTH = 24;
-const notFolded = sql`0`.as('missedCount');
+const selectOwn = (db, $) => selectTasks(db, $.academyId).where('assigneeId', '=', $.userId);
 
-/** One statement, each part an index range, so that the time does not grow with the history. */
-const selectHome = prepared((db, $) => {
-    const own = selectTasks(db, $.academyId).where('assigneeId', '=', $.userId);
-    const unreported = own.where('status', 'in', UNREPORTED_STATUSES.map(sql.lit));
-
-    const redo = own.selectAll().select(notFolded).where('status', '=', sql.lit('redo'));
-    const today = own
-        .selectAll()
-        .select(notFolded)
-        .where('dueAt', '>=', $.start)
-        .where('dueAt', '<=', $.end)
-        .where('status', '!=', sql.lit('redo'));
-    const upcoming = unreported
-        .selectAll()
-        .select(notFolded)
+const selectUpcoming = (db, $) =>
+    selectOwn(db, $)
+        .where(isUnreported)
         .where('dueAt', '>', $.end)
+        .where((eb) => eb('occurrenceDate', 'is', null).or('occurrenceDate', '>', $.date));
+
+const unfolded = (tasks) => tasks.selectAll().select(sql`0`.as('missedCount'));
+
+/** One statement, each part an index range. A rule's misses are counted in the index, and only its newest is read. */
+const selectHome = prepared((db, $) => {
+    const own = selectOwn(db, $);
+    const unreported = own.where(isUnreported);
+    const missed = unreported.where('dueAt', '<', $.start);
+
+    const counts = unreported
+        .select(['recurringRuleId as ruleId', countDueBefore($.start).as('missedCount')])
+        .groupBy('recurringRuleId');
+    const newest = missed
+        .select('id')
+        .whereRef('recurringRuleId', '=', 'counts.ruleId')
+        .orderBy('dueAt', 'desc')
+        .orderBy('id', 'desc')
+        .limit(sql.lit(1));
+    const upcoming = unfolded(selectUpcoming(db, $))
         .orderBy('dueAt')
         .orderBy('id')
         .limit(sql.lit(LIMITS.upcomingTasks));
-    const misses = unreported
-        .select([sql`max("dueAt" || id)`.as('newest'), sql`count(*)`.as('missedCount')])
-        .where('dueAt', '<', $.start)
-        .groupBy(sql`coalesce("recurringRuleId", id)`);
-    const overdue = db
-        .selectFrom(misses.as('misses'))
-        .innerJoin('tasks', (join) => join.on('tasks.id', '=', sql`substr(newest, ${sql.lit(ISO_LENGTH + 1)})`))
-        .selectAll('tasks')
-        .select('missedCount');
 
-    return redo
-        .unionAll(today)
-        .unionAll(overdue)
+    return db
+        .selectFrom(counts.as('counts'))
+        .crossJoin('tasks as newest')
+        .where('newest.id', '=', newest)
+        .selectAll('newest')
+        .select('missedCount')
+        .unionAll(unfolded(missed.where('recurringRuleId', 'is', null)))
+        .unionAll(unfolded(own.where(isRedo)))
+        .unionAll(unfolded(own.where(isTodoOn($)).where(sql`not ${isRedo}`)))
         .unionAll(db.selectFrom(upcoming.as('upcoming')).selectAll());
 });
 
-export const instructorHome = async ({db, now, caller}) => {
-    const date = dateOf(now);
-    const rows = await selectHome(db, {
-        academyId: caller.academyId,
-        userId: caller.userId,
-        start: startOfDay(date),
-        end: endOfDay(date),
-    });
-    const tasks = rows.map((row) => {
+const countUpcoming = prepared((db, $) => selectUpcoming(db, $).select(sql`count(*)`.as('count')));
+
+export const presentLater = pick('ruleId', 'title', 'at');
+
+export const instructorHome = async (ctx) => {
+    const {db, now, caller} = ctx;
+    const day = dayOf(now);
+    const values = {academyId: caller.academyId, userId: caller.userId, ...day};
+    const tasks = (await selectHome(db, values)).map((row) => {
         const task = presentTask(toTask(row), now);
         if (row.missedCount) task.missedCount = row.missedCount;
         return task;
     });
-    return groupHome(tasks, now);
+    const sections = groupHome(tasks, day);
+    const isCut = sections.upcoming.length === LIMITS.upcomingTasks;
+    const {isClosed, items} = await loadLaterToday(ctx, caller.userId);
+    return {
+        ...sections,
+        upcomingCount: isCut ? (await countUpcoming(db, values))[0].count : sections.upcoming.length,
+        later: items.map(presentLater),
+        date: day.date,
+        isClosed,
+    };
 };

@@ -1,0 +1,98 @@
+/** Search reads titles, memos and comments where they are stored, so no second copy can fall behind. */
+import {setImmediate as nextTurn} from 'node:timers/promises';
+import {sql} from 'kysely';
+import {groupBy} from '../../db/queries.js';
+import {fold} from '../../db/search.js';
+
+const TASKS_PER_SLICE = 4000;
+const LINE = {before: 12, characters: 120};
+
+/** Each word as typed, which finds what the same text saved, and folded, which finds its plain spelling. */
+const wordsOf = (search) => search.split(/\s+/).map((word) => [...new Set([word, fold(word)])]);
+
+const holds = (columns, spellings) =>
+    sql.join(
+        columns.flatMap((column) =>
+            spellings.map(
+                (word) => sql`lower(${sql.ref(column)}) like lower(${`%${word.replace(/[!%_]/g, '!$&')}%`}) escape '!'`,
+            ),
+        ),
+        sql` or `,
+    );
+
+/** A condition on tasks: every word is in the title, a memo or a comment. */
+export const mentions = (academyId, search) => (eb) =>
+    eb.and(
+        wordsOf(search).map((spellings) => {
+            const isIn = (table, ...columns) => sql`exists (select 1 from ${sql.table(table)} as said where
+                said."academyId" = ${academyId} and said."taskId" = tasks.id and (${holds(columns, spellings)}))`;
+            return sql`(${holds(['title'], spellings)} or ${isIn('reports', 'memo', 'reviewComment')}
+                or ${isIn('comments', 'text')})`;
+        }),
+    );
+
+/** `tasks` in consecutive ranges of deadlines. Other requests are served between two, however long the history is. */
+export async function* slicesOf(tasks, direction) {
+    const [within, beyond] = direction === 'asc' ? ['<=', '>'] : ['>=', '<'];
+    for (let rest = tasks; ; await nextTurn()) {
+        const [edge] = await rest
+            .select('dueAt')
+            .orderBy('dueAt', direction)
+            .limit(1)
+            .offset(TASKS_PER_SLICE)
+            .execute();
+        if (!edge) return yield rest;
+        yield rest.where('dueAt', within, edge.dueAt);
+        rest = tasks.where('dueAt', beyond, edge.dueAt);
+    }
+}
+
+/** Memos and comments, newest first. */
+const loadSaid = (db, taskIds) => {
+    const of = (table, ...columns) =>
+        db
+            .selectFrom(table)
+            .select(['taskId', ...columns])
+            .where('taskId', 'in', taskIds);
+    return of('comments', 'text', 'attachments', 'createdAt as at')
+        .unionAll(of('reports', 'memo', 'attachments', 'submittedAt'))
+        .unionAll(of('reports', 'reviewComment', 'attachments', 'reviewedAt').where('reviewComment', 'is not', null))
+        .orderBy('at', 'desc')
+        .execute();
+};
+
+/** A long line from just before its first word, so that the word shows in a narrow row. */
+const excerptOf = (line, words) => {
+    const folded = fold(line);
+    const first = Math.min(...words.map((word) => folded.indexOf(word)));
+    const start = Math.max(0, [...folded.slice(0, first)].length - LINE.before);
+    const characters = [...line];
+    const end = start + LINE.characters;
+    return `${start ? '…' : ''}${characters.slice(start, end).join('').trim()}${end < characters.length ? '…' : ''}`;
+};
+
+const photoIn = (said) => said.flatMap((entry) => JSON.parse(entry.attachments)).find((file) => file.kind === 'image');
+
+const matchIn = (said, words) => {
+    let best = {found: []};
+    for (const entry of said) {
+        for (const line of entry.text.split('\n')) {
+            const folded = fold(line);
+            const found = words.filter((word) => folded.includes(word));
+            if (found.length > best.found.length) best = {entry, line, found};
+        }
+    }
+    return {
+        line: best.line ? excerptOf(best.line, best.found) : null,
+        photo: photoIn(best.entry ? [best.entry, ...said] : said) ?? null,
+    };
+};
+
+/** Gives each task `match`: the line that holds most of the words, and the photo beside it or else the newest. */
+export const withMatches = async (db, tasks, search) => {
+    if (!tasks.length) return tasks;
+    const ids = tasks.map((task) => task.id);
+    const said = groupBy(await loadSaid(db, ids), 'taskId');
+    const words = fold(search).split(/\s+/).filter(Boolean);
+    return tasks.map((task) => ({...task, match: matchIn(said.get(task.id) ?? [], words)}));
+};
