@@ -1,128 +1,144 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import * as fc from 'fast-check';
-import {groupHome} from '../../../../domain/home.js';
+import {dayOf, groupHome, isTodoOn, REVIEWS_ON_HOME} from '../../../../domain/home.js';
 import {LIMITS} from '../../../../domain/limits.js';
-import {isOpen, PROGRESS_STATUSES, TASK_STATUSES} from '../../../../domain/tasks.js';
-import {addDays, DAY, dateOf, startOfDay, toIso, toMillis} from '../../../../domain/time.js';
-import {createAcademy, setRule, signUpDirector} from '../../../../testing/academy.js';
+import {isUnfinished, PROGRESS_STATUSES} from '../../../../domain/tasks.js';
+import {dateOf, toMillis} from '../../../../domain/time.js';
+import {assignTask, createAcademy, reportTask, seoulIso, setRule} from '../../../../testing/academy.js';
 import {backendFor} from '../../../../testing/backend.js';
-import {newId, updateRow} from '../../../db/queries.js';
-import {presentTask} from '../../tasks/present.js';
-import {createTask} from '../../tasks/store.js';
+import {forAnyTasks, TODAY} from './anyTasks.js';
 
-const TODAY = '2027-03-01';
-
-/** Few distinct instants, so that they tie and fall on the edges of Seoul's days. */
-const instants = (days) =>
-    fc
-        .tuple(days, fc.constantFrom(0, 1, DAY / 2, DAY - 1))
-        .map(([day, offset]) => toMillis(startOfDay(TODAY)) + day * DAY + offset);
-
-const plans = fc.record({
-    dueAt: instants(fc.integer({min: -2, max: 4})).map(toIso),
-    submittedAt: instants(fc.constant(-3)).map(toIso),
-    status: fc.constantFrom(...TASK_STATUSES, 'todo', 'todo', 'done'),
-    assignee: fc.constantFrom('instructor', 'instructor', 'instructor', 'instructor', 'colleague', 'director'),
-    rule: fc.constantFrom(0, 1, 2),
-    place: fc.constantFrom(...Array(8).fill('shown'), 'deleted', 'elsewhere'),
-});
-
-const storePlan = async (tx, {staff, ruleIds, otherAcademyId}, plan, index) => {
-    const task = await createTask(tx, {
-        academyId: plan.place === 'elsewhere' ? otherAcademyId : staff.director.academy.id,
-        assigneeId: staff[plan.assignee].id,
-        creatorId: staff.director.id,
-        title: `Task ${index}`,
-        subItems: ['확인 "하기"'],
-        dueAt: plan.dueAt,
-        status: plan.status,
-        recurringRuleId: ruleIds[plan.rule] ?? null,
-        occurrenceDate: ruleIds[plan.rule] ? addDays(TODAY, -index) : null,
-    });
-    if (plan.place === 'deleted') await updateRow(tx.db, 'tasks', task.id, {deletedAt: tx.now});
-    const report = {
-        id: newId(),
-        academyId: task.academyId,
-        taskId: task.id,
-        authorId: task.assigneeId,
-        memo: `Memo ${index}`,
-        attachments: '[]',
-        submittedAt: plan.submittedAt,
-        deadline: task.dueAt,
-        reviewResult: task.status === 'submitted' ? 'pending' : task.status,
-    };
-    if (['submitted', 'redo', 'accepted'].includes(task.status))
-        await tx.db.insertInto('reports').values(report).execute();
-    return {task, report, isShown: plan.place === 'shown'};
-};
-
-/** Calls `check(staff, shown, now)` on generated academies. `shown` are the `{task, report}` that Home may draw on. */
-const forAnyTasks = async (t, check) => {
+const academyFor = async (t) => {
     const backend = await backendFor(t);
     const staff = await createAcademy(backend.url);
-    const rules = [await setRule(staff.director, staff.instructor), await setRule(staff.director, staff.instructor)];
-    const otherAcademyId = (await signUpDirector(backend.url)).academy.id;
-    const scene = {staff, ruleIds: rules.map((rule) => rule.id), otherAcademyId};
-
-    const property = fc.asyncProperty(
-        fc.array(plans, {maxLength: 140, size: 'max'}),
-        instants(fc.constant(0)),
-        async (generated, time) => {
-            backend.setTime(time);
-            const stored = await backend.services.transact([], async (tx) => {
-                for (const table of ['reports', 'tasks']) await tx.db.deleteFrom(table).execute();
-                const entries = [];
-                for (const plan of generated) entries.push(await storePlan(tx, scene, plan, entries.length));
-                return entries;
-            });
-            const now = toIso(time);
-            const shown = stored.filter((entry) => entry.isShown);
-            await check(
-                staff,
-                shown.map(({task, report}) => ({task: presentTask(task, now), report})),
-                now,
-            );
-        },
-    );
-    await fc.assert(property, {seed: 20270301, numRuns: 40});
+    const progress = async () => {
+        const {userId: _userId, ...counts} = (await staff.director.get('/home')).progress[0];
+        return counts;
+    };
+    const datesIn = async (section) =>
+        (await staff.instructor.get('/home'))[section].map((task) => task.occurrenceDate);
+    return {backend, ...staff, progress, datesIn};
 };
 
 test('should give an instructor what the domain makes of all their tasks', async (t) => {
     const seen = {hasCut: false, hasFolded: false};
-    await forAnyTasks(t, async ({instructor}, shown, now) => {
+    await forAnyTasks(t, async ({instructor, shown, now}) => {
         const own = shown.map((entry) => entry.task).filter((task) => task.assigneeId === instructor.id);
-        const model = groupHome(own, now);
+        const model = groupHome(own, dayOf(now));
         const upcoming = model.upcoming.slice(0, LIMITS.upcomingTasks);
-        assert.deepEqual(await instructor.get('/home'), {...model, upcoming});
+        const rest = {upcomingCount: model.upcoming.length, later: [], date: TODAY, isClosed: false};
+        assert.deepEqual(await instructor.get('/home'), {...model, upcoming, ...rest});
         seen.hasCut ||= upcoming.length < model.upcoming.length;
         seen.hasFolded ||= model.overdue.some((task) => task.missedCount > 1);
     });
     assert.deepEqual(seen, {hasCut: true, hasFolded: true});
 });
 
-test('should give the director the pending reports, oldest first, and today’s progress', (t) =>
-    forAnyTasks(t, async ({director, instructor, colleague}, shown) => {
+test('should give the director the pending reports, oldest first, and counts that open their tasks', async (t) => {
+    let mostWaiting = 0;
+    await forAnyTasks(t, async ({director, instructor, colleague, shown, now}) => {
         const home = await director.get('/home');
 
+        const brief = ({task, report}) => [task, report.id, report.memo];
         const pending = shown
             .filter(({task}) => task.status === 'submitted')
-            .sort((a, b) => toMillis(a.report.submittedAt) - toMillis(b.report.submittedAt));
-        const brief = ({task, report}) => [task, report.id, report.memo];
-        assert.deepEqual(home.toReview.map(brief), pending.map(brief));
+            .sort((a, b) => toMillis(a.report.submittedAt) - toMillis(b.report.submittedAt))
+            .map(brief);
+        assert.deepEqual(home.toReview.map(brief), pending.slice(0, REVIEWS_ON_HOME));
+        assert.equal(home.toReviewCount, pending.length);
+        assert.deepEqual((await director.all('/reviews?limit=7')).map(brief), pending);
+        mostWaiting = Math.max(mostWaiting, pending.length);
 
         const progress = [director, instructor, colleague].map(({id: userId}) => {
             const own = shown.map((entry) => entry.task).filter((task) => task.assigneeId === userId);
-            const today = own.filter((task) => dateOf(task.dueAt) === TODAY);
+            const today = own.filter((task) => isTodoOn(task, dayOf(now)));
             return {
                 userId,
                 done: today.filter((task) => PROGRESS_STATUSES.includes(task.status)).length,
                 total: today.length,
-                overdue: own.filter((task) => isOpen(task) && dateOf(task.dueAt) < TODAY).length,
+                overdue: own.filter((task) => isUnfinished(task) && dateOf(task.dueAt) < TODAY).length,
+                later: 0,
             };
         });
         assert.deepEqual(
             home.progress,
             progress.filter(({userId, total, overdue}) => userId !== director.id || total || overdue),
         );
-    }));
+        const count = async (when) => (await director.all(`/tasks?assigneeId=${instructor.id}&when=${when}`)).length;
+        assert.deepEqual([await count('today'), await count('behind')], [progress[1].total, progress[1].overdue]);
+    });
+    assert.ok(mostWaiting > REVIEWS_ON_HOME);
+});
+
+test('should show what is still to arrive today, and a closed day', async (t) => {
+    const {backend, director, instructor, colleague, progress} = await academyFor(t);
+    const evening = await setRule(director, instructor, {timeOfDay: '22:00', template: {title: 'Lock up'}});
+    await setRule(director, instructor, {timeOfDay: '14:00'});
+    const timesFor = async (person) => (await person.get('/home')).later.map(({at}) => at);
+
+    assert.deepEqual(await timesFor(instructor), [seoulIso(`${TODAY} 14:00`), seoulIso(`${TODAY} 22:00`)]);
+    assert.deepEqual(await timesFor(colleague), []);
+    assert.deepEqual(await progress(), {done: 0, total: 0, overdue: 0, later: 2});
+
+    await backend.advance(`${TODAY} 14:00`);
+    const later = [{ruleId: evening.id, title: 'Lock up', at: seoulIso(`${TODAY} 22:00`)}];
+    assert.deepEqual((await instructor.get('/home')).later, later);
+    assert.deepEqual(await director.all(`/later-today?assigneeId=${instructor.id}`), later);
+    assert.deepEqual(await progress(), {done: 0, total: 1, overdue: 0, later: 1});
+
+    await director.post('/closures', {from: TODAY, to: TODAY});
+    assert.deepEqual(await timesFor(instructor), []);
+    for (const person of [director, instructor, colleague]) assert.equal((await person.get('/home')).isClosed, true);
+});
+
+test('should keep an occurrence among the to-dos until the day on which it is finished or falls due', async (t) => {
+    const {backend, director, instructor, progress, datesIn} = await academyFor(t);
+    await setRule(director, instructor, {frequency: 'weekly', weekdays: [1, 2], dueInDays: 3, dueTime: '18:00'});
+    await backend.advance('2027-03-02 09:00');
+    assert.deepEqual([await datesIn('today'), await datesIn('upcoming')], [['2027-03-01', '2027-03-02'], []]);
+
+    await reportTask(instructor, (await instructor.get('/home')).today[0]);
+    assert.deepEqual(await progress(), {done: 1, total: 2, overdue: 0, later: 0});
+
+    for (const time of ['2027-03-03 00:00', '2027-03-04 12:00', '2027-03-05 23:59']) {
+        await backend.advance(time);
+        assert.deepEqual(await datesIn('today'), ['2027-03-02'], time);
+    }
+    await backend.advance('2027-03-06 00:00');
+    assert.deepEqual([await datesIn('today'), await datesIn('overdue')], [[], ['2027-03-02']]);
+});
+
+test('should count a ticked task as missed only if it needs a report', async (t) => {
+    const {backend, director, instructor, progress} = await academyFor(t);
+    for (const needs of ['check', 'report']) {
+        const task = await assignTask(director, instructor, {needs});
+        await instructor.patch(`/tasks/${task.id}`, {status: 'done'});
+    }
+    backend.setTime('2027-03-02 08:00');
+    const {overdue} = await instructor.get('/home');
+    assert.deepEqual([overdue.map((task) => task.needs), (await progress()).overdue], [['report'], 1]);
+});
+
+test('should keep the director’s Home under 50 KB, however large its reports are', async (t) => {
+    const {director, instructor} = await academyFor(t);
+    // JSON spells this character in six bytes.
+    const longest = (length) => '\u0001'.repeat(length);
+    const small = await reportTask(instructor, await assignTask(director, instructor));
+    for (let count = 0; count < REVIEWS_ON_HOME; count += 1) {
+        const task = await assignTask(director, instructor, {
+            title: longest(LIMITS.title),
+            description: longest(LIMITS.text),
+            subItems: Array(LIMITS.subItems).fill({text: longest(LIMITS.title)}),
+        });
+        const files = await Promise.all([1, 2].map(() => instructor.upload('📎'.repeat(60), Buffer.from('text'))));
+        await reportTask(instructor, task, {memo: longest(LIMITS.text), attachmentIds: files.map(({id}) => id)});
+    }
+
+    const home = await director.get('/home');
+    const bytes = Buffer.byteLength(JSON.stringify(home));
+    assert.ok(bytes < 50_000, `${bytes} bytes`);
+    const [whole, cut] = home.toReview;
+    assert.deepEqual([home.toReview.length, home.toReviewCount], [20, 21]);
+    assert.deepEqual([whole.report.id, whole.task.subItems.length, whole.isPartial], [small.id, 3, undefined]);
+    assert.deepEqual([cut.isPartial, cut.checks, cut.attachmentCount], [true, {done: 0, total: 100}, 2]);
+});

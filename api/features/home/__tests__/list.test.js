@@ -23,6 +23,9 @@ test('should filter by status, assignee, Seoul date, rule and lateness', async (
         [director, `assigneeId=${instructor.id}`, [task, yesterday]],
         [director, `assigneeId=${colleague.id}&status=todo&date=2027-03-01`, [occurrence]],
         [director, 'overdue=true', [yesterday]],
+        [director, 'when=soFar', [occurrence, task, midnight, yesterday]],
+        [director, 'when=upcoming', [tomorrow]],
+        [director, 'month=2027-03&status=todo', [tomorrow, occurrence, task]],
         [instructor, '', [task, yesterday]],
         [instructor, `assigneeId=${colleague.id}`, []],
         [instructor, `ruleId=${rule.id}`, []],
@@ -50,6 +53,7 @@ test('should refuse a filter or a cursor that means nothing', async (t) => {
         ['status=finished', 'invalid'],
         ['status=todo&status=done', 'invalid'],
         ['date=2027-02-29', 'bad_date'],
+        ['figure=missed', 'required'],
         ['limit=0', 'too_small'],
         [`cursor=${nextCursor}`, 'bad_cursor'],
     ])
