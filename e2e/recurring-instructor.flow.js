@@ -39,11 +39,11 @@ test('should roll over at Seoul’s midnight and show the 09:00 to-do, in Los An
     await page.clock.fastForward('11:00');
     await expect(heading(page, 'Tue 2 Mar 2027')).toBeVisible();
     await expect(region(page, 'Overdue')).toContainText(TITLE);
-    await expect(text(page, /^Nothing to do today/)).toBeVisible();
+    await expect(region(page, 'Later today')).toContainText(`09:00${TITLE}`);
 
     await page.clock.fastForward('08:59:00');
     await backend.advance('2027-03-02 09:00');
-    await expect(group(region(page, 'Today'), TITLE)).toContainText('Due Today 23:59');
+    await expect(group(region(page, 'Today'), TITLE)).toContainText('Due today');
     await expect(button(page, /New task/)).toBeVisible();
 });
 

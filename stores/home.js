@@ -13,7 +13,7 @@ import {isQueued, useOutbox} from './outboxStore';
 import {queryClient, usePages, useRead, writing} from './queries';
 import {prefetchTask} from './tasks';
 
-const HOME = ['tasks', 'home'];
+export const HOME = ['tasks', 'home'];
 const REVIEWS = ['tasks', 'reviews'];
 
 export const useHome = (options) => useRead(HOME, fetchHome, options);

@@ -21,7 +21,7 @@ const plans = fc.record({
     dueAt: instants(-2, 4),
     assignedAt: instants(-4, -2),
     actedAt: instants(-2, 0),
-    status: fc.constantFrom(...TASK_STATUSES, 'todo', 'todo', 'todo', 'done'),
+    status: fc.constantFrom(...TASK_STATUSES, 'todo', 'todo', 'todo', 'done', 'submitted'),
     needs: fc.constantFrom(...NEEDS),
     wasSentBack: fc.boolean(),
     assignee: fc.constantFrom(...Array(6).fill('instructor'), 'colleague', 'director'),
