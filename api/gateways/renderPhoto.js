@@ -54,22 +54,19 @@ const render = async (image, size, mime) => {
     return {photo, thumbnail, contentType, isConverted: contentType !== mime};
 };
 
-const headerOf = (file) =>
-    sharp(file, OPENING)
-        .metadata()
-        .catch(() => null);
-
 /** Whether what cannot be decoded here is kept as a plain file, which another program may well show. */
 const isWorthKeeping = async (file, mime) => {
     // Any text that starts with "GIF" is taken for one, and TIFF holds much besides photos.
     if (mime === 'image/gif' || mime === 'image/tiff') return true;
-    const header = await headerOf(file);
+    const header = await sharp(file, OPENING)
+        .metadata()
+        .catch(() => null);
     // These two can hold a location.
     return Boolean(header) && !header.exif && !header.xmp;
 };
 
 export default async ({file, mime, isSmallOnly}) => {
-    const isHeic = /hei[cf]/.test(mime) && (await headerOf(file))?.compression !== 'av1';
+    const isHeic = /hei[cf]/.test(mime);
     try {
         return await (isHeic ? withHeic : withPicture)(file, async ({width, height, pages}, decode) => {
             if (width * height > LIMITS.imagePixels)
