@@ -1,6 +1,6 @@
 import {execFileSync} from 'node:child_process';
 import {once} from 'node:events';
-import {chmodSync, existsSync, mkdtempSync, readdirSync, rmSync} from 'node:fs';
+import {chmodSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync} from 'node:fs';
 import {createServer} from 'node:net';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
@@ -40,12 +40,13 @@ export const startPostgres = async ({isDurable = false} = {}) => {
         const [command, ...rest] = [...asUser, path.join(programs, program), '-D', data, ...args];
         execFileSync(command, rest, {cwd: home, stdio: ['ignore', 'ignore', 'inherit']});
     };
-    const options = `-h 127.0.0.1 -p ${port} -k ${home} -c max_connections=300 -c fsync=${isDurable ? 'on' : 'off'}`;
+    const options = `-h 127.0.0.1 -p ${port} -k ${home} -c max_connections=300 -c max_wal_size=8GB -c fsync=${isDurable ? 'on' : 'off'}`;
     run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');
     run('pg_ctl', '-w', '-l', path.join(home, 'log'), '-o', options, 'start');
 
     return {
         url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+        pid: parseInt(readFileSync(path.join(data, 'postmaster.pid'), 'utf8')),
         stop() {
             run('pg_ctl', '-w', '-m', 'immediate', 'stop');
             rmSync(home, {recursive: true, force: true});

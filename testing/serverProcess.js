@@ -10,7 +10,7 @@ const CLI = fileURLToPath(new URL('../api/cli.js', import.meta.url));
  * The server as an operator runs it, in its own process, on a free loopback port. `output` collects
  * its lines. `launcher` is a command that execs its arguments, and `cli` another copy of the program.
  */
-export const spawnServer = async (env, {nodeArgs = [], launcher = [], cli = CLI} = {}) => {
+export const spawnServer = async (env, {nodeArgs = [], launcher = [], cli = CLI, keepsOutput = true} = {}) => {
     const [command, ...args] = [...launcher, process.execPath, ...nodeArgs, cli, 'serve'];
     const child = spawn(command, args, {
         env: {PATH: process.env.PATH, PORT: '0', ...env},
@@ -18,14 +18,19 @@ export const spawnServer = async (env, {nodeArgs = [], launcher = [], cli = CLI}
     });
     const exited = once(child, 'exit');
     const output = [];
+    const lines = createInterface(child.stdout);
     const url = await new Promise((resolve, reject) => {
-        createInterface(child.stdout).on('line', (line) => {
+        lines.on('line', (line) => {
             output.push(line);
             const address = /running at (http:\S+)\/app/.exec(line)?.[1];
             if (address) resolve(address);
         });
         exited.then(([code]) => reject(new Error(`The server ended with code ${code}`)));
     });
+    if (!keepsOutput) {
+        lines.close();
+        child.stdout.resume();
+    }
     const stop = (signal = 'SIGTERM') => {
         child.kill(signal);
         return exited;
