@@ -191,7 +191,7 @@ it('should take ten files of eleven, and name the limit', async () => {
     await openForm();
     willPickFiles(Array.from({length: 11}, (_, index) => ({name: `${index}.txt`, content: 'x'})));
     await press('Files');
-    expect(await screen.findByText('A report can have at most 10 attachments.')).toBeOnTheScreen();
+    expect(await screen.findByText('There can be at most 10 attachments.')).toBeOnTheScreen();
     expect(screen.getByText('10/10')).toBeOnTheScreen();
 });
 
