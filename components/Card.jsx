@@ -4,14 +4,14 @@ import {RADIUS, SHADOW, SIZE, SPACE} from '@/constants/tokens';
 import {useColors, useStyles} from '@/context/theme';
 import Tap from './Tap';
 
-/** `stripe` is a colour of the palette. A card with `onPress` must hold no other control. */
+/** `stripe` is a colour of the palette, by name or by value. A card with `onPress` must hold no other control. */
 const Card = ({stripe, onPress, style, children, ...rest}) => {
     const styles = useStyles(makeStyles);
     const colors = useColors();
     const Box = onPress ? Tap : View;
     return (
         <Box style={[styles.card, style]} {...(onPress && {onPress})} {...rest}>
-            {stripe && <View style={[styles.stripe, {backgroundColor: colors[stripe]}]} />}
+            {stripe && <View style={[styles.stripe, {backgroundColor: colors[stripe] ?? stripe}]} />}
             {children}
         </Box>
     );
