@@ -1,6 +1,7 @@
 import PropTypes from 'prop-types';
 import {StyleSheet} from 'react-native';
 import Column from '@/components/Column';
+import {SPACE} from '@/constants/tokens';
 import {useIsWide} from '@/helpers/useIsWide';
 
 /** Two groups of sections: side by side in a wide window, and otherwise one below the other. */
@@ -19,6 +20,6 @@ const Halves = ({first, second}) => {
 
 Halves.propTypes = {first: PropTypes.node.isRequired, second: PropTypes.node};
 
-const styles = StyleSheet.create({beside: {flexDirection: 'row'}});
+const styles = StyleSheet.create({beside: {flexDirection: 'row', gap: 2 * SPACE.gutter}});
 
 export default Halves;

@@ -9,7 +9,7 @@ import Icon from '@/components/Icon';
 import ProgressBar from '@/components/ProgressBar';
 import Row from '@/components/Row';
 import Tap from '@/components/Tap';
-import {SPACE} from '@/constants/tokens';
+import {SIZE, SPACE, TYPE} from '@/constants/tokens';
 import {useStyles} from '@/context/theme';
 
 /** One instructor's day. The card opens today's tasks, and the count at its side those of earlier days. */
@@ -22,11 +22,11 @@ const ProgressCard = ({userId, name, done, total, overdue, later}) => {
     return (
         <Card role="group" aria-label={name} style={styles.card}>
             <Tap onPress={open('today')} style={styles.today}>
-                <AppText variant="label" numberOfLines={1}>
+                <AppText variant="label" numberOfLines={1} style={styles.name}>
                     {name}
                 </AppText>
                 <ProgressBar label={t('home.progressOf', {name})} fraction={total && done / total} />
-                <Row wraps gap="none" style={styles.counts}>
+                <Row wraps style={styles.counts}>
                     {total > 0 && <AppText variant="caption">{`${done}/${total}`}</AppText>}
                     {(later > 0 || !total) && (
                         <AppText variant="caption" tone="muted" style={styles.note}>
@@ -69,11 +69,14 @@ const makeStyles = (colors) =>
     StyleSheet.create({
         card: {flexGrow: 1, flexDirection: 'row', gap: 0, padding: 0},
         today: {flex: 1, gap: SPACE.tiny, paddingHorizontal: SPACE.gap, paddingVertical: SPACE.small},
-        counts: {columnGap: SPACE.small},
+        // The roster may arrive after Home, and must not move the cards.
+        name: {minHeight: TYPE.label.lineHeight},
+        counts: {rowGap: 0},
         note: {fontWeight: '400'},
         behind: {
             alignItems: 'center',
             justifyContent: 'center',
+            minWidth: SIZE.button + SPACE.tiny,
             paddingHorizontal: SPACE.tiny,
             borderLeftWidth: 1,
             borderColor: colors.border,

@@ -106,11 +106,11 @@ const TodoCard = ({task}) => <KeptTodo task={useDeferredValue(useLiveTask(task))
 TodoCard.propTypes = {task: PropTypes.object.isRequired};
 
 const styles = StyleSheet.create({
-    card: {gap: SPACE.tiny, paddingVertical: SPACE.gap, paddingRight: SPACE.gap},
+    card: {paddingVertical: SPACE.gap, paddingRight: SPACE.gap},
     title: {flex: 1, justifyContent: 'center', marginRight: SPACE.small},
     // As high as a badge from the start, so that one that appears moves no box.
     facts: {minHeight: BADGE_HEIGHT, rowGap: SPACE.tiny, alignContent: 'center'},
-    underTitle: {marginLeft: SIZE.touch - 2},
+    underTitle: {marginLeft: SIZE.touch - 2, marginVertical: -SPACE.small},
     underRedo: {marginLeft: SPACE.gap - 2},
 });
 

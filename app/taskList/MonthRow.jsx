@@ -86,11 +86,11 @@ const makeStyles = (colors) =>
         },
         head: {backgroundColor: colors.well},
         ruled: {borderTopWidth: 1, borderColor: colors.border},
-        person: {flexGrow: 1, flexBasis: WIDTH.person, paddingLeft: SPACE.small},
+        person: {flexGrow: 1, flexBasis: WIDTH.person, paddingHorizontal: SPACE.small},
         bar: {flex: 1},
         share: {minWidth: WIDTH.share},
         figures: {flexGrow: 1, flexBasis: WIDTH.figure * FIGURES.length, flexDirection: 'row', alignItems: 'center'},
-        title: {flex: 1, textAlign: 'center'},
+        title: {flex: 1, paddingHorizontal: 1, textAlign: 'center', fontWeight: '400'},
         figure: {flex: 1, alignItems: 'center', justifyContent: 'center'},
     });
 

@@ -9,7 +9,7 @@ export default {
         progressOf: 'Progress of {{name}}',
         byMonth: 'By month',
         noneToday: 'None today',
-        laterCount: '{{count}} later',
+        laterCount: '+{{count}} later',
         behind: 'overdue',
         overdueEarlier: '{{count}} overdue from earlier days',
         noInstructors: 'No instructors yet.',

@@ -9,7 +9,7 @@ export default {
         progressOf: '{{name}} 선생님 진행 현황',
         byMonth: '월별 현황',
         noneToday: '오늘 업무 없음',
-        laterCount: '{{count}}건 예정',
+        laterCount: '예정 {{count}}',
         behind: '밀린 업무',
         overdueEarlier: '밀린 업무 {{count}}건',
         noInstructors: '아직 강사가 없습니다.',

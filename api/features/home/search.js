@@ -3,6 +3,7 @@ import {setImmediate as nextTurn} from 'node:timers/promises';
 import {sql} from 'kysely';
 import {groupBy} from '../../db/queries.js';
 import {fold} from '../../db/search.js';
+import {dueAfter, dueBefore} from './filters.js';
 
 const TASKS_PER_SLICE = 4000;
 const LINE = {before: 12, characters: 120};
@@ -20,30 +21,33 @@ const holds = (columns, spellings) =>
         sql` or `,
     );
 
-/** A condition on tasks: every word is in the title, a memo or a comment. */
-export const mentions = (academyId, search) => (eb) =>
-    eb.and(
-        wordsOf(search).map((spellings) => {
-            const isIn = (table, ...columns) => sql`exists (select 1 from ${sql.table(table)} as said where
-                said."academyId" = ${academyId} and said."taskId" = tasks.id and (${holds(columns, spellings)}))`;
-            return sql`(${holds(['title'], spellings)} or ${isIn('reports', 'memo', 'reviewComment')}
-                or ${isIn('comments', 'text')})`;
-        }),
-    );
+/**
+ * A condition on `tasks`: every word is in the title, a memo or a comment. Ids sort by time, so what was said on the
+ * tasks of one period is one range of an index, which is read three times as fast as each task's is looked up.
+ */
+export const mentionsAmong = async (tasks, academyId, search) => {
+    const {first, last} = await tasks
+        .clearSelect()
+        .select(({fn}) => [fn.min('id').as('first'), fn.max('id').as('last')])
+        .executeTakeFirst();
+    const conditions = wordsOf(search).map((spellings) => {
+        const isIn = (table, ...columns) => sql`id in (select "taskId" from ${sql.table(table)}
+            where "academyId" = ${academyId} and "taskId" between ${first} and ${last} and (${holds(columns, spellings)}))`;
+        return sql`(${holds(['title'], spellings)} or ${isIn('reports', 'memo', 'reviewComment')}
+            or ${isIn('comments', 'text')})`;
+    });
+    return sql.join(conditions, sql` and `);
+};
 
-/** `tasks` in consecutive ranges of deadlines. Other requests are served between two, however long the history is. */
-export async function* slicesOf(tasks, direction) {
-    const [within, beyond] = direction === 'asc' ? ['<=', '>'] : ['>=', '<'];
-    for (let rest = tasks; ; await nextTurn()) {
-        const [edge] = await rest
-            .select('dueAt')
-            .orderBy('dueAt', direction)
-            .limit(1)
-            .offset(TASKS_PER_SLICE)
-            .execute();
-        if (!edge) return yield rest;
-        yield rest.where('dueAt', within, edge.dueAt);
-        rest = tasks.where('dueAt', beyond, edge.dueAt);
+/** `select(range)` for consecutive ranges of deadlines. Other requests are served between two, however long the history. */
+export async function* slicesOf(select, direction) {
+    const [farEnd, beyond] = direction === 'asc' ? ['to', dueAfter] : ['from', dueBefore];
+    for (let rest = {}; ; await nextTurn()) {
+        const deadlines = select(rest).select('dueAt').orderBy('dueAt', direction);
+        const edge = await deadlines.limit(1).offset(TASKS_PER_SLICE).executeTakeFirst();
+        yield select({...rest, [farEnd]: edge?.dueAt});
+        if (!edge) return;
+        rest = beyond(edge.dueAt);
     }
 }
 
