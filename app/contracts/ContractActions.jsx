@@ -14,15 +14,16 @@ const ContractActions = ({contract, step}) => {
     const {t} = useTranslation();
     const [generate, isGenerating] = useAction((submission) => generatePdf(contract, submission));
     const [open, isOpening] = useAction(() => openPdf(contract));
-    const [takeStep, isStepping] = useAction(async (submission) => {
+    const [takeStep, isStepping] = useAction((submission) => STEPS[step](contract, submission));
+    const handleStep = async () => {
         const isConfirmed = await confirm({
             title: t(`contracts.${step}Title`, {name: contract.instructorName}),
             message: t(`contracts.${step}Note`, {month: formatMonth(contract.startDate.slice(0, 7))}),
             label: t(`contracts.${step}`),
             variant: 'primary',
         });
-        if (isConfirmed) await STEPS[step](contract, submission);
-    });
+        if (isConfirmed) await takeStep();
+    };
 
     if (!contract.pdfUrl) return <Button label={t('contracts.generate')} isBusy={isGenerating} onPress={generate} />;
     return (
@@ -39,7 +40,7 @@ const ContractActions = ({contract, step}) => {
                     variant={step === 'withdraw' ? 'secondary' : 'primary'}
                     label={t(`contracts.${step}`)}
                     isBusy={isStepping}
-                    onPress={takeStep}
+                    onPress={handleStep}
                 />
             )}
         </FieldPair>

@@ -1,5 +1,6 @@
 import PropTypes from 'prop-types';
 import {useTranslation} from 'react-i18next';
+import AppText from '@/components/AppText';
 import Column from '@/components/Column';
 import Fact from '@/components/Fact';
 import IconButton from '@/components/IconButton';
@@ -22,13 +23,17 @@ const PayFacts = ({member: {payRates, bankMasked}, onCorrect}) => {
             fromMonth === FROM_THE_START ? t('pay.fromStart') : t('pay.fromMonth', {month: formatMonth(fromMonth)});
         return (
             <Row key={fromMonth} gap="none">
-                <Column fills>
-                    <Fact
-                        label={from}
-                        value={formatRate(rate)}
-                        isStrong={rate === current}
+                <Column fills gap="none">
+                    <AppText
+                        selectable
+                        variant={rate === current ? 'strong' : 'body'}
                         tone={rate === current ? 'text' : 'muted'}
-                    />
+                    >
+                        {formatRate(rate)}
+                    </AppText>
+                    <AppText variant="small" tone="muted">
+                        {from}
+                    </AppText>
                 </Column>
                 {onCorrect && (
                     <IconButton

@@ -52,7 +52,7 @@ const Approvals = () => {
                 }
             />
         );
-        return <RecordRow isNamed record={record} trailing={tick} onEdit={setEditing} />;
+        return <RecordRow isNamed usualState="waiting" record={record} trailing={tick} onEdit={setEditing} />;
     };
 
     return (

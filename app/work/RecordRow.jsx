@@ -29,12 +29,13 @@ const stateOf = (record, now) => {
     return isForgotten(record, now) ? 'forgotten' : 'working';
 };
 
-/** `trailing` goes beside the card. */
-const RecordRow = ({record, isNamed = false, trailing, onEdit}) => {
+/** `trailing` goes beside the card. A record in the `usualState` of its list is not marked. */
+const RecordRow = ({record, isNamed = false, usualState, trailing, onEdit}) => {
     const {t} = useTranslation();
     const {mayEdit} = useWorkRole();
     const now = useNow();
     const state = stateOf(record, now);
+    const isMarked = state !== usualState;
     const {date, clockIn, clockOut, breakMinutes, minutes} = record;
     const [year, weekday] = [date.slice(0, 4), formatWeekday(weekdayOf(date))];
     const end =
@@ -47,7 +48,10 @@ const RecordRow = ({record, isNamed = false, trailing, onEdit}) => {
         >
             <Row gap="tiny">
                 <Column fills>
-                    <Card stripe={STATES[state].tone} onPress={mayEdit(record) ? () => onEdit(record) : undefined}>
+                    <Card
+                        stripe={isMarked && !record.approved ? STATES[state].tone : 'quiet'}
+                        onPress={mayEdit(record) ? () => onEdit(record) : undefined}
+                    >
                         <Column gap="none">
                             {isNamed && <MemberName id={record.membershipId} />}
                             <AppText variant={isNamed ? 'body' : 'strong'}>{formatRange(timeOf(clockIn), end)}</AppText>
@@ -60,7 +64,7 @@ const RecordRow = ({record, isNamed = false, trailing, onEdit}) => {
                                         ` · ${t('work.breakOf', {length: formatMinutes(breakMinutes)})}`}
                                 </AppText>
                             )}
-                            <Badge {...STATES[state]} label={t(`work.states.${state}`)} />
+                            {isMarked && <Badge {...STATES[state]} label={t(`work.states.${state}`)} />}
                         </Row>
                     </Card>
                 </Column>
@@ -73,6 +77,7 @@ const RecordRow = ({record, isNamed = false, trailing, onEdit}) => {
 RecordRow.propTypes = {
     record: PropTypes.object.isRequired,
     isNamed: PropTypes.bool,
+    usualState: PropTypes.oneOf(Object.keys(STATES)),
     trailing: PropTypes.node,
     onEdit: PropTypes.func.isRequired,
 };

@@ -35,7 +35,7 @@ export default {
         sendTitle: 'Send to {{name}}?',
         sendNote: 'You can withdraw it until they agree. Their agreement sets their pay from {{month}}.',
         withdraw: 'Withdraw',
-        withdrawTitle: 'Withdraw from {{name}}?',
+        withdrawTitle: 'Withdraw the contract sent to {{name}}?',
         withdrawNote: 'It becomes a draft again, which they can neither read nor sign.',
         delete: 'Delete draft',
         deleteTitle: 'Delete this draft?',

@@ -16,7 +16,7 @@ export const putRate = (db, {membershipId, fromMonth, payType, payAmount}) =>
         .executeTakeFirst();
 
 /** The first pay holds from the start. What a change leaves out stays as it was in its month. */
-export const setPay = async ({db, now}, membershipId, {payType, payAmount, payFrom = monthOf(now)}) => {
+const setPay = async ({db, now}, membershipId, {payType, payAmount, payFrom = monthOf(now)}) => {
     if (payType === undefined && payAmount === undefined) throw refusalAt('payAmount', 'required');
     const rates = await ratesOf(db, membershipId);
     const before = rateIn(rates, payFrom);

@@ -154,7 +154,7 @@ it('should withdraw a sent contract to a draft', async () => {
     await launch(world.director);
     await goTo('ContractDetail', {contractId: id});
     await press('Withdraw');
-    await screen.findByText('Withdraw from Teacher Lee?');
+    await screen.findByText('Withdraw the contract sent to Teacher Lee?');
     await press('Withdraw');
     expect(await screen.findByRole('button', {name: 'Edit contract'})).toBeOnTheScreen();
     expect(await world.instructor.all('/contracts')).toEqual([]);
