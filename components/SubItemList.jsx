@@ -1,21 +1,30 @@
 import PropTypes from 'prop-types';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {Gesture, GestureHandlerRootView} from 'react-native-gesture-handler';
-import ReorderableList, {reorderItems, useReorderableDrag} from 'react-native-reorderable-list';
+import {
+    NestedReorderableList,
+    reorderItems,
+    ScrollViewContainer,
+    useReorderableDrag,
+} from 'react-native-reorderable-list';
 import AppText from './AppText';
 import Button from './Button';
 import Column from './Column';
 import IconButton from './IconButton';
 import Labelled from './Labelled';
 import Row from './Row';
+import ScrollBody from './ScrollBody';
 import TextField from './TextField';
-import {SPACE} from '@/constants/tokens';
+import {SIZE, SPACE} from '@/constants/tokens';
 import {LIMITS} from '@/domain/limits';
+import {itemsOf} from '@/domain/pastedList';
 import {ask} from '@/stores/feedback';
 
 const HOLD_MS = 250;
+// Android cancels a text field's long press, and with it Paste, once a gesture over that field begins.
+const HANDLES = {left: 0, width: SPACE.small + SIZE.touch};
 
 const SubItemInput = ({number, text, isNew, onChange, onNext, onMove, onRemove}) => {
     const {t} = useTranslation();
@@ -38,7 +47,13 @@ const SubItemInput = ({number, text, isNew, onChange, onNext, onMove, onRemove})
                     label={name}
                     value={text}
                     autoFocus={isNew}
+                    placeholder={t('editor.examples.subItem')}
+                    // A field of one line would turn a pasted list's line breaks into spaces.
+                    multiline
+                    rows={Platform.select({web: 1})}
+                    submitBehavior="submit"
                     enterKeyHint="next"
+                    style={styles.input}
                     onChange={onChange}
                     onSubmitEditing={onNext}
                 />
@@ -58,11 +73,17 @@ SubItemInput.propTypes = {
     onRemove: PropTypes.func.isRequired,
 };
 
-/** The editor's scrolling body: `header`, then the sub-items. A handle drags when held, and offers moves when tapped. */
-const SubItemList = ({header, newRow, value: rows, error, onChange}) => {
+/** The editor's scrolling body: `header`, the sub-items and `footer`. A handle drags when held, and offers moves when tapped. */
+const SubItemList = ({header, footer, newRow, value: rows, error, onChange}) => {
     const {t} = useTranslation();
     const [newKey, setNewKey] = useState(null);
-    const pan = useMemo(() => Gesture.Pan().activateAfterLongPress(HOLD_MS + 20), []);
+    const pan = useMemo(
+        () =>
+            Gesture.Pan()
+                .hitSlop(HANDLES)
+                .activateAfterLongPress(HOLD_MS + 20),
+        [],
+    );
     const isFull = rows.length >= LIMITS.subItems;
 
     const addAt = (index) => {
@@ -70,6 +91,14 @@ const SubItemList = ({header, newRow, value: rows, error, onChange}) => {
         const row = newRow();
         setNewKey(row.key);
         onChange([...rows.slice(0, index), row, ...rows.slice(index)]);
+    };
+
+    /** A pasted list becomes a row a line, and a line break at the end starts the next row. */
+    const setText = (index, text) => {
+        const [first = '', ...rest] = text.includes('\n') ? itemsOf(text) : [text];
+        const added = (rest.length || !text.endsWith('\n') || isFull ? rest : ['']).map((line) => newRow(line));
+        if (added.length) setNewKey(added.at(-1).key);
+        onChange([...rows.slice(0, index), {...rows[index], text: first}, ...added, ...rows.slice(index + 1)]);
     };
 
     const askMove = async (from) => {
@@ -91,7 +120,7 @@ const SubItemList = ({header, newRow, value: rows, error, onChange}) => {
             number={index + 1}
             text={item.text}
             isNew={item.key === newKey}
-            onChange={(text) => onChange(rows.map((row) => (row === item ? {...row, text} : row)))}
+            onChange={(text) => setText(index, text)}
             onNext={() => addAt(index + 1)}
             onMove={() => askMove(index)}
             onRemove={() => onChange(rows.filter((row) => row !== item))}
@@ -100,42 +129,43 @@ const SubItemList = ({header, newRow, value: rows, error, onChange}) => {
 
     return (
         <GestureHandlerRootView dataSet={{reorderable: ''}} style={styles.fills}>
-            <ReorderableList
-                data={rows}
-                keyExtractor={(row) => row.key}
-                renderItem={renderRow}
-                panGesture={pan}
-                onReorder={({from, to}) => onChange(reorderItems(rows, from, to))}
-                keyboardShouldPersistTaps="handled"
-                removeClippedSubviews={false}
-                initialNumToRender={LIMITS.subItems}
-                ListHeaderComponent={
-                    <Column gap="gutter" style={styles.header}>
-                        {header}
-                        <AppText variant="label">{t('editor.subItems')}</AppText>
-                    </Column>
-                }
-                ListFooterComponent={
-                    <Column style={styles.footer}>
-                        <Labelled error={error}>
-                            <Button
-                                isCompact
-                                variant="secondary"
-                                icon="add"
-                                label={t('editor.addSubItem')}
-                                isDisabled={isFull}
-                                onPress={() => addAt(rows.length)}
-                            />
-                        </Labelled>
-                    </Column>
-                }
-            />
+            <ScrollBody as={ScrollViewContainer}>
+                <Column gap="gutter" style={styles.header}>
+                    {header}
+                    <AppText variant="label">{t('editor.subItems')}</AppText>
+                </Column>
+                <NestedReorderableList
+                    data={rows}
+                    keyExtractor={(row) => row.key}
+                    renderItem={renderRow}
+                    panGesture={pan}
+                    onReorder={({from, to}) => onChange(reorderItems(rows, from, to))}
+                    scrollEnabled={false}
+                    keyboardShouldPersistTaps="handled"
+                    removeClippedSubviews={false}
+                    initialNumToRender={LIMITS.subItems}
+                />
+                <Column gap="gutter" style={styles.footer}>
+                    <Labelled error={error}>
+                        <Button
+                            isCompact
+                            variant="secondary"
+                            icon="add"
+                            label={t('editor.addSubItem')}
+                            isDisabled={isFull}
+                            onPress={() => addAt(rows.length)}
+                        />
+                    </Labelled>
+                    {footer}
+                </Column>
+            </ScrollBody>
         </GestureHandlerRootView>
     );
 };
 
 SubItemList.propTypes = {
     header: PropTypes.node,
+    footer: PropTypes.node,
     newRow: PropTypes.func.isRequired,
     value: PropTypes.array.isRequired,
     error: PropTypes.string,
@@ -145,6 +175,7 @@ SubItemList.propTypes = {
 const styles = StyleSheet.create({
     fills: {flex: 1},
     header: {padding: SPACE.gutter, paddingBottom: SPACE.tiny},
+    input: Platform.select({web: {fieldSizing: 'content', paddingVertical: SPACE.gap}, default: {}}),
     row: {paddingHorizontal: SPACE.small, paddingVertical: SPACE.tiny},
     footer: {padding: SPACE.gutter, paddingTop: SPACE.tiny},
 });

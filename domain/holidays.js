@@ -5,7 +5,7 @@ import {mergeRanges} from './dateRanges.js';
 // The gazette's names, where people say something else.
 const EVERYDAY_NAMES = {'1월 1일': '신정', '3ㆍ1절': '삼일절', 기독탄신일: '성탄절'};
 
-const everyday = (name) => EVERYDAY_NAMES[name] ?? name.replace(/ (전날|다음 날)$/, ' 연휴').replace(/\(.*\)$/, '');
+const everyday = (name) => EVERYDAY_NAMES[name] ?? name.replace(/( 전날| 다음 날|\(.*\))$/, '');
 
 const HOLIDAYS = new Map(
     Object.values(years)
@@ -16,7 +16,6 @@ const HOLIDAYS = new Map(
 const ENGLISH_NAMES = {
     신정: 'New Year’s Day',
     설날: 'Seollal',
-    '설날 연휴': 'Seollal holiday',
     삼일절: 'March 1st Day',
     노동절: 'Labour Day',
     어린이날: 'Children’s Day',
@@ -25,7 +24,6 @@ const ENGLISH_NAMES = {
     제헌절: 'Constitution Day',
     광복절: 'Liberation Day',
     추석: 'Chuseok',
-    '추석 연휴': 'Chuseok holiday',
     개천절: 'National Foundation Day',
     한글날: 'Hangul Day',
     성탄절: 'Christmas',

@@ -1,99 +1,135 @@
 /**
- * When a rule runs. A slot is `{date, at}`: a matching date and the rule's time on it. A calendar
- * is `{skips, settled, closures}`: the rule's skipped dates, its dates that already have an
- * outcome, and the academy's closed ranges.
+ * What becomes of a recurring task's dates. `unfold` decides it, for the generator and for all that looks ahead.
+ * Its `rules` are those of one recurring task, and its `calendar` holds:
+ * - `closures`: the academy's closed ranges;
+ * - `absences`: ranges with `userId` and `substituteId`, oldest first;
+ * - `workdays`: by user id, the weekdays with a shift, for those who have any;
+ * - `exceptions`: `{ruleId, date, substituteId}`, a date that is given to a substitute, or without one skipped;
+ * - `decided`: `{ruleId, date, userId}`, a date that has its outcome, and who has its task if there is one.
  */
-import {addDays, dateOf, instantAt, mondayOf, toIso, toMillis, weekdayOf} from './time.js';
+import {covers, isWithin} from './dateRanges.js';
+import {slotFrom} from './recurrenceDates.js';
+import {addDays, dateOf, endOfDay, instantAt, weekdayOf} from './time.js';
 
-export const PREVIEW_DATES = 5;
-export const RECENT_WEEKS = 4;
+export const BLANK_CALENDAR = {closures: [], absences: [], workdays: {}, exceptions: [], decided: []};
 
-export const runsOn = (rule, date) => rule.frequency === 'daily' || rule.weekdays.includes(weekdayOf(date));
+export const isInTurns = (rule) => rule.turnIds.length > 0;
+export const peopleOf = (rule) => (isInTurns(rule) ? rule.turnIds : [rule.assigneeId]);
 
-export const slotFrom = (rule, firstDate) => {
-    for (let days = 0; days < 7; days += 1) {
-        const date = addDays(firstDate, days);
-        if (runsOn(rule, date)) return {date, at: instantAt(date, rule.timeOfDay)};
-    }
-    throw new RangeError('A weekly rule needs a weekday');
+/** A monthly task is too rare to drop for a closed day or an absence. */
+export const isNeverDropped = (rule) => rule.frequency === 'monthly';
+
+export const isPausedOn = (rule, date) => !rule.active && (!rule.resumeOn || date < rule.resumeOn);
+
+export const worksOn = (rule, {workdays}, userId, weekday) =>
+    !rule.workDaysOnly || (workdays[userId]?.includes(weekday) ?? true);
+
+const absencesOn = ({absences}, userId, date) =>
+    absences.filter((absence) => absence.userId === userId && covers(absence, date));
+
+/** Who does this person's work on a date: they, their substitute, that one's substitute, or nobody. */
+const presentFor = (calendar, userId, date, asked = []) => {
+    const absences = absencesOn(calendar, userId, date);
+    if (!absences.length) return userId;
+    const substituteId = absences.findLast((absence) => absence.substituteId)?.substituteId;
+    if (!substituteId || asked.includes(substituteId)) return undefined;
+    return presentFor(calendar, substituteId, date, [...asked, userId]);
 };
 
-export const slotFollowing = (rule, slot) => slotFrom(rule, addDays(slot.date, 1));
+/** `hadTurns` lists those who have had a turn, the longest ago first. */
+const longestWaitingFirst = (rule) =>
+    [...peopleOf(rule)].sort((a, b) => rule.hadTurns.indexOf(a) - rule.hadTurns.indexOf(b));
 
-export const slotAfter = (rule, now) => {
-    const slot = slotFrom(rule, dateOf(now));
-    return slot.at > toIso(now) ? slot : slotFollowing(rule, slot);
+/** `{ownerId, userId, reason}`: whose date it is, who would do it, and what speaks against it. */
+const intentOf = (rule, date, calendar) => {
+    const waiting = longestWaitingFirst(rule);
+    const working = waiting.filter((userId) => worksOn(rule, calendar, userId, weekdayOf(date)));
+    const ownerId =
+        working.find((userId) => presentFor(calendar, userId, date) === userId) ??
+        working.find((userId) => presentFor(calendar, userId, date)) ??
+        working[0] ??
+        waiting[0];
+    const exception = calendar.exceptions.find((other) => other.ruleId === rule.id && other.date === date);
+    const reason =
+        (!working.length && 'off') ||
+        ((rule.needsReassignment || isPausedOn(rule, date)) && 'paused') ||
+        (exception && !exception.substituteId && 'skipped') ||
+        (!isNeverDropped(rule) && isWithin(calendar.closures, date) && 'closed');
+    return {ownerId, userId: presentFor(calendar, exception?.substituteId ?? ownerId, date), reason};
 };
 
-export const isPausedOn = (rule, date) =>
-    Boolean(rule.needsReassignment) || (!rule.active && (!rule.resumeOn || date < rule.resumeOn));
-
-export const isClosedOn = (closures, date) => closures.some(({from, to}) => from <= date && date <= to);
-
-/** What becomes of a rule's slot on this date, or null when that was decided before. */
-export const outcomeOn = (rule, date, {skips = [], settled = [], closures = []}) => {
-    if (settled.includes(date)) return null;
-    if (isPausedOn(rule, date)) return 'paused';
-    if (skips.includes(date)) return 'skipped';
-    return isClosedOn(closures, date) ? 'closed' : 'created';
+/** The first date from this one on which the academy is open and the person is not away. */
+export const firstDayBack = (calendar, userId, from) => {
+    let date = from;
+    while (isWithin(calendar.closures, date) || absencesOn(calendar, userId, date).length) date = addDays(date, 1);
+    return date;
 };
 
-/** The slots that will become tasks, from `first` on. */
-export const comingSlots = (rule, calendar, first, count = PREVIEW_DATES) => {
-    if (rule.needsReassignment || (!rule.active && !rule.resumeOn)) return [];
-    const slots = [];
-    let slot = isPausedOn(rule, first.date) ? slotFrom(rule, rule.resumeOn) : first;
-    for (; slots.length < count; slot = slotFollowing(rule, slot)) {
-        if (outcomeOn(rule, slot.date, calendar) === 'created') slots.push(slot);
-    }
-    return slots;
+const deadlineOf = (rule, date, calendar, userId) => {
+    const planned = addDays(date, rule.dueInDays);
+    const dueDate = isNeverDropped(rule) ? firstDayBack(calendar, userId, planned) : planned;
+    return rule.dueTime ? instantAt(dueDate, rule.dueTime) : endOfDay(dueDate);
 };
 
-/** A new rule starts at its next time in the future, unless today's is asked for. */
-export const firstSlot = (rule, now, startToday) => (startToday ? slotFrom(rule, dateOf(now)) : slotAfter(rule, now));
+/** Which rules have an outcome on which dates, and who has a task on them. */
+const ledgerOf = (decided) => {
+    const entries = new Set();
+    const add = ({ruleId, date, userId}) => entries.add(date + ruleId).add(date + userId);
+    decided.forEach(add);
+    return {add, has: (date, id) => entries.has(date + id)};
+};
 
-/** Today's stays due after an edit if it was still to come, even when its new time has passed. */
-export const firstSlotAfterEdit = (edited, nextRunAt, now) => firstSlot(edited, now, dateOf(nextRunAt) === dateOf(now));
+/** Whether this person has the date's task already, or is about to get their own. */
+const isServed = ({rules, calendar, ledger}, userId, date) =>
+    ledger.has(date, userId) ||
+    rules.some((rule) => {
+        if (rule.assigneeId !== userId || !rule.nextRunAt || dateOf(rule.nextRunAt) !== date) return false;
+        const own = intentOf(rule, date, calendar);
+        return !ledger.has(date, rule.id) && !own.reason && own.ownerId === userId && own.userId === userId;
+    });
 
-const later = (a, b) => (a > b ? a : b);
-const earlier = (a, b) => (a < b ? a : b);
+/** The substitute who can take over a task that an absent person already has, if there is one. */
+export const substituteFor = (rules, calendar, userId, date) => {
+    const substituteId = presentFor(calendar, userId, date);
+    const state = {rules, calendar, ledger: ledgerOf(calendar.decided)};
+    return substituteId && !isServed(state, substituteId, date) ? substituteId : undefined;
+};
+
+const decide = (state, rule, date) => {
+    const {calendar, ledger, isByHand} = state;
+    const {ownerId, userId: wanted, reason} = intentOf(rule, date, calendar);
+    if (reason && !isByHand) return {outcome: reason, ownerId};
+
+    const canTake = wanted && !(wanted === ownerId ? ledger.has(date, wanted) : isServed(state, wanted, date));
+    const isAway = !wanted || presentFor(calendar, ownerId, date) !== ownerId;
+    const staysWithOwner = (isByHand || (isAway && isNeverDropped(rule))) && !ledger.has(date, ownerId);
+    if (!canTake && !staysWithOwner) return {outcome: isAway ? 'away' : 'covered', ownerId};
+    const userId = canTake ? wanted : ownerId;
+    return {outcome: 'created', ownerId, userId, dueAt: deadlineOf(rule, date, calendar, userId)};
+};
+
+const soonestOf = (rules) =>
+    rules.reduce((best, rule) => (rule.nextRunAt && (!best || rule.nextRunAt < best.nextRunAt) ? rule : best), null);
 
 /**
- * A rule's `{nextRunAt, rewoundFrom}` after any jump of the clock. Set back, the rule follows the
- * clock, and `rewoundFrom` keeps how far it had come. If the clock returns there, the days in
- * between were no outage, so a clock that briefly read the year 2000 leaves no backlog.
+ * Every slot from each rule's `nextRunAt` on, up to the instant `until` if there is one, in order of time.
+ * Each is `{ruleId, date, at, outcome, ownerId, rule}`.
+ * The outcome `created` comes with `userId` and `dueAt`. The others say why there is no task, and a date that was
+ * decided before has none. `rule` is the rule after that slot. What is sent `isByHand` knows no day off.
  */
-export const followClock = (rule, now) => {
-    const {nextRunAt, settledAt, rewoundFrom} = rule;
-    if (settledAt > now) {
-        const reached = earlier(settledAt, toIso(toMillis(nextRunAt) - 1));
-        return {nextRunAt: earlier(slotAfter(rule, now).at, nextRunAt), rewoundFrom: later(rewoundFrom ?? '', reached)};
+export function* unfold(given, calendar, {until, isByHand = false} = {}) {
+    const rules = [...given];
+    const state = {rules, calendar, ledger: ledgerOf(calendar.decided), isByHand};
+
+    for (let rule = soonestOf(rules); rule && (!until || rule.nextRunAt <= until); rule = soonestOf(rules)) {
+        const date = dateOf(rule.nextRunAt);
+        const slot = {ruleId: rule.id, date, at: rule.nextRunAt};
+        if (!state.ledger.has(date, rule.id)) state.ledger.add(Object.assign(slot, decide(state, rule, date)));
+
+        slot.rule = {...rule, nextRunAt: slotFrom(rule, addDays(date, 1))};
+        if (slot.outcome === 'created' && isInTurns(rule))
+            slot.rule.hadTurns = [...rule.hadTurns.filter((userId) => userId !== slot.ownerId), slot.ownerId];
+        rules[rules.indexOf(rule)] = slot.rule;
+        yield slot;
     }
-    if (rewoundFrom && rewoundFrom <= now)
-        return {nextRunAt: later(slotAfter(rule, rewoundFrom).at, nextRunAt), rewoundFrom: null};
-    return {nextRunAt, rewoundFrom};
-};
-
-export const canStartToday = (schedule, closures, now) => {
-    const today = dateOf(now);
-    return runsOn(schedule, today) && !isClosedOn(closures, today) && slotAfter(schedule, now).date > today;
-};
-
-/** The dates that saving the editor would give. `stored` is the rule as the server last showed it. */
-export const previewDates = ({schedule, stored, startToday, closures}, now) => {
-    const rule = {active: true, ...stored, ...schedule};
-    const first = stored ? firstSlotAfterEdit(rule, stored.nextRunAt, now) : firstSlot(rule, now, startToday);
-    const calendar = {closures, skips: stored?.skips, settled: stored?.days.map((day) => day.date)};
-    return comingSlots(rule, calendar, first).map((slot) => slot.date);
-};
-
-/** The Monday that starts this week and the three before it. */
-export const recentSince = (today) => addDays(mondayOf(today), -7 * (RECENT_WEEKS - 1));
-
-/** How one of a rule's dates went: missed, skipped, open, or its first report's `on_time` or `late`. */
-export const dayResult = (task, firstReport, now) => {
-    if (!task) return 'skipped';
-    if (firstReport) return firstReport;
-    if ((task.deletedAt ?? toIso(now)) > task.dueAt) return 'missed';
-    return task.deletedAt ? 'skipped' : 'open';
-};
+}

@@ -1,30 +1,36 @@
-import {create} from 'zustand';
 import * as rules from '@/services/rules';
-import {deleting, unlessGone, usePages, useRead, writing} from './queries';
+import {deleting, unlessGone, useRead, writing} from './queries';
 
-const detailKey = (id) => ['rules', 'detail', id];
+const detailKey = (id) => ['rules', 'group', id];
 
-/** The last save: its first rule, whose screen opens, and everyone who got one. */
-export const useLastSave = create(() => ({ruleId: null, assigneeIds: []}));
-export const forgetLastSave = () => useLastSave.setState(useLastSave.getInitialState());
+export const useRuleGroups = () => useRead(['rules', 'groups'], rules.fetchGroups);
+/** `id` is the recurring task's, or that of any of its rules. */
+export const useRuleGroup = (id) => useRead(detailKey(id), () => rules.fetchGroup(id));
+export const findRuleGroup = (id) => rules.fetchGroup(id).catch(unlessGone);
+export const useRuleDays = (id, month) => useRead(['rules', 'days', id, month], () => rules.fetchDays(id, month));
+export const useDaysOff = () => useRead(['rules', 'daysOff'], rules.fetchDaysOff);
 
-export const useRules = () => usePages(['rules', 'list'], rules.fetchRules);
-export const useRule = (id) => useRead(detailKey(id), () => rules.fetchRule(id));
-export const useClosures = () => useRead(['rules', 'closures'], rules.fetchClosures);
-
-export const createRules = writing('rules', async (input, submission) => {
-    const created = await rules.create(input, submission);
-    useLastSave.setState({ruleId: created.items[0].id, assigneeIds: input.assigneeIds});
-    return created;
-});
-
-export const updateRule = writing('rules', rules.update, detailKey);
-export const skipDate = writing('rules', rules.skip);
-export const unskipDate = writing('rules', rules.unskip);
+export const createRuleGroup = writing('rules', rules.create);
+export const updateRuleGroup = writing('rules', rules.update, detailKey);
+export const addException = writing('rules', rules.addException);
+export const removeExceptions = writing('rules', rules.removeExceptions, detailKey);
 export const clearMissed = writing('rules', rules.clearMissed);
-
+export const sendToday = writing('rules', rules.sendToday);
+export const deleteRuleGroup = deleting('rules', rules.remove, detailKey);
+export const deleteRuleGroupWithMissed = deleting('rules', rules.removeWithMissed, detailKey);
 export const stopRule = writing('rules', (id, submission) => rules.remove(id, submission).catch(unlessGone));
-export const deleteRule = deleting('rules', rules.remove, detailKey);
 
-export const closeDays = writing('rules', rules.close);
-export const reopenDays = writing('rules', rules.reopen);
+const withSchedule = (action) => writing('events', writing('rules', action));
+
+// The schedule shows closed days, and need not fetch them again whenever a task changes.
+export const useClosures = () => useRead(['events', 'closures'], rules.fetchClosures);
+export const closeDays = withSchedule(rules.close);
+export const reopenDays = withSchedule(rules.reopen);
+export const reopenDay = withSchedule(rules.reopenDay);
+
+export const useAbsences = (userId) => useRead(['rules', 'absences', userId], () => rules.fetchAbsences(userId));
+export const addAbsence = writing('rules', rules.addAbsence);
+export const removeAbsence = writing('rules', rules.removeAbsence);
+
+export const useHandover = (memberId) => useRead(['rules', 'handover', memberId], () => rules.fetchHandover(memberId));
+export const handOver = withSchedule(rules.handOver);

@@ -1,64 +1,48 @@
 import PropTypes from 'prop-types';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import Checkbox from '@/components/Checkbox';
 import FormField from '@/components/FormField';
-import Notice from '@/components/Notice';
 import PickerField from '@/components/PickerField';
-import {hasWeekdays} from '@/domain/inputs/rules';
-import {canStartToday, previewDates} from '@/domain/recurrence';
-import {formatDay} from '@/helpers/format';
-import {useNow, useToday} from '@/stores/clock';
-import {useClosures} from '@/stores/rules';
+import Segmented from '@/components/Segmented';
+import {MONTH_WEEKS} from '@/domain/inputs/rules';
 import WeekdayField from '../rules/WeekdayField';
 
-/** Weekdays and time, with the dates that they give. `rule` is the stored one, when it is being edited. */
-const RepeatFields = ({form, rule}) => {
+/** The days and the time of a recurring task. */
+const RepeatFields = ({form}) => {
     const {t} = useTranslation();
-    const now = useNow();
-    const today = useToday();
-    const closures = useClosures().data ?? [];
-    const [frequency, weekdays, timeOfDay, startToday, assigneeIds] = useWatch({
-        control: form.control,
-        name: ['repeat', 'weekdays', 'timeOfDay', 'startToday', 'assigneeIds'],
-    });
-
-    const schedule = {frequency, weekdays, timeOfDay};
-    const isComplete = hasWeekdays(schedule) && timeOfDay !== '';
-    const stored =
-        rule?.needsReassignment && assigneeIds[0] !== rule.assigneeId
-            ? {...rule, needsReassignment: false, active: !rule.paused}
-            : rule;
-    const dates = isComplete ? previewDates({schedule, stored, startToday, closures}, now) : [];
+    const [repeat, isByWeekday] = useWatch({control: form.control, name: ['repeat', 'isByWeekday']});
+    const field = (name) => ({form, name, label: t(`editor.${name}`)});
+    const ways = [
+        {value: false, label: t('editor.byDate')},
+        {value: true, label: t('editor.byWeekday')},
+    ];
+    const weeks = MONTH_WEEKS.map((value) => ({value, label: t(`editor.monthWeeks.${value}`)}));
 
     return (
         <>
-            {frequency === 'weekly' && (
-                <FormField form={form} name="weekdays" as={WeekdayField} label={t('editor.weekdays')} />
+            {repeat === 'weekly' && <FormField {...field('weekdays')} as={WeekdayField} />}
+            {repeat === 'monthly' && (
+                <FormField {...field('isByWeekday')} as={Segmented} isLabelHidden options={ways} />
             )}
-            <FormField
-                form={form}
-                name="timeOfDay"
-                as={PickerField}
-                mode="time"
-                label={t('editor.timeOfDay')}
-                hint={t('editor.timeHint')}
-            />
-            {isComplete && !rule && canStartToday(schedule, closures, now) && (
-                <FormField form={form} name="startToday" as={Checkbox} label={t('editor.startToday')} />
-            )}
-            {dates.length > 0 && (
-                <Notice
-                    tone="accent"
-                    icon="calendar-outline"
-                    title={t('editor.nextDates')}
-                    message={dates.map((date) => formatDay(date, today)).join(' · ')}
+            {repeat === 'monthly' && !isByWeekday && (
+                <FormField
+                    {...field('monthDay')}
+                    kind="number"
+                    placeholder={t('editor.examples.monthDay')}
+                    hint={t('editor.monthDayHint')}
                 />
             )}
+            {repeat === 'monthly' && isByWeekday && (
+                <>
+                    <FormField {...field('monthWeek')} as={Segmented} options={weeks} />
+                    <FormField {...field('monthWeekday')} as={WeekdayField} />
+                </>
+            )}
+            <FormField {...field('timeOfDay')} as={PickerField} mode="time" />
         </>
     );
 };
 
-RepeatFields.propTypes = {form: PropTypes.object.isRequired, rule: PropTypes.object};
+RepeatFields.propTypes = {form: PropTypes.object.isRequired};
 
 export default RepeatFields;

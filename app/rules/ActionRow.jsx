@@ -1,40 +1,43 @@
 import PropTypes from 'prop-types';
 import {StyleSheet} from 'react-native';
 import AppText from '@/components/AppText';
-import Button from '@/components/Button';
+import Card from '@/components/Card';
 import Column from '@/components/Column';
 import Row from '@/components/Row';
-import {useAction} from '@/helpers/useAction';
+import {SIZE, SPACE} from '@/constants/tokens';
 
-/** A date or a range, with the one thing that can be done to it. */
-const ActionRow = ({title, note, isStruck = false, label, spokenLabel, action}) => {
-    const [run, isBusy] = useAction(action);
-    return (
-        <Row>
-            <Column fills gap="none">
-                <AppText tone={isStruck ? 'muted' : 'text'} style={isStruck && styles.struck}>
-                    {title}
+/** A date or a range. Its children are what can be done to it. */
+const ActionRow = ({title, note, isStruck = false, children}) => (
+    <Row gap="none" style={styles.row}>
+        <Column fills gap="none">
+            <AppText tone={isStruck ? 'muted' : 'text'} style={isStruck && styles.struck}>
+                {title}
+            </AppText>
+            {Boolean(note) && (
+                <AppText variant="small" tone="muted">
+                    {note}
                 </AppText>
-                {Boolean(note) && (
-                    <AppText variant="small" tone="muted">
-                        {note}
-                    </AppText>
-                )}
-            </Column>
-            <Button variant="plain" isCompact label={label} spokenLabel={spokenLabel} isBusy={isBusy} onPress={run} />
-        </Row>
-    );
-};
+            )}
+        </Column>
+        {children}
+    </Row>
+);
 
 ActionRow.propTypes = {
     title: PropTypes.string.isRequired,
     note: PropTypes.string,
     isStruck: PropTypes.bool,
-    label: PropTypes.string.isRequired,
-    spokenLabel: PropTypes.string.isRequired,
-    action: PropTypes.func.isRequired,
+    children: PropTypes.node,
 };
 
-const styles = StyleSheet.create({struck: {textDecorationLine: 'line-through'}});
+export const ActionRows = ({children}) => <Card style={styles.card}>{children}</Card>;
+
+ActionRows.propTypes = {children: PropTypes.node};
+
+const styles = StyleSheet.create({
+    card: {gap: 0, paddingVertical: SPACE.tiny, paddingRight: SPACE.tiny},
+    row: {minHeight: SIZE.touch, paddingVertical: SPACE.tiny},
+    struck: {textDecorationLine: 'line-through'},
+});
 
 export default ActionRow;

@@ -6,27 +6,32 @@ import {useAction} from '@/helpers/useAction';
 import {confirm, showBanner} from '@/stores/feedback';
 import {clearMissed} from '@/stores/rules';
 
-const MissedNotice = ({rule: {id, missedCount: count}}) => {
+export const ClearMissedButton = ({id}) => {
     const {t} = useTranslation();
     const [clear, isBusy] = useAction(async (submission) => {
         const {cleared} = await clearMissed(id, submission);
         showBanner({title: t('rules.cleared', {count: cleared})});
     });
     const handleClear = async () => {
-        const question = {
-            title: t('rules.clearTitle', {count}),
-            message: t('rules.clearNote'),
-            label: t('rules.clear'),
-        };
-        if (await confirm(question)) await clear();
+        if (await confirm({title: t('rules.clearTitle'), message: t('rules.clearNote'), label: t('rules.clear')}))
+            await clear();
     };
     return (
-        <Notice tone="warning" title={t('rules.missed', {count})}>
-            <Button isCompact label={t('rules.clearMissed')} isBusy={isBusy} onPress={handleClear} />
+        <Button variant="secondary" isCompact label={t('rules.clearMissed')} isBusy={isBusy} onPress={handleClear} />
+    );
+};
+
+ClearMissedButton.propTypes = {id: PropTypes.string.isRequired};
+
+const MissedNotice = ({group: {id, overdueCount}}) => {
+    const {t} = useTranslation();
+    return (
+        <Notice tone="warning" title={t('rules.missed', {count: overdueCount})}>
+            <ClearMissedButton id={id} />
         </Notice>
     );
 };
 
-MissedNotice.propTypes = {rule: PropTypes.object.isRequired};
+MissedNotice.propTypes = {group: PropTypes.object.isRequired};
 
 export default MissedNotice;

@@ -1,59 +1,68 @@
 import PropTypes from 'prop-types';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import Button from '@/components/Button';
-import Card from '@/components/Card';
 import Section from '@/components/Section';
-import {SPACE} from '@/constants/tokens';
-import {runsOn} from '@/domain/recurrence';
-import {formatDay} from '@/helpers/format';
+import {holidayOn} from '@/domain/holidays';
+import {bringsTask} from '@/domain/recurrenceAhead';
 import {useToday} from '@/stores/clock';
-import {skipDate, unskipDate} from '@/stores/rules';
-import ActionRow from './ActionRow';
-import SkipSheet from './SkipSheet';
+import {addException, removeExceptions} from '@/stores/rules';
+import ActionButton from './ActionButton';
+import ActionRow, {ActionRows} from './ActionRow';
+import {describeRange, useEntriesText} from './describe';
+import ExceptionSheet from './ExceptionSheet';
+import UndoButton from './UndoButton';
 
-/** The coming dates, each of which can be skipped, and among them the skipped ones, which can be undone. */
-const NextDates = ({rule}) => {
-    const {t} = useTranslation();
+/** The coming dates with whose they are. Each can be skipped or given to a substitute, and that can be undone. */
+const NextDates = ({group}) => {
+    const {t, i18n} = useTranslation();
     const today = useToday();
-    const [isPicking, setIsPicking] = useState(false);
-    const dates = [...rule.nextDates, ...rule.skips.filter((date) => runsOn(rule, date))].sort();
-    if (!dates.length) return null;
+    const textOf = useEntriesText();
+    // The sheet's day, or `{}` while its date is still to be picked.
+    const [chosen, setChosen] = useState(null);
+    if (!group.coming.length) return null;
 
-    const drawDate = (date) => {
-        const day = formatDay(date, today);
-        const offer = rule.skips.includes(date)
-            ? {
-                  isStruck: true,
-                  note: t('rules.skipped'),
-                  label: t('rules.undo'),
-                  spokenLabel: t('rules.undoNamed', {what: day}),
-                  action: (submission) => unskipDate(rule.id, date, submission),
-              }
-            : {
-                  label: t('rules.skip'),
-                  spokenLabel: t('rules.skipNamed', {date: day}),
-                  action: (submission) => skipDate(rule.id, date, submission),
-              };
-        return <ActionRow key={date} title={day} {...offer} />;
+    const drawDay = (day) => {
+        const {date, to = date, entries} = day;
+        const what = describeRange({from: date, to}, today);
+        const hasException = group.marks.exceptions.some((exception) => exception.date === date);
+        const note = [textOf(entries), !day.to && holidayOn(date, i18n.language)].filter(Boolean).join(' · ');
+        return (
+            <ActionRow key={date} title={what} note={note} isStruck={!bringsTask(day)}>
+                {bringsTask(day) && (
+                    <Button
+                        variant="plain"
+                        isCompact
+                        label={t('rules.substitute')}
+                        spokenLabel={t('rules.substituteNamed', {date: what})}
+                        onPress={() => setChosen(day)}
+                    />
+                )}
+                {hasException && (
+                    <UndoButton what={what} action={(submission) => removeExceptions(group.id, date, submission)} />
+                )}
+                {!hasException && bringsTask(day) && (
+                    <ActionButton
+                        label={t('rules.skip')}
+                        spokenLabel={t('rules.skipNamed', {date: what})}
+                        action={(submission) => addException(group.id, {date}, submission)}
+                    />
+                )}
+            </ActionRow>
+        );
     };
 
     return (
         <Section
             title={t('editor.nextDates')}
-            action={
-                <Button variant="plain" isCompact label={t('rules.skipOther')} onPress={() => setIsPicking(true)} />
-            }
+            action={<Button variant="plain" isCompact label={t('rules.otherDate')} onPress={() => setChosen({})} />}
         >
-            <Card style={styles.card}>{dates.map(drawDate)}</Card>
-            {isPicking && <SkipSheet rule={rule} onClose={() => setIsPicking(false)} />}
+            <ActionRows>{group.coming.map(drawDay)}</ActionRows>
+            {chosen && <ExceptionSheet group={group} day={chosen} onClose={() => setChosen(null)} />}
         </Section>
     );
 };
 
-NextDates.propTypes = {rule: PropTypes.object.isRequired};
-
-const styles = StyleSheet.create({card: {gap: 0, paddingVertical: SPACE.tiny, paddingRight: SPACE.tiny}});
+NextDates.propTypes = {group: PropTypes.object.isRequired};
 
 export default NextDates;

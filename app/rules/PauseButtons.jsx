@@ -4,29 +4,31 @@ import {useTranslation} from 'react-i18next';
 import Button from '@/components/Button';
 import FieldPair from '@/components/FieldPair';
 import {useAction} from '@/helpers/useAction';
-import {updateRule} from '@/stores/rules';
-import PauseSheet from './PauseSheet';
+import {updateRuleGroup} from '@/stores/rules';
+import PauseSheet, {pauseOf} from './PauseSheet';
 
-const PauseButtons = ({rule}) => {
+const PauseButtons = ({group}) => {
     const {t} = useTranslation();
     const [isPausing, setIsPausing] = useState(false);
-    const [resume, isResuming] = useAction((submission) => updateRule(rule.id, {active: true}, submission));
+    const [resume, isResuming] = useAction((submission) =>
+        updateRuleGroup(group.id, {active: true, expected: pauseOf(group)}, submission),
+    );
     return (
         <>
             <FieldPair leastWidth={120}>
                 <Button
                     variant="secondary"
-                    icon={rule.active ? 'pause' : undefined}
-                    label={t(rule.active ? 'rules.pause' : 'rules.changePause')}
+                    icon={group.active ? 'pause' : undefined}
+                    label={t(group.active ? 'rules.pause' : 'rules.changePause')}
                     onPress={() => setIsPausing(true)}
                 />
-                {!rule.active && <Button icon="play" label={t('rules.resume')} isBusy={isResuming} onPress={resume} />}
+                {!group.active && <Button icon="play" label={t('rules.resume')} isBusy={isResuming} onPress={resume} />}
             </FieldPair>
-            {isPausing && <PauseSheet rule={rule} onClose={() => setIsPausing(false)} />}
+            {isPausing && <PauseSheet group={group} onClose={() => setIsPausing(false)} />}
         </>
     );
 };
 
-PauseButtons.propTypes = {rule: PropTypes.object.isRequired};
+PauseButtons.propTypes = {group: PropTypes.object.isRequired};
 
 export default PauseButtons;

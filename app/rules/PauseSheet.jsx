@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import AppText from '@/components/AppText';
@@ -11,16 +12,24 @@ import {pauseInput} from '@/domain/inputs/rules';
 import {addDays} from '@/domain/time';
 import {useAppForm} from '@/helpers/useAppForm';
 import {useToday} from '@/stores/clock';
-import {updateRule} from '@/stores/rules';
+import {updateRuleGroup} from '@/stores/rules';
+import RuleBadges from './RuleBadges';
 
-const PauseSheet = ({rule, onClose}) => {
+export const pauseOf = ({active, resumeOn}) => ({active, resumeOn});
+
+const PauseSheet = ({group, onClose}) => {
     const {t} = useTranslation();
     const today = useToday();
+    const [seen, setSeen] = useState(pauseOf(group));
     const form = useAppForm({
-        defaults: {hasEnd: !rule.active, resumeOn: rule.resumeOn ?? addDays(today, 7)},
+        defaults: {hasEnd: Boolean(group.resumeOn), resumeOn: group.resumeOn ?? addDays(today, 7)},
         schema: pauseInput,
         toInput: ({hasEnd, resumeOn}) => ({active: false, resumeOn: hasEnd ? resumeOn : null}),
-        onSubmit: (input, submission) => updateRule(rule.id, input, submission),
+        onSubmit: (input, submission) =>
+            updateRuleGroup(group.id, {...input, expected: seen}, submission).catch((error) => {
+                if (error.code === 'changed') setSeen(error.details);
+                throw error;
+            }),
         onDone: onClose,
     });
     const hasEnd = useWatch({control: form.control, name: 'hasEnd'});
@@ -31,10 +40,11 @@ const PauseSheet = ({rule, onClose}) => {
 
     return (
         <Sheet
-            title={t(rule.active ? 'rules.pause' : 'rules.changePause')}
+            title={t(group.active ? 'rules.pause' : 'rules.changePause')}
             onClose={onClose}
-            footer={<SubmitButton form={form} label={t(rule.active ? 'rules.pause' : 'common.save')} />}
+            footer={<SubmitButton form={form} label={t(group.active ? 'rules.pause' : 'common.save')} />}
         >
+            {Boolean(form.error) && <RuleBadges group={group} />}
             <FormField form={form} name="hasEnd" as={Segmented} label={t('rules.pauseFor')} options={lengths} />
             {hasEnd && <FormField form={form} name="resumeOn" as={PickerField} label={t('rules.resumeOn')} />}
             <AppText variant="small" tone="muted">
@@ -44,6 +54,6 @@ const PauseSheet = ({rule, onClose}) => {
     );
 };
 
-PauseSheet.propTypes = {rule: PropTypes.object.isRequired, onClose: PropTypes.func.isRequired};
+PauseSheet.propTypes = {group: PropTypes.object.isRequired, onClose: PropTypes.func.isRequired};
 
 export default PauseSheet;

@@ -3,46 +3,47 @@ import PropTypes from 'prop-types';
 import {useTranslation} from 'react-i18next';
 import AppText from '@/components/AppText';
 import Button from '@/components/Button';
-import Card from '@/components/Card';
 import Column from '@/components/Column';
 import EmptyState from '@/components/EmptyState';
-import Icon from '@/components/Icon';
 import IconButton from '@/components/IconButton';
 import LoadingScreen from '@/components/LoadingScreen';
 import Notice from '@/components/Notice';
-import Row from '@/components/Row';
 import Screen from '@/components/Screen';
-import Section from '@/components/Section';
-import SettingRow from '@/components/SettingRow';
-import {formatRepeat} from '@/helpers/format';
 import {useAction} from '@/helpers/useAction';
-import {confirm, showBanner} from '@/stores/feedback';
-import {useNames} from '@/stores/members';
-import {deleteRule, useRule} from '@/stores/rules';
-import MissedNotice from './MissedNotice';
+import {useToday} from '@/stores/clock';
+import {showBanner} from '@/stores/feedback';
+import {useRuleGroup} from '@/stores/rules';
+import {askDeletion} from './deletion';
+import {describeSchedule, usePeopleText} from './describe';
+import MissedNotice, {ClearMissedButton} from './MissedNotice';
+import MonthResults from './MonthResults';
 import NextDates from './NextDates';
 import PauseButtons from './PauseButtons';
-import RecentWeeks from './RecentWeeks';
-import RuleBadge from './RuleBadge';
-import SavedNotice from './SavedNotice';
+import RuleBadges from './RuleBadges';
+import RuleContent from './RuleContent';
+import UnsentToday from './UnsentToday';
 
-const showTasks = (navigation, ruleId) => navigation.popTo('Tabs', {screen: 'Tasks', params: {ruleId}});
-
-const RulePage = ({rule}) => {
+const RulePage = ({group}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
-    const name = useNames()(rule.assigneeId);
-    const {title, description, subItems} = rule.template;
-    const edit = () => navigation.navigate('TaskEditor', {ruleId: rule.id});
+    const today = useToday();
+    const namesOf = usePeopleText();
+    const {title} = group.template;
+    const leavers = group.rules.filter((rule) => rule.needsReassignment).map((rule) => rule.assigneeId);
+    const lastDate = group.rules
+        .flatMap((rule) => rule.lastGeneratedDate ?? [])
+        .sort()
+        .at(-1);
+    const edit = () => navigation.navigate('TaskEditor', {ruleId: group.id});
 
     const handleDeleted = () => {
         navigation.goBack();
         showBanner({title: t('rules.deleted'), message: title});
     };
-    const [remove] = useAction((submission) => deleteRule(rule.id, handleDeleted, submission));
+    const [remove] = useAction((deletion, submission) => deletion(group.id, handleDeleted, submission));
     const handleDelete = async () => {
-        if (await confirm({title: t('rules.deleteTitle'), message: t('rules.deleteNote'), label: t('common.delete')}))
-            await remove();
+        const deletion = await askDeletion(t, group);
+        if (deletion) await remove(deletion);
     };
 
     const actions = (
@@ -51,77 +52,55 @@ const RulePage = ({rule}) => {
             <IconButton icon="trash-outline" label={t('common.delete')} onPress={handleDelete} />
         </>
     );
-    const footer = rule.needsReassignment ? (
-        <Button label={t('rules.reassign')} onPress={edit} />
+    const footer = group.assigneeIds.length ? (
+        <PauseButtons group={group} />
     ) : (
-        <PauseButtons rule={rule} />
+        <Button label={t('rules.reassign')} onPress={edit} />
     );
 
     return (
         <Screen title={t('rules.detail')} actions={actions} footer={footer}>
-            <SavedNotice ruleId={rule.id} />
-            <Column gap="small">
+            <Column gap="tiny">
                 <AppText variant="title" selectable>
                     {title}
                 </AppText>
-                <AppText tone="muted">{`${formatRepeat(rule)} · ${name}`}</AppText>
-                <Row>
-                    <RuleBadge rule={rule} />
-                </Row>
-                {Boolean(description) && <AppText selectable>{description}</AppText>}
+                <AppText>{describeSchedule(t, group, today)}</AppText>
+                <AppText tone="muted">{namesOf(group.assigneeIds)}</AppText>
+                <RuleBadges group={group} />
             </Column>
-            {rule.needsReassignment && <Notice tone="warning" message={t('rules.needsAssigneeNote', {name})} />}
-            {!rule.needsReassignment && !rule.active && <Notice icon="pause" message={t('rules.pausedNote')} />}
-            {rule.missedCount > 0 && <MissedNotice rule={rule} />}
-            {rule.days.length > 0 && (
-                <Section title={t('rules.lastWeeks')}>
-                    <RecentWeeks days={rule.days} />
-                </Section>
+            {leavers.length > 0 && (
+                <Notice tone="warning" message={t('rules.needsAssigneeNote', {name: namesOf(leavers)})} />
             )}
-            <NextDates rule={rule} />
-            {subItems.length > 0 && (
-                <Section title={t('editor.subItems')}>
-                    <Card>
-                        {subItems.map((text, index) => (
-                            <Row key={index} gap="gap">
-                                <Icon name="ellipse" size={6} tone="muted" />
-                                <Column fills>
-                                    <AppText>{text}</AppText>
-                                </Column>
-                            </Row>
-                        ))}
-                    </Card>
-                </Section>
-            )}
-            {Boolean(rule.lastGeneratedDate) && (
-                <SettingRow icon="list" label={t('rules.allTasks')} onPress={() => showTasks(navigation, rule.id)} />
-            )}
+            <UnsentToday groups={[group]} />
+            {group.overdueCount > 0 && <MissedNotice group={group} />}
+            <NextDates group={group} />
+            <MonthResults group={group} firstMonth={(lastDate ?? today).slice(0, 7)} />
+            <RuleContent group={group} />
         </Screen>
     );
 };
 
-RulePage.propTypes = {rule: PropTypes.object.isRequired};
+RulePage.propTypes = {group: PropTypes.object.isRequired};
 
 const RuleDetail = ({navigation, route}) => {
     const {t} = useTranslation();
     const {ruleId} = route.params;
-    const query = useRule(ruleId);
 
-    // A deleted rule's tasks stay, and still link here.
-    if (query.error?.status === 404)
-        return (
-            <Screen title={t('rules.detail')}>
-                <EmptyState
-                    icon="trash-outline"
-                    message={t('rules.gone')}
-                    actionLabel={t('rules.allTasks')}
-                    onAction={() => showTasks(navigation, ruleId)}
-                />
-            </Screen>
-        );
+    // A deleted recurring task's days stay, and still link here.
+    const gone = (
+        <>
+            <EmptyState
+                icon="trash-outline"
+                message={t('rules.gone')}
+                actionLabel={t('rules.allTasks')}
+                onAction={() => navigation.popTo('Tabs', {screen: 'Tasks', params: {ruleId}})}
+            />
+            <ClearMissedButton id={ruleId} />
+        </>
+    );
     return (
-        <LoadingScreen title={t('rules.detail')} query={query}>
-            {(rule) => <RulePage key={rule.id} rule={rule} />}
+        <LoadingScreen title={t('rules.detail')} query={useRuleGroup(ruleId)} gone={gone}>
+            {(group) => <RulePage key={group.id} group={group} />}
         </LoadingScreen>
     );
 };

@@ -1,63 +1,69 @@
 import {useNavigation} from '@react-navigation/native';
 import PropTypes from 'prop-types';
-import {useCallback} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppText from '@/components/AppText';
-import Card from '@/components/Card';
+import {ScrollView} from 'react-native';
+import Chip from '@/components/Chip';
+import Column from '@/components/Column';
 import EmptyState from '@/components/EmptyState';
 import PagedList from '@/components/PagedList';
 import Row from '@/components/Row';
 import SettingRow from '@/components/SettingRow';
-import {formatRepeat} from '@/helpers/format';
 import {useToday} from '@/stores/clock';
-import {useNames} from '@/stores/members';
-import {useClosures, useRules} from '@/stores/rules';
-import {describeClosure} from './ClosureRow';
-import RuleBadge from './RuleBadge';
+import {useClosures, useRuleGroups} from '@/stores/rules';
+import {describeRange, useInstructorOptions} from './describe';
+import RuleCard, {involves} from './RuleCard';
+import UnsentToday from './UnsentToday';
 
-const stripeOf = (rule) => (rule.needsReassignment ? 'warning' : rule.active ? 'accent' : 'outline');
+const drawCard = (group) => <RuleCard group={group} />;
 
 /** The Recurring tab of Tasks. */
 const RuleList = ({onCreate}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const today = useToday();
-    const nameOf = useNames();
     const nextClosure = useClosures().data?.find(({to}) => to >= today);
+    const {data: groups, error, isFetching, refetch} = useRuleGroups();
+    const people = useInstructorOptions();
+    const [chosenId, setChosenId] = useState();
+    const userId = people.find(({value}) => value === chosenId)?.value;
 
-    const renderRule = useCallback(
-        (rule) => (
-            <Card stripe={stripeOf(rule)} onPress={() => navigation.navigate('RuleDetail', {ruleId: rule.id})}>
-                <AppText variant="strong" numberOfLines={2}>
-                    {rule.template.title}
-                </AppText>
-                <AppText variant="small" tone="muted">
-                    {`${formatRepeat(rule)} · ${nameOf(rule.assigneeId)}`}
-                </AppText>
-                <Row>
-                    <RuleBadge rule={rule} />
-                </Row>
-            </Card>
-        ),
-        [nameOf, navigation],
+    const header = (
+        <Column gap="gap">
+            <SettingRow
+                icon="calendar-clear-outline"
+                label={t('closures.title')}
+                note={nextClosure && describeRange(nextClosure, today)}
+                onPress={() => navigation.navigate('Closures')}
+            />
+            <UnsentToday groups={groups} />
+            {people.length > 1 && groups?.length > 0 && (
+                <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+                    <Row role="radiogroup" aria-label={t('editor.assignee')}>
+                        {[{label: t('common.all')}, ...people].map(({value, label}) => (
+                            <Chip
+                                key={String(value)}
+                                role="radio"
+                                label={label}
+                                isOn={value === userId}
+                                onPress={() => setChosenId(value)}
+                            />
+                        ))}
+                    </Row>
+                </ScrollView>
+            )}
+        </Column>
     );
 
     return (
         <PagedList
-            query={useRules()}
-            renderItem={renderRule}
-            header={
-                <SettingRow
-                    icon="calendar-clear-outline"
-                    label={t('closures.title')}
-                    note={nextClosure && describeClosure(t, nextClosure, today)}
-                    onPress={() => navigation.navigate('Closures')}
-                />
-            }
+            query={{data: userId ? groups?.filter(involves(userId)) : groups, error, isFetching, refetch}}
+            renderItem={drawCard}
+            header={header}
             empty={
                 <EmptyState
                     icon="repeat"
-                    message={t('rules.empty')}
+                    message={t(userId ? 'rules.noneOfTheirs' : 'rules.empty')}
                     actionLabel={t('rules.create')}
                     onAction={onCreate}
                 />

@@ -1,84 +1,99 @@
 import {refusalAt} from '../../../domain/errors/index.js';
-import {hasWeekdays} from '../../../domain/inputs/rules.js';
-import {firstSlot, firstSlotAfterEdit} from '../../../domain/recurrence.js';
-import {BLANK_CONTENT} from '../../../domain/taskFields.js';
+import {isInTurns, peopleOf} from '../../../domain/recurrence.js';
+import {ended, inheritedSkips, newRules, reviseRule, reviseRules} from '../../../domain/recurrenceChanges.js';
+import {runsOn} from '../../../domain/recurrenceDates.js';
 import {dateOf} from '../../../domain/time.js';
-import {newId, updateRow} from '../../db/queries.js';
-import {changed, toDirectorsAnd} from '../../gateways/events.js';
+import {insertRows, newId} from '../../db/queries.js';
+import {requireRoomForRules} from '../../quotas.js';
+import {requireAttachable} from '../attachments/store.js';
 import {requireAssignable} from '../members/store.js';
-import {loadRule} from './store.js';
-import {catchUp, settleRules} from './settle.js';
+import {loadMarks} from './calendar.js';
+import {clearMissed} from './results.js';
+import {catchUp, loadGroupsToSettle, settleGroups} from './settle.js';
+import {announceRules, loadGroup, loadGroupId, loadRule, saveRule} from './store.js';
 
-export const announceRule = ({emit}, rule) => emit(toDirectorsAnd(rule.academyId, [rule.assigneeId], changed('rules')));
+const idsOf = (rules) => rules.map((rule) => rule.id);
 
-const tidy = (rule) => ({
-    ...rule,
-    template: {...BLANK_CONTENT, ...rule.template},
-    weekdays: rule.frequency === 'daily' ? [] : rule.weekdays,
-});
-
-const toRow = (rule) => ({...rule, template: JSON.stringify(rule.template), weekdays: JSON.stringify(rule.weekdays)});
-
-/** Creates at once whatever the save made due. */
-const start = async (ctx, rule) => {
-    await settleRules(ctx, [rule], {alertAtOnce: true});
-    announceRule(ctx, rule);
-    return rule.id;
+const caughtUp = (load) => async (ctx, id) => {
+    await catchUp(ctx, {groupId: await loadGroupId(ctx, id)});
+    return load(ctx, id);
 };
 
-export const loadCaughtUp = async (ctx, id) => {
-    await catchUp(ctx, (eb) => eb.and({id, academyId: ctx.caller.academyId}));
-    return loadRule(ctx, id);
+export const loadRuleToChange = caughtUp(loadRule);
+export const loadGroupToChange = caughtUp(loadGroup);
+
+/** For a change of the academy's days off, which may bear on any of its rules. */
+export const prepareAcademy = async (tx, academyId) => {
+    await catchUp(tx, {academyId});
+    announceRules(tx, academyId);
 };
 
-/** Returns the new rule's id. */
-export const createRule = async (ctx, {startToday, ...fields}) => {
-    const {db, now, caller} = ctx;
-    const rule = tidy({
-        ...fields,
-        id: newId(),
-        academyId: caller.academyId,
-        creatorId: caller.userId,
-        active: 1,
-        needsReassignment: 0,
-        lastGeneratedDate: null,
-        rewoundFrom: null,
-        settledAt: now,
-    });
-    rule.nextRunAt = firstSlot(rule, now, startToday).at;
-    await db.insertInto('rules').values(toRow(rule)).execute();
-    return start(ctx, rule);
+/** Stores rules of one recurring task, and creates at once whatever that made due. */
+const save = async (ctx, rules, skips = []) => {
+    const [{academyId, groupId}] = rules;
+    for (const rule of rules) await saveRule(ctx.db, rule);
+    await insertRows(ctx.db, 'rule_skips', skips);
+    await settleGroups(ctx, await loadGroupsToSettle(ctx, [groupId]), {alertAtOnce: true});
+    announceRules(ctx, academyId);
+    return rules;
 };
 
-/** `resumeOn` pauses until that date, and a pause without it has no end. */
-const pauseOf = ({active, resumeOn}, rule, today) => {
-    if (active) return {active: 1, resumeOn: null};
-    if (resumeOn && resumeOn <= today) throw refusalAt('resumeOn', 'resume_too_early');
-    if (active === false || resumeOn) return {active: 0, resumeOn: resumeOn ?? null};
-    if (rule.resumeOn && rule.resumeOn <= today) return {active: 1, resumeOn: null};
-    return resumeOn === null ? {resumeOn} : {};
+/** Someone who has left may keep a rule of their own that waits for its handover, but gets nothing new. */
+const requireUsable = async (ctx, {assigneeId, assigneeIds, inTurns, template}, before = []) => {
+    const kept = inTurns || before.some(isInTurns) ? [] : before.flatMap(peopleOf);
+    for (const userId of assigneeIds ?? (assigneeId ? [assigneeId] : []))
+        if (!kept.includes(userId)) await requireAssignable(ctx, userId, assigneeIds ? 'assigneeIds' : 'assigneeId');
+    await requireAttachable(ctx, template?.attachmentIds, 'template.attachmentIds');
 };
 
-export const editRule = async (ctx, id, {active, resumeOn, template, ...fields}) => {
-    const before = await loadCaughtUp(ctx, id);
-    const isReassigned = fields.assigneeId && fields.assigneeId !== before.assigneeId;
-    if (isReassigned) await requireAssignable(ctx, fields.assigneeId);
+export const createRules = async (ctx, input) => {
+    await requireUsable(ctx, input);
+    const {academyId, userId: creatorId} = ctx.caller;
+    const rules = newRules({assigneeIds: [input.assigneeId], ...input, academyId, creatorId}, {now: ctx.now, newId});
+    await requireRoomForRules(ctx, rules.length);
+    return save(ctx, rules);
+};
 
-    const rule = tidy({
-        ...before,
-        ...fields,
-        ...pauseOf({active, resumeOn}, before, dateOf(ctx.now)),
-        ...(isReassigned && {needsReassignment: 0}),
-        template: {...before.template, ...template},
-        settledAt: ctx.now,
-        rewoundFrom: before.rewoundFrom > ctx.now ? before.rewoundFrom : null,
-    });
-    if (!hasWeekdays(rule)) throw refusalAt('weekdays', 'choose_one');
-    if (rule.needsReassignment && (active || resumeOn)) throw refusalAt('assigneeId', 'rule_needs_assignee');
+export const editRule = async (ctx, before, changes) => {
+    await requireUsable(ctx, changes, [before]);
+    await save(ctx, [reviseRule(before, changes, ctx)]);
+};
 
-    rule.nextRunAt = firstSlotAfterEdit(rule, before.nextRunAt, ctx.now).at;
-    const {id: _id, ...columns} = toRow(rule);
-    await updateRow(ctx.db, 'rules', id, columns);
-    if (isReassigned) announceRule(ctx, before);
-    return start(ctx, rule);
+export const editGroup = async (ctx, before, changes) => {
+    const {db, now} = ctx;
+    await requireUsable(ctx, changes, before);
+    const rules = reviseRules(before, changes, {now, newId});
+    if (rules.length > before.length) await requireRoomForRules(ctx, rules.length - before.length);
+    const {exceptions} = await loadMarks(db, before[0].groupId, dateOf(now));
+    await save(ctx, rules, inheritedSkips(before, rules, exceptions));
+};
+
+/** Where the query asks for it, the missed tasks of `clearedRuleIds` go too. */
+export const deleteRules = async (ctx, rules, clearedRuleIds) => {
+    if (ctx.query.clearMissed === 'true') await clearMissed(ctx, clearedRuleIds);
+    await save(
+        ctx,
+        rules.map((rule) => ended(rule, ctx.now)),
+    );
+};
+
+export const removeException = async (ctx, rules, date) => {
+    await ctx.db.deleteFrom('rule_skips').where('ruleId', 'in', idsOf(rules)).where('date', '=', date).execute();
+    announceRules(ctx, ctx.caller.academyId);
+};
+
+/** Gives a coming date of these rules to a substitute, or without one skips it. */
+export const addException = async (ctx, rules, {date, substituteId = null}) => {
+    if (date < dateOf(ctx.now)) throw refusalAt('date', 'date_passed');
+    if (!rules.some((rule) => runsOn(rule, date))) throw refusalAt('date', 'not_a_rule_date');
+    const {decided} = await loadMarks(ctx.db, rules[0].groupId, date);
+    const open = rules.filter(({id}) => !decided.some((day) => day.ruleId === id && day.date === date && day.userId));
+    if (!open.length) throw refusalAt('date', 'date_settled');
+
+    await removeException(ctx, open, date);
+    await insertRows(
+        ctx.db,
+        'rule_skips',
+        open.map(({id}) => ({ruleId: id, date, substituteId})),
+    );
 };

@@ -3,8 +3,7 @@ import {dateOf, MINUTE, toIso} from '../../../domain/time.js';
 import {groupBy} from '../../db/queries.js';
 import {changed, toDirectorsAnd} from '../../gateways/events.js';
 import {alertAbout, notify} from '../notifications/store.js';
-import {toRule} from './store.js';
-import {settleRules} from './settle.js';
+import {loadGroupsToSettle, settleGroups} from './settle.js';
 
 const BATCH = 250;
 const BETWEEN_BATCHES = {turns: 100, mostMs: 50};
@@ -64,7 +63,7 @@ export const createGenerator = (services) => {
     const findDue = async () => {
         const rules = database.read
             .selectFrom('rules')
-            .select(['id', 'academyId'])
+            .select(['id', 'groupId', 'academyId'])
             .limit(BATCH + failures.size);
         const now = toIso(clock());
         const usable = (rows) => rows.filter((row) => !isWaiting(row)).slice(0, BATCH);
@@ -73,19 +72,11 @@ export const createGenerator = (services) => {
     };
 
     const settle = (due) => {
-        const academyIds = [...new Set(due.map((rule) => rule.academyId))];
+        const academyIds = [...groupBy(due, 'academyId').keys()];
         return transact(academyIds, async (tx) => {
-            const rows = await tx.db
-                .selectFrom('rules')
-                .selectAll()
-                .where(
-                    'id',
-                    'in',
-                    due.map((rule) => rule.id),
-                )
-                .execute();
-            const stillDue = rows.filter((row) => row.nextRunAt && (row.nextRunAt <= tx.now || row.settledAt > tx.now));
-            await settleRules(tx, stillDue.map(toRule), {mostSlots: BATCH});
+            await settleGroups(tx, await loadGroupsToSettle(tx, [...groupBy(due, 'groupId').keys()]), {
+                mostSlots: BATCH,
+            });
             academyIds.forEach((academyId) => tx.emit(toDirectorsAnd(academyId, [], changed('rules'))));
         });
     };

@@ -1,72 +1,63 @@
-import {refusalAt} from '../../../domain/errors/index.js';
+import {Refusal, refusalAt} from '../../../domain/errors/index.js';
 import {checkInput} from '../../../domain/inputs/check.js';
 import {listQuery} from '../../../domain/inputs/fields.js';
-import {ruleBatchInput, ruleInput, rulePatchInput, skipInput} from '../../../domain/inputs/rules.js';
-import {comingSlots, runsOn} from '../../../domain/recurrence.js';
-import {dateOf} from '../../../domain/time.js';
-import {paginate, updateRow} from '../../db/queries.js';
+import {
+    deletionQuery,
+    ruleBatchInput,
+    ruleInput,
+    rulePatchInput,
+    skipInput,
+    substituteInput,
+} from '../../../domain/inputs/rules.js';
+import {isInTurns} from '../../../domain/recurrence.js';
+import {slotsOf, unsentToday} from '../../../domain/recurrenceAhead.js';
+import {runsOn} from '../../../domain/recurrenceDates.js';
+import {addDays, dateOf, mondayOf} from '../../../domain/time.js';
+import {paginate} from '../../db/queries.js';
 import {requireAssignable} from '../members/store.js';
-import {changeTask, toTask} from '../tasks/store.js';
-import {announceRule, createRule, editRule, loadCaughtUp} from './changes.js';
+import {showTask} from '../tasks/present.js';
+import absenceRoutes from './absenceRoutes.js';
+import {loadCalendar, withCalendars} from './calendar.js';
+import {addException, createRules, deleteRules, editRule, loadRuleToChange, removeException} from './changes.js';
 import closureRoutes from './closureRoutes.js';
-import {presentRules} from './present.js';
-import {loadCalendars, loadRule, nextSlotOf, selectRules, toRule} from './store.js';
-import {loadRecentDays, selectMissed} from './recent.js';
+import groupRoutes from './groupRoutes.js';
+import {presentRules, showRule} from './present.js';
+import {clearMissed, countMissed, loadDays} from './results.js';
+import {sendByHand} from './settle.js';
+import {announceRules, loadGroup, selectRules, toGroups} from './store.js';
 
 // iOS keeps at most 64 pending notifications.
 const SLOTS_LISTED = 60;
+const RECENT_WEEKS = 4;
 
-const showRule = async (ctx, id) => (await presentRules(ctx, [await loadRule(ctx, id)]))[0];
+const showBatch = async (ctx, id) => ({items: await presentRules(ctx, await loadGroup(ctx, id)), nextCursor: null});
 
-const showBatch = async (ctx, firstId, lastId) => {
-    const rules = selectRules(ctx.db, ctx.caller.academyId).where('id', '>=', firstId).where('id', '<=', lastId);
-    return {items: await presentRules(ctx, (await rules.orderBy('id').execute()).map(toRule)), nextCursor: null};
+const listSlots = async (ctx) => {
+    const {db, now, caller} = ctx;
+    const groups = toGroups(await selectRules(db, caller.academyId).selectAll().orderBy('id').execute());
+    const items = (await withCalendars(ctx, groups))
+        .flatMap(({rules, calendar}) => slotsOf(rules, calendar, caller.userId, SLOTS_LISTED))
+        .filter(({at}) => at > now)
+        .sort((a, b) => Date.parse(a.at) - Date.parse(b.at))
+        .slice(0, SLOTS_LISTED)
+        .map(({ruleId, rule, date, at, dueAt}) => ({ruleId, title: rule.template.title, date, at, dueAt}));
+    return {items, nextCursor: null};
 };
 
-const changeSkips = async (ctx, change) => {
-    const rule = await loadCaughtUp(ctx, ctx.params.id);
-    await change(rule);
-    announceRule(ctx, rule);
-    return showRule(ctx, rule.id);
-};
-
-const skipDate = async ({db, now, body: {date}}, rule) => {
-    if (date < dateOf(now)) throw refusalAt('date', 'date_passed');
-    if (!runsOn(rule, date)) throw refusalAt('date', 'not_a_rule_date');
-    const settled = await db
-        .selectFrom('rule_dates')
-        .select('outcome')
-        .where('ruleId', '=', rule.id)
-        .where('date', '=', date)
-        .executeTakeFirst();
-    if (settled?.outcome === 'created') throw refusalAt('date', 'date_settled');
-    await db
-        .insertInto('rule_skips')
-        .values({ruleId: rule.id, date})
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
-};
-
-const listSlots = async ({db, now, caller}) => {
-    const rules = (await selectRules(db, caller.academyId).where('assigneeId', '=', caller.userId).execute()).map(
-        toRule,
-    );
-    const calendarOf = await loadCalendars({db, now}, rules);
-    const slots = rules.flatMap((rule) =>
-        comingSlots(rule, calendarOf(rule), nextSlotOf(rule), SLOTS_LISTED).map((slot) => ({
-            ruleId: rule.id,
-            title: rule.template.title,
-            ...slot,
-        })),
-    );
-    const items = slots.filter((slot) => slot.at > now).sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
-    return {items: items.slice(0, SLOTS_LISTED), nextCursor: null};
-};
+/** A route that does `change(ctx, rule)` and replies with the rule. */
+const changing = (change) => ({
+    access: 'director',
+    show: showRule,
+    async write(ctx) {
+        await change(ctx, await loadRuleToChange(ctx, ctx.params.id));
+        return showRule(ctx, ctx.params.id);
+    },
+});
 
 export default [
     {
         route: 'GET /me/slots',
-        summary: 'The next times at which the caller’s recurring tasks arrive',
+        summary: 'The next times at which recurring tasks reach the caller',
         access: 'staff',
         handle: listSlots,
     },
@@ -77,100 +68,105 @@ export default [
         show: showRule,
         body: ruleInput,
         status: 201,
-        async write(ctx) {
-            await requireAssignable(ctx, ctx.body.assigneeId);
-            return showRule(ctx, await createRule(ctx, ctx.body));
-        },
+        write: async (ctx) => showRule(ctx, (await createRules(ctx, ctx.body))[0].id),
     },
     {
         route: 'POST /rules/batch',
-        summary: 'Sets the same recurring task for several instructors, all or none',
+        summary: 'Sets one recurring task for several instructors, each or in turns; all or none',
         access: 'director',
         show: showBatch,
         body: ruleBatchInput,
         status: 201,
-        async write(ctx) {
-            const {assigneeIds, ...fields} = ctx.body;
-            const items = [];
-            for (const assigneeId of assigneeIds) {
-                await requireAssignable(ctx, assigneeId, 'assigneeIds');
-                items.push(await showRule(ctx, await createRule(ctx, {...fields, assigneeId})));
-            }
-            return {items, nextCursor: null};
-        },
+        write: async (ctx) => showBatch(ctx, (await createRules(ctx, ctx.body))[0].id),
     },
     {
         route: 'GET /rules',
-        summary: 'Recurring tasks',
+        summary: 'The rules of all recurring tasks',
         access: 'director',
         query: listQuery(),
         handle: (ctx) =>
-            paginate(selectRules(ctx.db, ctx.caller.academyId), ctx.query, {by: ['id']}, (rows) =>
-                presentRules(ctx, rows.map(toRule)),
+            paginate(
+                selectRules(ctx.db, ctx.caller.academyId).select(['id', 'groupId']),
+                ctx.query,
+                {by: ['id']},
+                (rows) => presentRules(ctx, rows),
             ),
     },
     {
         route: 'GET /rules/:id',
-        summary: 'A recurring task, with its last four weeks and its count of missed days',
+        summary: 'A rule, with its last four weeks and its count of missed days',
         access: 'director',
         async handle(ctx) {
             const rule = await showRule(ctx, ctx.params.id);
-            const {missedCount} = await selectMissed(ctx, rule)
-                .select((eb) => eb.fn.countAll().as('missedCount'))
-                .executeTakeFirstOrThrow();
-            return {...rule, missedCount, days: await loadRecentDays(ctx, rule)};
+            const countsOf = await countMissed(ctx, [rule.groupId]);
+            const to = dateOf(ctx.now);
+            const days = await loadDays(ctx, [rule.id], {from: addDays(mondayOf(to), -7 * (RECENT_WEEKS - 1)), to});
+            return {...rule, ...countsOf((task) => task.recurringRuleId === rule.id), days};
         },
     },
     {
         route: 'PATCH /rules/:id',
-        summary: 'Edits, pauses or resumes a recurring task, for future dates',
-        access: 'director',
-        show: showRule,
+        summary: 'Edits, pauses or resumes one rule, for future dates',
         body: rulePatchInput,
-        write: async (ctx) => showRule(ctx, await editRule(ctx, ctx.params.id, ctx.body)),
+        ...changing((ctx, rule) => editRule(ctx, rule, ctx.body)),
     },
     {
         route: 'DELETE /rules/:id',
-        summary: 'Stops a recurring task and keeps its past tasks',
+        summary: 'Stops one rule and keeps its past tasks, or with clearMissed all but the missed ones',
         access: 'director',
+        query: deletionQuery,
         async write(ctx) {
-            const rule = await loadCaughtUp(ctx, ctx.params.id);
-            await updateRow(ctx.db, 'rules', rule.id, {deletedAt: ctx.now, nextRunAt: null, settledAt: null});
-            announceRule(ctx, rule);
+            const rule = await loadRuleToChange(ctx, ctx.params.id);
+            await deleteRules(ctx, [rule], [rule.id]);
         },
     },
     {
         route: 'POST /rules/:id/skips',
         summary: 'Skips one date',
-        access: 'director',
-        show: showRule,
         body: skipInput,
-        write: (ctx) => changeSkips(ctx, (rule) => skipDate(ctx, rule)),
+        ...changing((ctx, rule) => addException(ctx, [rule], ctx.body)),
+    },
+    {
+        route: 'POST /rules/:id/substitutes',
+        summary: 'Gives one date to a substitute',
+        body: substituteInput,
+        ...changing(async (ctx, rule) => {
+            const {substituteId} = ctx.body;
+            if (!isInTurns(rule) && substituteId === rule.assigneeId) throw refusalAt('substituteId', 'own_substitute');
+            await requireAssignable(ctx, substituteId, 'substituteId');
+            await addException(ctx, [rule], ctx.body);
+        }),
     },
     {
         route: 'DELETE /rules/:id/skips/:date',
-        summary: 'Undoes a skip',
+        summary: 'Undoes a date’s skip or substitute',
+        ...changing((ctx, rule) => removeException(ctx, [rule], checkInput(skipInput, ctx.params).date)),
+    },
+    {
+        route: 'POST /rules/:id/send-today',
+        summary: 'Sends today’s task now, whatever held it back',
         access: 'director',
-        show: showRule,
-        write(ctx) {
-            const {date} = checkInput(skipInput, ctx.params);
-            return changeSkips(ctx, (rule) =>
-                ctx.db.deleteFrom('rule_skips').where('ruleId', '=', rule.id).where('date', '=', date).execute(),
-            );
+        show: showTask,
+        status: 201,
+        async write(ctx) {
+            const rule = await loadRuleToChange(ctx, ctx.params.id);
+            const today = dateOf(ctx.now);
+            if (rule.needsReassignment) throw new Refusal('rule_needs_assignee');
+            if (!runsOn(rule, today)) throw new Refusal('not_today');
+            const [slot] = unsentToday([rule], await loadCalendar(ctx, [rule]), today, {isByHand: true});
+            if (!slot) throw new Refusal('already_sent_today');
+            announceRules(ctx, rule.academyId);
+            return showTask(ctx, (await sendByHand(ctx, slot)).id);
         },
     },
     {
         route: 'POST /rules/:id/clear-missed',
-        summary: 'Deletes a rule’s unreported tasks from earlier days',
+        summary: 'Deletes a rule’s tasks that are past their deadline and were never reported',
         access: 'director',
         counts: ['cleared'],
-        async write(ctx) {
-            const rule = await loadCaughtUp(ctx, ctx.params.id);
-            const rows = await selectMissed(ctx, rule).selectAll().execute();
-            for (const row of rows) await changeTask(ctx, toTask(row), {deletedAt: ctx.now});
-            announceRule(ctx, rule);
-            return {cleared: rows.length};
-        },
+        write: async (ctx) => clearMissed(ctx, [(await loadRuleToChange(ctx, ctx.params.id)).id]),
     },
+    ...groupRoutes,
     ...closureRoutes,
+    ...absenceRoutes,
 ];

@@ -1,91 +1,97 @@
-/**
- * Turns due slots into outcomes. A rule's `nextRunAt` is its first slot without one, and
- * `settledAt` the time at which that was worked out.
- */
-import {followClock, outcomeOn, slotFollowing} from '../../../domain/recurrence.js';
-import {endOfDay, MINUTE, toMillis} from '../../../domain/time.js';
+/** Turns due slots into outcomes. A rule's `nextRunAt` is its first slot without one. */
+import {unfold} from '../../../domain/recurrence.js';
+import {followClock, isSetFarBack} from '../../../domain/recurrenceClock.js';
+import {MINUTE, toIso, toMillis} from '../../../domain/time.js';
 import {prepared} from '../../db/queries.js';
 import {alertAbout, notify} from '../notifications/store.js';
-import {createTask} from '../tasks/store.js';
-import {loadCalendars, nextSlotOf, toRule} from './store.js';
+import {withCalendars} from './calendar.js';
+import {carryOut, takeBack} from './occurrences.js';
+import {toGroups} from './store.js';
 
 // A slot that is settled this late was missed during an outage.
 const OUTAGE_MS = 5 * MINUTE;
-const RULES_PER_QUERY = 500;
+const PROGRESS = ['nextRunAt', 'settledAt', 'rewoundFrom', 'leapedFrom', 'lastGeneratedDate', 'hadTurns'];
 
-const insertOutcome = prepared((db, $) =>
-    db.insertInto('rule_dates').values({ruleId: $.ruleId, date: $.date, outcome: $.outcome}),
-);
 const holdAlert = prepared((db, $) =>
     db.insertInto('held_alerts').values({taskId: $.id, academyId: $.academyId, userId: $.assigneeId}),
 );
-const updateCursor = prepared((db, $) =>
+const updateProgress = prepared((db, $) =>
     db
         .updateTable('rules')
-        .set({
-            nextRunAt: $.nextRunAt,
-            settledAt: $.now,
-            rewoundFrom: $.rewoundFrom,
-            lastGeneratedDate: $.lastGeneratedDate,
-        })
+        .set(Object.fromEntries(PROGRESS.map((column) => [column, $[column]])))
         .where('id', '=', $.id),
 );
 
-/** The rule is due, or the clock has jumped back since it was last settled. */
-const needsSettling = (now) => (eb) => eb.or([eb('nextRunAt', '<=', now), eb('settledAt', '>', now)]);
+const saveProgress = ({db, now}, rule) =>
+    updateProgress(db, {...rule, settledAt: now, hadTurns: JSON.stringify(rule.hadTurns)});
 
-const createOccurrence = (tx, rule, date) =>
-    createTask(tx, {
-        ...rule.template,
-        academyId: rule.academyId,
-        assigneeId: rule.assigneeId,
-        creatorId: rule.creatorId,
-        dueAt: endOfDay(date),
-        recurringRuleId: rule.id,
-        occurrenceDate: date,
-    });
+/** The rule is due, or the clock has jumped back since it was last settled. */
+const needsSettling = (rule, now) => (rule.nextRunAt && rule.nextRunAt <= now) || rule.settledAt > now;
+
+const lastDateAfter = ({lastGeneratedDate}, {outcome, date}) =>
+    outcome === 'created' && date > (lastGeneratedDate ?? '') ? date : lastGeneratedDate;
+
+const onTheClock = async (tx, rule) => {
+    if (!needsSettling(rule, tx.now)) return rule;
+    if (!isSetFarBack(rule, tx.now)) return followClock(rule, tx.now);
+    const {firstDate, ...progress} = await takeBack(tx, rule);
+    return followClock({...rule, ...progress}, tx.now, firstDate);
+};
 
 /**
- * Settles the rules' due slots, at most `mostSlots` of them in all. Alerts for slots missed in an
- * outage are held for one summary, unless `alertAtOnce`.
+ * Settles the due slots of recurring tasks, each a list of all its rules, and stops after `mostSlots`.
+ * Alerts for slots missed in an outage are held for one summary, unless `alertAtOnce`.
  */
-export const settleRules = async (tx, given, {mostSlots = Infinity, alertAtOnce = false} = {}) => {
+export const settleGroups = async (tx, groups, {mostSlots = Infinity, alertAtOnce = false} = {}) => {
     const {db, now} = tx;
-    const rules = given.map((rule) =>
-        rule.rewoundFrom || rule.settledAt > now ? {...rule, ...followClock(rule, now)} : rule,
-    );
-    const calendarOf = await loadCalendars(tx, rules);
+    const outageEnd = alertAtOnce ? '' : toIso(toMillis(now) - OUTAGE_MS);
+    const unsettled = new Set(groups.flat().flatMap((rule) => (needsSettling(rule, now) ? rule.id : [])));
+    const followed = [];
+    for (const rules of groups) {
+        followed.push([]);
+        for (const rule of rules) followed.at(-1).push(await onTheClock(tx, rule));
+    }
+
     let budget = mostSlots;
-
-    for (const rule of rules) {
-        if (budget <= 0) return;
-        const calendar = calendarOf(rule);
-        let {lastGeneratedDate} = rule;
-        let slot = nextSlotOf(rule);
-        const isAfterOutage = !alertAtOnce && toMillis(now) - toMillis(slot.at) > OUTAGE_MS;
-
-        for (; slot.at <= now && budget > 0; slot = slotFollowing(rule, slot), budget -= 1) {
-            const outcome = outcomeOn(rule, slot.date, calendar);
-            if (outcome) await insertOutcome(db, {ruleId: rule.id, date: slot.date, outcome});
-            if (outcome !== 'created') continue;
-
-            const task = await createOccurrence(tx, rule, slot.date);
-            await (isAfterOutage ? holdAlert(db, task) : notify(tx, [alertAbout(task, 'task:assigned')]));
-            if (slot.date > (lastGeneratedDate ?? '')) lastGeneratedDate = slot.date;
+    for (const {rules, calendar} of await withCalendars(tx, followed)) {
+        const settled = new Map(rules.filter(({id}) => unsettled.has(id)).map((rule) => [rule.id, rule]));
+        const isAfterOutage = rules.some(({nextRunAt}) => nextRunAt && nextRunAt < outageEnd);
+        for (const slot of unfold(rules, calendar, {until: now})) {
+            if ((budget -= 1) < 0) break;
+            const task = slot.outcome && (await carryOut(tx, slot));
+            if (task) await (isAfterOutage ? holdAlert(db, task) : notify(tx, [alertAbout(task, 'task:assigned')]));
+            settled.set(slot.ruleId, {...slot.rule, lastGeneratedDate: lastDateAfter(settled.get(slot.ruleId), slot)});
         }
-        await updateCursor(db, {
-            id: rule.id,
-            nextRunAt: slot.at,
-            now,
-            rewoundFrom: rule.rewoundFrom,
-            lastGeneratedDate,
-        });
+        for (const rule of settled.values()) await saveProgress(tx, rule);
     }
 };
 
-/** Brings the matching rules up to now, so that a change that follows cannot reach into their past. */
-export const catchUp = async (tx, filter) => {
-    const rows = await tx.db.selectFrom('rules').selectAll().where(filter).where(needsSettling(tx.now)).execute();
-    for (let start = 0; start < rows.length; start += RULES_PER_QUERY)
-        await settleRules(tx, rows.slice(start, start + RULES_PER_QUERY).map(toRule));
+/** A deleted rule comes along only while it has something to take back. */
+export const loadGroupsToSettle = async ({db, now}, groupIds) =>
+    toGroups(
+        await db
+            .selectFrom('rules')
+            .selectAll()
+            .where('groupId', 'in', groupIds)
+            .where((eb) => eb.or([eb('deletedAt', 'is', null), eb('settledAt', '>', now)]))
+            .orderBy('id')
+            .execute(),
+    );
+
+/** Brings the rules with these values up to now, so that a change that follows cannot reach into their past. */
+export const catchUp = async ({db, now, emit}, values) => {
+    const behind = db
+        .selectFrom('rules')
+        .select('groupId')
+        .where((eb) => eb.and(values))
+        .where((eb) => eb.or([eb('nextRunAt', '<=', now), eb('settledAt', '>', now)]));
+    await settleGroups({db, now, emit}, await loadGroupsToSettle({db, now}, behind));
+};
+
+/** Sends one of today's slots out of its time, and gives its task. */
+export const sendByHand = async (ctx, slot) => {
+    const task = await carryOut(ctx, slot);
+    await notify(ctx, [alertAbout(task, 'task:assigned')]);
+    await saveProgress(ctx, {...slot.rule, lastGeneratedDate: lastDateAfter(slot.rule, slot)});
+    return task;
 };

@@ -1,53 +1,54 @@
-import {slotFrom} from '../../../domain/recurrence.js';
-import {dateOf} from '../../../domain/time.js';
+import {BLANK_RULE} from '../../../domain/recurrenceChanges.js';
+import {codecOf} from '../../db/codec.js';
 import {found, groupBy} from '../../db/queries.js';
+import {changed, toStaff} from '../../gateways/events.js';
 
-export const toRule = (row) => ({...row, template: JSON.parse(row.template), weekdays: JSON.parse(row.weekdays)});
+const {fromRow, toRow} = codecOf(BLANK_RULE);
+
+export const toRule = fromRow;
+
+/** Rows as lists of rules, one list for each recurring task. */
+export const toGroups = (rows) => [...groupBy(rows.map(toRule), 'groupId').values()];
 
 export const selectRules = (db, academyId) =>
-    db.selectFrom('rules').selectAll().where('academyId', '=', academyId).where('deletedAt', 'is', null);
+    db.selectFrom('rules').where('academyId', '=', academyId).where('deletedAt', 'is', null);
+
+/** The rules that are this person's, alone or in turns. */
+export const involving = (userId) => (eb) =>
+    eb.or([eb('assigneeId', '=', userId), eb('turnIds', 'like', `%"${userId}"%`)]);
+
+export const loadRules = async (db, academyId, filter) =>
+    (await selectRules(db, academyId).selectAll().where(filter).orderBy('id').execute()).map(toRule);
 
 export const loadRule = async ({db, caller}, id) =>
-    toRule(found(await selectRules(db, caller.academyId).where('id', '=', id).executeTakeFirst()));
+    found((await loadRules(db, caller.academyId, (eb) => eb('id', '=', id)))[0]);
 
-export const nextSlotOf = (rule) => slotFrom(rule, dateOf(rule.nextRunAt));
-
-/** Returns `calendarOf(rule)`: the skips, settled dates and closures from today, or from a slot still due. */
-export const loadCalendars = async ({db, now}, rules) => {
-    if (!rules.length) return null;
-    const since = dateOf([now, ...rules.map((rule) => rule.nextRunAt)].sort()[0]);
-    const datesIn = async (table) =>
-        groupBy(
-            await db
-                .selectFrom(table)
-                .select(['ruleId', 'date'])
-                .where(
-                    'ruleId',
-                    'in',
-                    rules.map((rule) => rule.id),
-                )
-                .where('date', '>=', since)
-                .orderBy('date')
-                .execute(),
-            'ruleId',
-        );
-    const skips = await datesIn('rule_skips');
-    const settled = await datesIn('rule_dates');
-    const academyIds = [...new Set(rules.map((rule) => rule.academyId))];
-    const closures = groupBy(
+/** A recurring task is known by the id of any rule that it has or had, and its own id is that of the first. */
+export const loadGroupId = async ({db, caller}, id) =>
+    found(
         await db
-            .selectFrom('closures')
-            .selectAll()
-            .where('academyId', 'in', academyIds)
-            .where('to', '>=', since)
-            .execute(),
-        'academyId',
-    );
+            .selectFrom('rules')
+            .select('groupId')
+            .where((eb) => eb.and({id, academyId: caller.academyId}))
+            .executeTakeFirst(),
+    ).groupId;
 
-    const dates = (groups, rule) => groups.get(rule.id)?.map((row) => row.date) ?? [];
-    return (rule) => ({
-        skips: dates(skips, rule),
-        settled: dates(settled, rule),
-        closures: closures.get(rule.academyId) ?? [],
-    });
+/** A recurring task's rules, or a 404 when it has none left. */
+export const loadGroup = async (ctx, id) => {
+    const groupId = await loadGroupId(ctx, id);
+    const rules = await loadRules(ctx.db, ctx.caller.academyId, (eb) => eb('groupId', '=', groupId));
+    found(rules[0]);
+    return rules;
 };
+
+export const saveRule = (db, rule) => {
+    const {id: _id, ...columns} = toRow(rule);
+    return db
+        .insertInto('rules')
+        .values(toRow(rule))
+        .onConflict((conflict) => conflict.column('id').doUpdateSet(columns))
+        .execute();
+};
+
+/** Anyone may be a substitute, so all staff renew their reminders. */
+export const announceRules = ({emit}, academyId) => emit(toStaff(academyId, changed('rules')));

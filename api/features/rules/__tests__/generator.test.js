@@ -137,20 +137,20 @@ test('should finish a long outage’s backlog that a restart cut short', async (
     const start = await sharedDatabase(t);
     const first = await start();
     const {director, instructor} = await createAcademy(first.url);
-    const rule = await setRule(director, instructor);
+    for (let count = 0; count < 12; count += 1) await setRule(director, instructor);
     const firstBatch = new Promise((resolve) => first.services.bus.subscribe(resolve));
-    const cutShort = first.advance('2029-02-28 09:01');
+    const cutShort = first.advance('2027-05-20 09:01');
     await firstBatch;
     await Promise.all([first.stop(), cutShort]);
 
-    const second = await start('2029-02-28 09:02');
-    const listed = () => tasksOf(createClient(second.url, director), rule);
-    assert.ok((await listed()).length < 731);
-    await second.advance('2029-02-28 09:02');
+    const second = await start('2027-05-20 09:02');
+    const listed = () => createClient(second.url, director).all('/tasks');
+    assert.ok((await listed()).length < 744);
+    await second.advance('2027-05-20 09:02');
 
-    const dates = (await listed()).map((task) => task.occurrenceDate);
-    assert.deepEqual([dates.length, new Set(dates).size], [731, 731]);
-    assert.deepEqual(await alertsOf(createClient(second.url, instructor)), ['task:summary 731']);
+    const dates = (await listed()).map((task) => task.recurringRuleId + task.occurrenceDate);
+    assert.deepEqual([dates.length, new Set(dates).size], [744, 744]);
+    assert.deepEqual(await alertsOf(createClient(second.url, instructor)), ['task:summary 744']);
 });
 
 test('should give one task and one alert when several generators run at the same moment', async (t) => {

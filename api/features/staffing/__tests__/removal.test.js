@@ -35,7 +35,7 @@ test('should shut a removed instructor out at once, on open sockets too', async 
 
     assert.equal(await own.closed, 4403);
     assert.deepEqual(own.messages, [{type: 'ready'}]);
-    assert.equal((await other.next('changed')).topic, 'members');
+    assert.deepEqual([(await other.next('changed')).topic, (await other.next('changed')).topic], ['rules', 'members']);
     assert.equal(await instructor.refusal('GET', '/home'), '403 removed');
     assert.equal(await (await listen(instructor)).closed, 4403);
     assert.equal((await director.delete(pathOf(instructor))).status, 'inactive');
@@ -86,12 +86,12 @@ test('should hand open tasks and rules over to a colleague, with one alert', asy
     await director.delete(pathOf(instructor));
 
     const moved = await director.post(`${pathOf(instructor)}/handover`, {assigneeId: colleague.id});
-    assert.deepEqual(moved, {tasks: 3, rules: 1});
+    assert.deepEqual(moved, {tasks: 3, rules: 1, cleared: 0, events: 0});
     assert.deepEqual(await titlesWhere(director, (task) => task.assigneeId === colleague.id), ['done', 'redo', 'todo']);
     assert.deepEqual(await flagged(director), []);
     assert.deepEqual(
         (await colleague.all('/notifications')).map(({type, count}) => [type, count]),
-        [['task:handover', 3]],
+        [['task:handover', 4]],
     );
     await backend.advance('2027-03-01 09:00');
     assert.equal((await colleague.all(`/tasks?ruleId=${rule.id}`)).length, 1);
