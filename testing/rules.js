@@ -41,7 +41,9 @@ export const academyOfThree = async (t, backendOptions) => {
     const choi = await hire(director, 'Teacher Choi');
     const names = {[lee.id]: 'Lee', [park.id]: 'Park', [choi.id]: 'Choi'};
     const holders = async () =>
-        (await director.all('/tasks')).map((task) => `${task.occurrenceDate?.slice(5)} ${names[task.assigneeId]}`).sort();
+        (await director.all('/tasks'))
+            .map((task) => `${task.occurrenceDate?.slice(5)} ${names[task.assigneeId]}`)
+            .sort();
     const liveThrough = async (...days) => {
         for (const date of march(...days)) await backend.advance(`${date} 09:00`);
     };
