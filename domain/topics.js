@@ -13,7 +13,7 @@ export const TOPICS = {
     events: {isKept: true},
     notifications: {events: ['push'], isKept: true},
     work: {affects: ['payroll']},
-    shifts: {},
+    shifts: {affects: ['rules', 'slots', 'tasks']},
     payroll: {affects: ['work']},
     contracts: {},
     parents: {events: ['message:new', 'message:status']},
