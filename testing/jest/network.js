@@ -9,7 +9,7 @@ const answered = (config, status) => {
         status,
         config,
         headers: {'server-time': new Date().toISOString()},
-        data: {error: {code: 'internal'}},
+        data: {error: {code: status === 507 ? 'disk_full' : 'internal'}},
     };
     return Promise.reject(new AxiosError('Refused', 'ERR_BAD_RESPONSE', config, null, response));
 };
