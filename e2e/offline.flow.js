@@ -53,7 +53,7 @@ test('should keep a report with two photos through a kill and a cold start offli
     academy: {director, instructor},
     open,
 }) => {
-    const task = await assignTask(director, instructor);
+    const task = await assignTask(director, instructor, {subItems: []});
     let page = await open(instructor, {serviceWorkers: 'allow', expectedErrors: NETWORK_ERRORS});
     await keptForOffline(page, task.id);
 
@@ -121,7 +121,7 @@ test('should send one report when its reply is lost, and go on with the queue', 
     academy: {director, instructor},
     open,
 }) => {
-    const task = await assignTask(director, instructor);
+    const task = await assignTask(director, instructor, {subItems: []});
     const page = await open(instructor, {expectedErrors: NETWORK_ERRORS});
     await page.route('**/reports', (route) => route.fetch().then(() => route.abort()), {times: 1});
 

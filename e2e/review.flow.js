@@ -100,6 +100,7 @@ test('should keep a Korean file name on screen and on download, and refuse a fil
     await expect(text(page, 'A file can be at most 20 MB.')).toBeVisible();
     await expect(field(page, 'Memo')).toHaveValue('Kept');
     await button(page, 'Submit report').click();
+    await button(page, 'Report anyway').click();
     await expect(text(page, 'Submitted')).toBeVisible();
 
     const reviewer = await open(director, {path: `tasks/${task.id}`});

@@ -17,7 +17,7 @@ import {
 const test = base.extend({
     fakeTime: [null, {option: true}],
     async begun({academy: {director, instructor}, open, fakeTime}, use) {
-        const task = await assignTask(director, instructor);
+        const task = await assignTask(director, instructor, {subItems: []});
         const first = await open(instructor, {fakeTime, expectedErrors: NETWORK_ERRORS});
         await button(first, 'Report completion').click();
         await field(first, 'Memo').fill('Begun');

@@ -2,7 +2,7 @@
 import {checkInput} from '@/domain/inputs/check';
 import {commentInput, reportInput} from '@/domain/inputs/tasks';
 import {LIMITS} from '@/domain/limits';
-import {isOpen, requireEvidence} from '@/domain/tasks';
+import {isOpen, isUnfinished, requireEvidence} from '@/domain/tasks';
 import {isRefusal} from '@/services/failure';
 import {newId} from '@/services/ids';
 import {pick, takeStranded} from '@/services/picker';
@@ -107,10 +107,14 @@ export const discardUnsent = (item) => andSend(dropItem(item), item.taskId);
 
 const takes = (task, type) => (type === 'comment' ? task.status !== 'accepted' : isOpen(task));
 
-const reasonToGiveUp = async ({taskId, type}) => {
+// A finished check-only task takes drafts for good, so these are not asked about at every refresh.
+const leftAlone = new WeakSet();
+
+const reasonToGiveUp = async (draft) => {
     try {
-        const task = await fetchTask(taskId);
-        return takes(task, type) ? null : {code: `task_${task.status}`};
+        const task = await fetchTask(draft.taskId);
+        if (isOpen(task) && !isUnfinished(task)) leftAlone.add(draft);
+        return takes(task, draft.type) ? null : {code: `task_${task.status}`};
     } catch (error) {
         return isRefusal(error) ? {code: error.code} : null;
     }
@@ -128,7 +132,9 @@ export const rescueDraftsOf = (taskId, code) => {
 /** The same for every draft whose task is not among these, and turns out not to take it. */
 export const rescueDrafts = async (shownTasks) => {
     const isOutOfSight = (item) =>
-        isDraft(item) && !shownTasks.some((task) => task.id === item.taskId && takes(task, item.type));
+        isDraft(item) &&
+        !leftAlone.has(item) &&
+        !shownTasks.some((task) => task.id === item.taskId && takes(task, item.type));
     for (const draft of useOutbox.getState().items.filter(isOutOfSight)) {
         const error = await reasonToGiveUp(draft);
         if (error && findItem(draft.id) === draft) await moveToUnsent(draft, error);

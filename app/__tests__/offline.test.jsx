@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {queueCheck} from '@/stores/outbox';
+import {sendQueued} from '@/stores/outboxSender';
 import {useOutbox} from '@/stores/outboxStore';
 import {queryClient, refresh} from '@/stores/queries';
 import {assignTask, PASSWORD} from '@/testing/academy';
@@ -28,6 +29,7 @@ const report = async (memo, files = []) => {
     await press('Files');
     await screen.findByText(`${files.length}/10`);
     await press('Submit report');
+    await press('Report anyway');
 };
 
 it('should mark an offline check as pending, and send it after reconnecting', async () => {
@@ -67,6 +69,7 @@ it('should open from the cache after a kill, and upload both files once online',
         {name: 'a.txt', content: 'one'},
         {name: 'b.txt', content: 'two'},
     ]);
+    await screen.findByText('Waiting to send');
     await killAndReopen(world.instructor);
 
     expect(await screen.findByText('Waiting to send')).toBeOnTheScreen();
@@ -94,6 +97,7 @@ it('should keep the draft when a full device cannot store the report', async () 
         () => Promise.reject(new Error('full')),
         async () => {
             await press('Submit report');
+            await press('Report anyway');
             await screen.findAllByText(/^This could not be saved on the device/);
         },
     );
@@ -130,6 +134,27 @@ it('should keep a refused report in Unsent with its reason, when its task is gon
     expect(await screen.findByText('Do not lose me')).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'a.txt'})).toBeOnTheScreen();
     expect(screen.getAllByText('This no longer exists.')).not.toHaveLength(0);
+});
+
+it('should say why the server puts a report off, and let it be edited or discarded', async () => {
+    interceptRequests(({method, url}) => (method === 'patch' || url === '/reports' ? 507 : 'pass'));
+    await press(task.title);
+    await report('First words');
+    expect(await screen.findByText(/^The server’s disk is full.*keeps trying/)).toBeOnTheScreen();
+
+    await press('Edit and resend');
+    expect(await screen.findByLabelText('Memo')).toHaveDisplayValue('First words');
+    await press('Submit report');
+    await press('Report anyway');
+    await press('Discard');
+    await screen.findByText('Discard this report?');
+    fireEvent.press(screen.getAllByRole('button', {name: 'Discard'}).at(-1));
+    await screen.findByRole('button', {name: 'Undo Complete'});
+
+    restoreRequests();
+    await act(() => sendQueued());
+    await waitFor(() => expect(useOutbox.getState().items).toEqual([]));
+    expect(await stored()).toMatchObject({status: 'done', reports: []});
 });
 
 it('should move a draft to Unsent when its task goes to someone else', async () => {

@@ -16,7 +16,7 @@ import {attachFrom, isBlank, removeFile, setMemo, submitDraft, useDraft} from '@
 const IS_WEB = Platform.OS === 'web';
 
 /** What is typed or attached here is a draft on the device until it is sent, and then goes through the queue. */
-const CommentBox = ({task, onFocusChange, onSend}) => {
+const CommentBox = ({task, onFocusChange, onUse}) => {
     const {t} = useTranslation();
     const input = useRef(null);
     const draft = useDraft(task, 'comment');
@@ -27,12 +27,17 @@ const CommentBox = ({task, onFocusChange, onSend}) => {
     const [remove] = useAction((file) => removeFile(task, 'comment', file));
     const [send] = useAction(() => {
         if (draft.memo) input.current.focus();
-        onSend();
+        onUse();
         return submitDraft(task, 'comment');
     });
     const handleAttach = async (source) => {
         await attachFrom(task, 'comment', source);
         setIsChoosing(false);
+        onUse();
+    };
+    const handleChoose = () => {
+        setIsChoosing(!isChoosing);
+        onUse();
     };
 
     return (
@@ -56,7 +61,7 @@ const CommentBox = ({task, onFocusChange, onSend}) => {
                     label={t('comments.attach')}
                     aria-expanded={isChoosing}
                     disabled={isPicking}
-                    onPress={() => setIsChoosing(!isChoosing)}
+                    onPress={handleChoose}
                 />
                 <Column fills>
                     <TextField
@@ -88,7 +93,7 @@ const CommentBox = ({task, onFocusChange, onSend}) => {
 CommentBox.propTypes = {
     task: PropTypes.object.isRequired,
     onFocusChange: PropTypes.func.isRequired,
-    onSend: PropTypes.func.isRequired,
+    onUse: PropTypes.func.isRequired,
 };
 
 const styles = StyleSheet.create({

@@ -15,8 +15,8 @@ const ReviewStepper = ({place}) => {
     const navigation = useNavigation();
     const {position, count, previousTaskId, nextTaskId} = place ?? {};
     useEffect(() => {
-        if (nextTaskId) prefetchTask(nextTaskId);
-    }, [nextTaskId]);
+        for (const taskId of [nextTaskId, previousTaskId]) if (taskId) prefetchTask(taskId);
+    }, [nextTaskId, previousTaskId]);
 
     const arrow = (icon, label, taskId) => (
         <IconButton

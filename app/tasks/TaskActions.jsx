@@ -6,6 +6,7 @@ import {isOpen} from '@/domain/tasks';
 import {dateOf, timeOf} from '@/domain/time';
 import {formatDate} from '@/helpers/format';
 import {useAction} from '@/helpers/useAction';
+import {clearDraft} from '@/stores/drafts';
 import {ask, showBanner} from '@/stores/feedback';
 import {shareText} from '@/stores/files';
 import {useNames} from '@/stores/members';
@@ -32,6 +33,7 @@ const TaskActions = ({task}) => {
     const [remove] = useAction(async (scope, submission) => {
         if (scope === 'series') await stopRule(task.recurringRuleId, submission);
         await deleteTask(task.id, navigation.goBack, submission);
+        await clearDraft(task, 'comment');
     });
 
     const handleDelete = async () => {

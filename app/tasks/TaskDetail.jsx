@@ -5,10 +5,12 @@ import Attachments from '@/components/Attachments';
 import Button from '@/components/Button';
 import Card from '@/components/Card';
 import LinkedText from '@/components/LinkedText';
+import Notice from '@/components/Notice';
 import Screen from '@/components/Screen';
 import Section from '@/components/Section';
 import SubItemChecks from '@/components/SubItemChecks';
 import {isOpen} from '@/domain/tasks';
+import {useIsOnline} from '@/stores/connection';
 import {rescueDraftsOf} from '@/stores/drafts';
 import {useReadAlerts} from '@/stores/notifications';
 import {useLiveTask, useUnsentReports} from '@/stores/outbox';
@@ -38,6 +40,10 @@ const TaskPage = ({task: stored}) => {
     useReadAlerts(task.id);
     useMarkSeen(task.id, userId);
 
+    const isIncomplete =
+        !useIsOnline() &&
+        (task.attachmentIds.length > (task.attachments?.length ?? 0) ||
+            task.commentCount > (task.comments?.length ?? 0));
     const isOwn = userId === task.assigneeId;
     const isAccepted = task.status === 'accepted';
     const isWorkable = isOwn && isOpen(task) && !task.queuedReport;
@@ -60,7 +66,7 @@ const TaskPage = ({task: stored}) => {
                     onPress={showEnd}
                 />
             )}
-            <CommentBox task={task} onFocusChange={handleFocusChange} onSend={showEnd} />
+            <CommentBox task={task} onFocusChange={handleFocusChange} onUse={showEnd} />
             {isReviewing && <ReviewActions task={task} report={report} />}
             {isWorkable && <WorkActions task={task} />}
         </>
@@ -93,6 +99,7 @@ const TaskPage = ({task: stored}) => {
                     </Card>
                 </Section>
             )}
+            {isIncomplete && <Notice icon="cloud-offline-outline" message={t('tasks.incomplete')} />}
             <TaskLinks task={task} />
             <Timeline task={task} userId={userId} shownAbove={report?.id} />
         </Screen>

@@ -40,8 +40,10 @@ const Timeline = ({task, userId, shownAbove}) => {
             <Row style={styles.event}>
                 <Icon name={LOOKS[kind].icon} size={18} tone={LOOKS[kind].tone} />
                 <Column fills gap="none">
-                    <Row wraps gap="none" style={styles.words}>
-                        <AppText variant="label">{t(`timeline.${kind}`)}</AppText>
+                    <Row wraps gap="none">
+                        <AppText variant="label" style={styles.what}>
+                            {t(`timeline.${kind}`)}
+                        </AppText>
                         <AppText variant="small" tone="muted" style={styles.when}>
                             {`${nameOf(actorId)} · ${formatMade(madeAt, at, today)}`}
                         </AppText>
@@ -106,7 +108,7 @@ Timeline.propTypes = {
 
 const styles = StyleSheet.create({
     event: {alignItems: 'flex-start'},
-    words: {columnGap: SPACE.small},
+    what: {marginRight: SPACE.small},
     when: {flexShrink: 1},
 });
 

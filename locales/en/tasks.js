@@ -28,6 +28,7 @@ export default {
         needs: {photo: 'Photo required', check: 'Check only'},
         subItems: 'Sub-items',
         files: 'Files to work from',
+        incomplete: 'This task has files or comments that need a connection to show.',
         share: 'Share',
         linkCopied: 'The task and its link were copied',
         duplicate: 'Duplicate',

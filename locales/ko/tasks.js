@@ -28,6 +28,7 @@ export default {
         needs: {photo: '사진 필수', check: '체크만'},
         subItems: '세부 항목',
         files: '참고 자료',
+        incomplete: '연결되면 볼 수 있는 자료나 댓글이 더 있습니다.',
         share: '공유',
         linkCopied: '업무 내용과 링크를 복사했습니다',
         duplicate: '복제',

@@ -22,7 +22,8 @@ const action = (type, fields = {}) => fc.record({type: fc.constant(type), ...fie
 const actions = fc.array(
     fc.oneof(
         {weight: 6, arbitrary: action('check', {task: taskIndex, item: fc.nat(2), checked: fc.boolean()})},
-        {weight: 1, arbitrary: action('complete', {task: taskIndex})},
+        {weight: 3, arbitrary: action('complete', {task: taskIndex, checked: fc.boolean()})},
+        {weight: 3, arbitrary: action('comment', {task: taskIndex, files: fc.nat(1)})},
         {weight: 3, arbitrary: action('report', {task: taskIndex, files: fc.nat(2)})},
         {weight: 4, arbitrary: action('wait')},
         {weight: 2, arbitrary: action('restart')},
@@ -68,20 +69,47 @@ const signInAs = async (person) => {
 };
 
 /** What the server must end with, kept apart from the code under test. */
-const modelOf = (task) => ({task, checks: [false, false, false], status: 'todo', report: null});
+const modelOf = (task) => ({
+    task,
+    checks: [false, false, false],
+    status: 'todo',
+    report: null,
+    comments: [],
+    statuses: ['todo'],
+});
 
-const expectDelivered = async ({task, checks, status, report}) => {
+const moveTo = (model, status) => {
+    if (status !== model.status) model.statuses.push(status);
+    model.status = status;
+};
+
+const contentOf = async ({authorId, memo, text, attachments}) => {
+    const files = [];
+    for (const {name, blobUrl} of attachments) files.push({name, content: String(await academy.director.get(blobUrl))});
+    return {authorId, text: memo ?? text, files};
+};
+
+const expectDelivered = async ({task, checks, statuses, report, comments}) => {
     const stored = await academy.director.get(`/tasks/${task.id}`);
     expect(stored.subItems.map((item) => item.checked)).toEqual(checks);
-    expect(stored.status).toBe(status);
-    expect(stored.reports.map(({memo, authorId}) => ({memo, authorId}))).toEqual(
-        report ? [{memo: report.memo, authorId: task.assigneeId}] : [],
-    );
-    const files = [];
-    for (const {name, blobUrl} of stored.reports[0]?.attachments ?? [])
-        files.push({name, content: String(await academy.director.get(blobUrl))});
-    expect(files).toEqual(report?.files ?? []);
+    expect(stored.history.map(({status}) => status)).toEqual(statuses);
+    expect(await Promise.all(stored.reports.map(contentOf))).toEqual(report ? [report] : []);
+    expect(await Promise.all(stored.comments.map(contentOf))).toEqual(comments);
     return stored.version;
+};
+
+/** Writes and submits a report or a comment. Every comment of a task has the same text, and each must count. */
+const write = async ({task, status}, type, fileCount) => {
+    const files = Array.from({length: fileCount}, (_, index) => ({
+        name: `파일 ${index}.txt`,
+        content: `${task.id} ${type} ${index}`,
+    }));
+    const text = `메모 ${task.id}`;
+    await setMemo(task, type, text);
+    willPickFiles(files);
+    await attachFrom(task, type, 'files');
+    await submitDraft({...task, status}, type);
+    return {authorId: task.assigneeId, text, files};
 };
 
 const play = async (steps, faults) => {
@@ -110,30 +138,28 @@ const play = async (steps, faults) => {
 
     const STEPS = {
         check: edit((model, {item, checked}) => {
-            if (model.checks[item] && !checked) model.status = 'todo';
+            if (model.checks[item] && !checked) moveTo(model, 'todo');
             model.checks[item] = checked;
-            if (model.checks.every(Boolean)) model.status = 'done';
+            if (model.checks.every(Boolean)) moveTo(model, 'done');
             queueCheck(model.task, model.task.subItems[item].id, checked);
             writes += 1;
         }),
-        complete: edit((model) => {
-            model.status = 'done';
-            queueComplete(model.task);
+        complete: edit((model, {checked}) => {
+            moveTo(model, checked ? 'done' : 'todo');
+            queueComplete(model.task, checked);
             writes += 1;
         }),
-        report: edit(async (model, step) => {
-            const files = Array.from({length: step.files}, (_, index) => ({
-                name: `파일 ${index}.txt`,
-                content: `${model.task.id} ${index}`,
-            }));
-            model.report = {memo: `메모 ${model.task.id}`, files};
-            await setMemo(model.task, model.report.memo);
-            willPickFiles(files);
-            await attachFrom(model.task, 'files');
-            await submitDraft({...model.task, status: model.status});
+        report: edit(async (model, {files}) => {
+            model.report = await write(model, 'report', files);
             writes += model.status === 'todo' ? 2 : 1;
-            model.status = 'submitted';
+            moveTo(model, 'done');
+            moveTo(model, 'submitted');
         }),
+        async comment({task, files}) {
+            const model = models[user][task];
+            model.comments.push(await write(model, 'comment', files));
+            writes += 1;
+        },
         wait: reconnect,
         async restart() {
             await whenStored();

@@ -55,8 +55,8 @@ export const takeStep = async (ctx, task, step) => {
     return changeTask(ctx, task, changes, at);
 };
 
-/** The caller has looked at the task as it is now, and at the comments that were written to them. */
-export const markSeen = async (ctx, task) => {
+/** The caller has looked at the task as it is now, and at the comments written to them. `changes` are saved with that. */
+export const markSeen = async (ctx, task, changes) => {
     const {db, now, caller} = ctx;
     await settleAlerts(ctx, {taskId: task.id, userId: caller.userId});
     const {numUpdatedRows} = await db
@@ -66,7 +66,8 @@ export const markSeen = async (ctx, task) => {
         .where('authorId', isDirector(caller) ? '!=' : '=', task.creatorId)
         .where('seenAt', 'is', null)
         .executeTakeFirst();
-    if (task.assigneeId === caller.userId && !task.seenAt) return changeTask(ctx, task, {seenAt: now});
+    if (task.assigneeId === caller.userId && !task.seenAt) return changeTask(ctx, task, {...changes, seenAt: now});
+    if (changes) return changeTask(ctx, task, changes);
     if (numUpdatedRows) announce(ctx, task);
     return task;
 };

@@ -24,8 +24,8 @@ export default [
             const before = await loadVisibleTask(ctx, ctx.params.id);
             requireUnaccepted(before);
             const attachments = await takeAttachments(ctx, body.attachmentIds, before.id);
-            const seen = wasMadeInSight(ctx, before) ? await markSeen(ctx, before) : before;
-            const task = await changeTask(ctx, seen, {commentCount: seen.commentCount + 1});
+            const save = wasMadeInSight(ctx, before) ? markSeen : changeTask;
+            const task = await save(ctx, before, {commentCount: before.commentCount + 1});
             const comment = {
                 id: newId(),
                 academyId: caller.academyId,
