@@ -110,7 +110,7 @@ test('should run the whole job, from an empty academy to an accepted recurring t
     });
 
     await test.step('the second report starts from the first, and is accepted', async () => {
-        await expect(region(instructor, 'History')).toContainText('Name the absentees');
+        await expect(region(instructor, 'History and comments')).toContainText('Name the absentees');
         await button(instructor, 'Report completion').click();
         await expect(field(instructor, 'Memo')).toHaveValue('Two were absent');
         await button(instructor, 'Remove sheet-0.jpg').click();
@@ -123,7 +123,7 @@ test('should run the whole job, from an empty academy to an accepted recurring t
         await expect(region(director, 'Report').locator('img')).toHaveCount(1);
         await button(director, 'Accept').click();
         await expect(text(director, 'No reports are waiting.')).toBeVisible();
-        await expect(region(instructor, 'History').getByRole('listitem')).toHaveText([
+        await expect(region(instructor, 'History and comments').getByRole('listitem')).toHaveText([
             /Assigned/,
             /Completed/,
             /Reported/,

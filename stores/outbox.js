@@ -93,7 +93,9 @@ export const useUploadProgress = (fileId) => useOutbox((state) => state.progress
 export const useHold = (taskId) => useOutbox((state) => state.holds[taskId]);
 
 /** Reports and comments that the server refused, or whose upload gave up. */
-export const useUnsentReports = () =>
+export const useUnsent = () =>
     useOutbox(useShallow((state) => state.items.filter((item) => ['refused', 'upload_failed'].includes(item.state))));
+
+export {useUnsent as useUnsentReports};
 
 export const countUnsent = () => useOutbox.getState().items.filter((item) => item.state !== 'draft').length;

@@ -23,7 +23,7 @@ const newestListed = (id) =>
         .getQueriesData({queryKey: ['tasks']})
         .flatMap(([, data]) => entriesIn(data))
         .map((entry) => (entry?.task ? entry : {task: entry}))
-        .filter(({task}) => task?.id === id)
+        .filter(({task, isPartial}) => task?.id === id && !isPartial)
         .sort((a, b) => b.task.version - a.task.version || Boolean(b.report) - Boolean(a.report))[0];
 
 const withListed = (detail, {task, report}) => ({

@@ -10,9 +10,9 @@ import {clearDraft} from '@/stores/drafts';
 import {ask, showBanner} from '@/stores/feedback';
 import {shareText} from '@/stores/files';
 import {useNames} from '@/stores/members';
-import {stopRule} from '@/stores/rules';
 import {useAccount, useIsDirector} from '@/stores/session';
 import {deleteTask, linkTo} from '@/stores/tasks';
+import {stopRepeating} from '../rules/deletion';
 
 /** Share, and the director's Edit and Delete. */
 const TaskActions = ({task}) => {
@@ -31,7 +31,7 @@ const TaskActions = ({task}) => {
     });
 
     const [remove] = useAction(async (scope, submission) => {
-        if (scope === 'series') await stopRule(task.recurringRuleId, submission);
+        if (scope === 'series' && !(await stopRepeating(t, task, submission))) return;
         await deleteTask(task.id, navigation.goBack, submission);
         await clearDraft(task, 'comment');
     });

@@ -13,7 +13,7 @@ import {isOpen} from '@/domain/tasks';
 import {useIsOnline} from '@/stores/connection';
 import {rescueDraftsOf} from '@/stores/drafts';
 import {useReadAlerts} from '@/stores/notifications';
-import {useLiveTask, useUnsentReports} from '@/stores/outbox';
+import {useLiveTask, useUnsent} from '@/stores/outbox';
 import {useAccount, useIsDirector} from '@/stores/session';
 import {useMarkSeen} from '@/stores/tasks';
 import CommentBox from './CommentBox';
@@ -35,7 +35,7 @@ const TaskPage = ({task: stored}) => {
     const userId = useAccount().user.id;
     const isDirector = useIsDirector();
     const task = useLiveTask(stored);
-    const refused = useUnsentReports().filter((item) => item.taskId === task.id && item.state === 'refused');
+    const refused = useUnsent().filter((item) => item.taskId === task.id && item.state === 'refused');
     const {endKey, freshCount, showEnd, handleFocusChange} = useConversation(task, userId);
     useReadAlerts(task.id);
     useMarkSeen(task.id, userId);

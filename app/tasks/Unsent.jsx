@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import EmptyState from '@/components/EmptyState';
 import Screen from '@/components/Screen';
-import {useUnsentReports} from '@/stores/outbox';
+import {useUnsent} from '@/stores/outbox';
 import UnsentItem from './UnsentItem';
 
 const Unsent = () => {
     const {t} = useTranslation();
-    const items = useUnsentReports();
+    const items = useUnsent();
     return (
         <Screen title={t('unsent.title')}>
             {items.map((item) => (
