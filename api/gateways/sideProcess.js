@@ -12,19 +12,31 @@ const MEMORY_SIGNALS = ['SIGKILL', 'SIGABRT', 'SIGTRAP'];
 export const isShortOfMemory = ({message}) =>
     /(out of|insufficient|not enough) memory|alloc|ENOMEM|\bOOM\b|creat\w+ thread|failed to map/i.test(message);
 
+/** Between calls, the process does not keep the server from ending. */
 const start = (module) => {
     const child = fork(MAIN, [module.href], {execArgv: [], serialization: 'advanced', stdio: 'ignore'});
+    child.channel?.unref();
     const ended = once(child, 'exit').then(
         ([code, signal]) => ({error: {message: `The process ended with ${signal ?? code}`, signal}}),
         (error) => ({error}),
     );
-    return {child, ended};
-};
-
-const ask = ({child, ended}, input) => {
-    // A failed send means that the process has ended.
-    child.send({input}, () => {});
-    return Promise.race([new Promise((resolve) => child.once('message', resolve)), ended]);
+    let answer;
+    child.on('message', (message) => answer(message));
+    ended.then((outcome) => answer(outcome));
+    return {
+        isAlive: () => child.connected && !child.killed,
+        ask(input) {
+            child.ref();
+            // Where sending fails, `ended` says why.
+            if (child.connected) child.send({input}, () => {});
+            return new Promise((resolve) => (answer = resolve)).finally(() => child.unref());
+        },
+        stop() {
+            child.ref();
+            child.kill('SIGKILL');
+            return ended;
+        },
+    };
 };
 
 const errorFor = (error, log) => {
@@ -44,25 +56,18 @@ export const inSideProcess = (module, {idleMs = 60_000} = {}) => {
     const inTurn = createTurns();
     let running, idle;
 
-    const stop = () => running.child.kill('SIGKILL');
-
     const call = async ({res, services}, input) => {
         if (res.destroyed) throw new Refusal('abandoned');
         clearTimeout(idle);
-        if (!running?.child.connected || running.child.killed) running = start(module);
+        if (!running?.isAlive()) running = start(module);
+        const {ask, stop} = running;
         res.once('close', stop);
-        running.child.ref();
-        const {output, error} = await ask(running, input);
+        const {output, error} = await ask(input);
         res.off('close', stop);
 
-        if (idleMs && (!error || error.status)) {
-            idle = setTimeout(stop, idleMs).unref();
-            running.child.unref();
-            running.child.channel?.unref();
-        } else {
-            stop();
-            await running.ended;
-        }
+        const isSound = !error || error.status;
+        if (idleMs && isSound) idle = setTimeout(stop, idleMs).unref();
+        else await stop();
         if (res.destroyed) throw new Refusal('abandoned');
         if (error) throw errorFor(error, services.log);
         return output;

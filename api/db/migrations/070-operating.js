@@ -1,8 +1,12 @@
 export const up = async ({table}, db) => {
     await table('clock_readings', {ranMs: 'int', at: 'int'}, {key: ['ranMs']});
-    // The last sign-in stands for a first reading, in case the clock is wrong at the upgrade.
+    // The last write or sign-in stands for a first reading, in case the clock is wrong at the upgrade.
+    const uses = db
+        .selectFrom('write_keys')
+        .select('createdAt')
+        .unionAll(db.selectFrom('sessions').select('createdAt'));
     const {latest} = await db
-        .selectFrom('sessions')
+        .selectFrom(uses.as('uses'))
         .select((eb) => eb.fn.max('createdAt').as('latest'))
         .executeTakeFirst();
     if (latest)
