@@ -64,22 +64,38 @@ const planColumn = ({date, slots}, mostLanes) => {
     const placed = groups.flatMap((group) =>
         group.slots.map((slot) => ({...slot, lanes: Math.min(group.lanes, mostLanes)})),
     );
-    const boxes = placed.filter(({lane}) => lane < mostLanes);
-    return {date, boxes, lanes: Math.max(0, ...boxes.map(({lanes}) => lanes)), hidden: placed.length - boxes.length};
+    return {date, boxes: placed.filter(({lane}) => lane < mostLanes)};
 };
 
 /**
- * A timetable for days of `{date, slots}`. A column draws `mostLanes` side by side and counts the
- * rest as `hidden`. Events of a day or more would fill the grid, so they are listed once, in `long`.
+ * A timetable for days of `{date, slots}`. A column draws `mostLanes` side by side, and the rest count as `hidden`.
+ * Events of a day or more would fill the grid, so they are listed once, in `long`, by their first slot.
  */
 export const planTimetable = (days, mostLanes) => {
     const columns = days.map((day) => planColumn(day, mostLanes));
     const boxes = columns.flatMap((column) => column.boxes);
-    const long = new Map(days.flatMap(({slots}) => slots.filter(isLong)).map(({event}) => [event.id, event]));
+    const slots = days.flatMap((day) => day.slots);
+    const long = slots.filter(isLong);
     return {
         columns,
         hours: busyHours(boxes),
+        lanes: Math.max(0, ...boxes.map(({lanes}) => lanes)),
+        hidden: slots.length - long.length - boxes.length,
         shortest: Math.min(DAY_MINUTES, ...boxes.map(({from, to}) => to - from)),
-        long: [...long.values()].map((event) => ({event, from: 0, to: DAY_MINUTES})),
+        long: long.filter((slot) => long.find(({event}) => event.id === slot.event.id) === slot),
     };
 };
+
+/** A plan's columns as rows `{hour, cells}`, one for each hour in which something starts. */
+export const stackByHour = (columns) =>
+    Array.from({length: 24}, (_, hour) => ({
+        hour,
+        cells: columns.map(({date, boxes}) => ({
+            date,
+            boxes: boxes.filter(({from}) => Math.floor(from / 60) === hour),
+        })),
+    })).filter(({cells}) => cells.some(({boxes}) => boxes.length));
+
+/** A title as `[name, ending]`. Parallel classes differ only in the ending: the last word, or "A반" without a space. */
+export const splitTitle = (title) =>
+    /^(.+?)(?:\s+|(?<=[가-힣])(?=\(?\w+반?\)?$))(\S+)$/s.exec(title)?.slice(1) ?? [title];

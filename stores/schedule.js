@@ -13,9 +13,9 @@ const detailKey = (id) => ['events', 'detail', id];
 
 export const useEvent = (id) => useRead(detailKey(id), () => schedule.fetchEvent(id), {gcTime: 0});
 
-/** The date that Home's schedule shows. With null it follows today. */
-export const useShownDate = create(() => null);
-export const showDate = (date) => useShownDate.setState(date, true);
+/** What Home's schedule shows. With null, `date` follows today and `userId` is everyone. */
+export const useShown = create(() => ({date: null, userId: null}));
+export const showInSchedule = (changes) => useShown.setState(changes);
 
 /** Returns `[{span, layout, showsAll}, change]`. */
 export const useScheduleView = () => {
@@ -25,5 +25,7 @@ export const useScheduleView = () => {
 };
 
 export const createEvent = writing('events', schedule.create);
+/** `scope` is 'one', or 'following' for the rest of the event's series too. */
 export const updateEvent = writing('events', schedule.update);
-export const deleteEvent = deleting('events', schedule.remove, detailKey);
+export const deleteEvent = (scope) =>
+    deleting('events', (id, submission) => schedule.remove(id, scope, submission), detailKey);

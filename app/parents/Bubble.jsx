@@ -8,6 +8,7 @@ import Column from '@/components/Column';
 import Row from '@/components/Row';
 import {RADIUS, SPACE} from '@/constants/tokens';
 import {useStyles} from '@/context/theme';
+import {withoutQuote} from '@/domain/replies';
 import {formatError, formatInstant} from '@/helpers/format';
 import {useAction} from '@/helpers/useAction';
 import {useToday} from '@/stores/clock';
@@ -26,8 +27,9 @@ const Bubble = ({message: {id, direction, senderLabel, body, channel, status, fa
     const [isOpen, setIsOpen] = useState(false);
     const [resend, isResending] = useAction((submission) => resendMessage(id, submission));
     const isOurs = direction === 'out';
-    const start = startOf(body);
-    const isLong = start !== body;
+    const own = withoutQuote({direction, channel, body});
+    const start = startOf(own);
+    const folded = start === own ? own : `${start.trimEnd()}…`;
     const facts = [
         t(`channels.${channel}`),
         formatInstant(createdAt, today),
@@ -39,10 +41,10 @@ const Bubble = ({message: {id, direction, senderLabel, body, channel, status, fa
             <AppText variant="caption">{senderLabel}</AppText>
             <View style={[styles.bubble, isOurs ? styles.ours : styles.theirs]}>
                 <AppText selectable tone={isOurs ? 'onAccent' : 'text'}>
-                    {isLong && !isOpen ? `${start.trimEnd()}…` : body}
+                    {isOpen ? body : folded}
                 </AppText>
             </View>
-            {isLong && (
+            {folded !== body && (
                 <Button
                     variant="plain"
                     isCompact

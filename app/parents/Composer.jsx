@@ -11,9 +11,11 @@ import Row from '@/components/Row';
 import Segmented from '@/components/Segmented';
 import {messageInput} from '@/domain/inputs/parents';
 import {channelsOf} from '@/domain/messages';
+import {formatError} from '@/helpers/format';
 import {useAppForm} from '@/helpers/useAppForm';
 import {useLeaveGuard} from '@/helpers/useLeaveGuard';
 import {sendMessage} from '@/stores/parents';
+import SmsParts from './SmsParts';
 
 const MOST_ROWS = 5;
 const LETTERS_PER_ROW = 16;
@@ -57,7 +59,7 @@ const Composer = ({contact, onAddAddress}) => {
 
     if (!channel)
         return (
-            <Notice message={t('parents.addressHint')}>
+            <Notice message={contact.phone ? formatError({code: 'parent_has_landline'}) : t('parents.addressHint')}>
                 <Button variant="plain" isCompact label={t('parents.addAddress')} onPress={onAddAddress} />
             </Notice>
         );
@@ -73,6 +75,7 @@ const Composer = ({contact, onAddAddress}) => {
                     onChange={setChosen}
                 />
             )}
+            {channel === 'sms' && <SmsParts body={body} />}
             <Row style={styles.row}>
                 <Column fills>
                     <FormField

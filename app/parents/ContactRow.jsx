@@ -45,7 +45,7 @@ const ContactRow = ({contact, onPress}) => {
                             {last ? last.body.replace(/\s+/g, ' ') : phone || email}
                         </AppText>
                         {last?.status === 'received' && <Badge tone="accent" label={t('parents.replied')} />}
-                        {last?.status === 'failed' && <DeliveryBadge status="failed" />}
+                        {contact.hasFailure && <DeliveryBadge status="failed" />}
                     </Row>
                 </Column>
             </Row>

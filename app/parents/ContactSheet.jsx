@@ -46,8 +46,13 @@ const ContactSheet = ({contact, onSaved, onDeleted, onClose}) => {
             footer={<SubmitButton form={form} />}
             onClose={onClose}
         >
-            <FormField form={form} name="name" label={t('parents.name')} />
-            <FormField form={form} name="studentName" label={t('parents.studentName')} />
+            <FormField form={form} name="name" label={t('parents.name')} placeholder={t('parents.examples.name')} />
+            <FormField
+                form={form}
+                name="studentName"
+                label={t('parents.studentName')}
+                placeholder={t('parents.examples.studentName')}
+            />
             <FormField form={form} name="phone" kind="phone" label={t('common.phone')} />
             <FormField
                 form={form}

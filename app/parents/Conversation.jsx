@@ -6,6 +6,7 @@ import Column from '@/components/Column';
 import IconButton from '@/components/IconButton';
 import LoadingScreen from '@/components/LoadingScreen';
 import Screen from '@/components/Screen';
+import {useReadAlerts} from '@/stores/notifications';
 import {useContact, useThread} from '@/stores/parents';
 import Composer from './Composer';
 import ContactSheet from './ContactSheet';
@@ -24,6 +25,7 @@ const Conversation = ({navigation, route}) => {
         if (isDeleted) navigation.goBack();
     }, [isDeleted, navigation]);
     useParentsBehind();
+    useReadAlerts(route.params.contactId);
 
     const draw = (contact) => (
         <Screen

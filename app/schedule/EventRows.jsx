@@ -8,14 +8,14 @@ import Row from '@/components/Row';
 import TimedRow from '@/components/TimedRow';
 import {timeOf} from '@/domain/time';
 import {DAY_MINUTES, isAllDay} from '@/domain/timetable';
-import {useNames} from '@/stores/members';
 import SomeOf from '../home/SomeOf';
 import {crossesMidnight, formatFacts, formatSpan, LOOKS} from './describe';
+import {useInstructors} from './useInstructors';
 
 /** The first few of a day's slots, each with the times that it has on that day. */
 const EventRows = ({slots, first, onOpen}) => {
     const {t} = useTranslation();
-    const nameOf = useNames();
+    const {nameOf, colorOfSlot, isUnstaffed} = useInstructors();
 
     const timesOf = (slot) =>
         isAllDay(slot)
@@ -27,11 +27,15 @@ const EventRows = ({slots, first, onOpen}) => {
 
     const drawSlot = (slot) => {
         const {event} = slot;
-        const {tone, icon} = LOOKS[event.type];
+        const badges = [
+            event.type !== 'class' && {...LOOKS[event.type], label: t(`schedule.types.${event.type}`)},
+            slot.isClosed && {label: t('schedule.closed')},
+            isUnstaffed(slot) && {tone: 'warning', icon: 'alert-circle', label: t('schedule.unstaffed')},
+        ].filter(Boolean);
         const lines = [formatFacts(event, nameOf), crossesMidnight(event) && formatSpan(event)].filter(Boolean);
         return (
-            <TimedRow key={event.id} tone={tone} {...timesOf(slot)}>
-                <Card stripe={tone} onPress={() => onOpen(event.id)}>
+            <TimedRow key={event.id} tone="text" {...timesOf(slot)}>
+                <Card stripe={colorOfSlot(slot).ink} onPress={() => onOpen(event.id)}>
                     <Column gap="tiny">
                         <AppText variant="strong" numberOfLines={2}>
                             {event.title}
@@ -42,9 +46,11 @@ const EventRows = ({slots, first, onOpen}) => {
                             </AppText>
                         ))}
                     </Column>
-                    {event.type !== 'class' && (
-                        <Row>
-                            <Badge tone={tone} icon={icon} label={t(`schedule.types.${event.type}`)} />
+                    {badges.length > 0 && (
+                        <Row wraps>
+                            {badges.map((badge) => (
+                                <Badge key={badge.label} {...badge} />
+                            ))}
                         </Row>
                     )}
                 </Card>

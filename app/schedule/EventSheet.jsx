@@ -4,16 +4,16 @@ import {useTranslation} from 'react-i18next';
 import Button from '@/components/Button';
 import Fact from '@/components/Fact';
 import Sheet from '@/components/Sheet';
-import {useNames} from '@/stores/members';
 import {useIsDirector} from '@/stores/session';
 import {formatInstructors, formatSpan} from './describe';
+import {useInstructors} from './useInstructors';
 
 /** All of an event, from the cached week. */
 const EventSheet = ({event, onClose}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const isDirector = useIsDirector();
-    const nameOf = useNames();
+    const {nameOf} = useInstructors();
 
     const handleEdit = () => {
         onClose();

@@ -12,16 +12,16 @@ import Row from '@/components/Row';
 import Section from '@/components/Section';
 import Segmented from '@/components/Segmented';
 import Stepper from '@/components/Stepper';
-import {addDays, datesFrom, mondayOf} from '@/domain/time';
-import {slotsOn} from '@/domain/timetable';
-import {formatDate} from '@/helpers/format';
+import {addDays, mondayOf} from '@/domain/time';
+import {formatDate, formatRange} from '@/helpers/format';
 import {useToday} from '@/stores/clock';
-import {showDate, useScheduleView, useShownDate, useWeek} from '@/stores/schedule';
+import {showInSchedule, useScheduleView, useShown, useWeek} from '@/stores/schedule';
 import {useIsDirector} from '@/stores/session';
+import DayBadges from './DayBadges';
 import DayStrip from './DayStrip';
+import InstructorFilter from './InstructorFilter';
 import ScheduleBody from './ScheduleBody';
-
-const isClass = ({event}) => event.type === 'class';
+import {useDays} from './useDays';
 
 const countOthers = (days) => new Set(days.flatMap(({others}) => others.map(({event}) => event.id))).size;
 
@@ -31,34 +31,24 @@ const ScheduleBlock = () => {
     const navigation = useNavigation();
     const isDirector = useIsDirector();
     const today = useToday();
-    const date = useShownDate() ?? today;
+    const {date: chosenDate, userId} = useShown();
+    const date = chosenDate ?? today;
     const monday = mondayOf(date);
     const [{span, layout, showsAll}, changeView] = useScheduleView();
     const query = useWeek(monday);
-    useEffect(() => () => showDate(null), []);
+    useEffect(() => () => showInSchedule({date: null, userId: null}), []);
 
     // The to-dos above are drawn first, however many events there are.
     const events = useDeferredValue(query.data !== undefined, false) ? query.data : undefined;
-    const week = useMemo(
-        () =>
-            datesFrom(monday, 7).map((day) => {
-                const slots = slotsOn(events ?? [], day);
-                return {
-                    date: day,
-                    slots: showsAll ? slots : slots.filter(isClass),
-                    others: slots.filter((slot) => !isClass(slot)),
-                };
-            }),
-        [events, monday, showsAll],
-    );
+    const week = useDays(events, monday, {showsAll, userId});
     const days = useMemo(() => week.filter((day) => span === 'week' || day.date === date), [week, span, date]);
     const others = countOthers(days);
 
-    const choose = (day) => showDate(day === today ? null : day);
+    const choose = (day) => showInSchedule({date: day === today ? null : day});
     const optionsOf = (...values) => values.map((value) => ({value, label: t(`schedule.${value}`)}));
     const handleOpenDay = (day) => {
         choose(day);
-        changeView({span: 'day', ...(span === 'day' && {layout: 'list'})});
+        changeView({span: 'day'});
     };
 
     const actions = (
@@ -100,7 +90,7 @@ const ScheduleBlock = () => {
                 </Column>
             </Row>
             <Stepper
-                label={`${formatDate(monday, 'shortDate')} – ${formatDate(addDays(monday, 6), 'shortDate')}`}
+                label={formatRange(formatDate(monday, 'shortDate'), formatDate(addDays(monday, 6), 'shortDate'))}
                 onStep={(step) => choose(addDays(date, 7 * step))}
             />
             {span === 'day' && <DayStrip days={week} value={date} onChange={choose} />}
@@ -112,7 +102,15 @@ const ScheduleBlock = () => {
                 }
                 onChange={(value) => changeView({showsAll: value})}
             />
+            {isDirector && (
+                <InstructorFilter
+                    events={events ?? []}
+                    value={userId}
+                    onChange={(value) => showInSchedule({userId: value})}
+                />
+            )}
             <Column style={styles.body}>
+                {span === 'day' && <DayBadges day={days[0]} />}
                 <Loaded query={{...query, data: events}}>
                     {() => (
                         <ScheduleBody
@@ -121,6 +119,7 @@ const ScheduleBlock = () => {
                             layout={layout}
                             showsAll={showsAll}
                             onOpenDay={handleOpenDay}
+                            onShowList={() => changeView({layout: 'list'})}
                         />
                     )}
                 </Loaded>

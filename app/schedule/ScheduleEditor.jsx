@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import PropTypes from 'prop-types';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import ChoiceField from '@/components/ChoiceField';
 import DeleteButton from '@/components/DeleteButton';
@@ -15,34 +16,39 @@ import {dateOf} from '@/domain/time';
 import {useRecordForm} from '@/helpers/useRecordForm';
 import {useLeaveGuard} from '@/helpers/useLeaveGuard';
 import {useToday} from '@/stores/clock';
-import {showBanner} from '@/stores/feedback';
+import {ask, showBanner} from '@/stores/feedback';
 import {useMembers} from '@/stores/members';
 import {
     createEvent,
     deleteEvent,
-    showDate,
+    showInSchedule,
     updateEvent,
     useEvent,
     useScheduleView,
-    useShownDate,
+    useShown,
 } from '@/stores/schedule';
 import {formatSpan} from './describe';
 import {blankEvent, fieldOf, inputOf, valuesOf} from './eventForm';
+import {useInstructors} from './useInstructors';
+import WeeklyFields from './WeeklyFields';
 import WhenFields from './WhenFields';
 
 const EventForm = ({event}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const today = useToday();
-    const shownDate = useShownDate() ?? today;
+    const shownDate = useShown().date ?? today;
     const members = useMembers();
     const [, changeView] = useScheduleView();
+    const {nameOf} = useInstructors();
+    // Chosen once, so that a retry reaches the same events. A correction reaches all of a new series.
+    const scope = useRef(event ? undefined : 'following');
 
     // Home then shows what was saved, whatever its date and type.
     const showSaved = ({type, start, copies}) => {
-        showDate(dateOf(start) === today ? null : dateOf(start));
+        showInSchedule({date: dateOf(start) === today ? null : dateOf(start), userId: null});
         if (type !== 'class') changeView({showsAll: true});
-        showBanner({title: copies ? t('schedule.savedWeeks', {weeks: copies + 1}) : t('common.saved')});
+        showBanner({title: copies ? t('schedule.savedSeries', {total: copies + 1}) : t('common.saved')});
         navigation.goBack();
     };
     const form = useRecordForm({
@@ -54,18 +60,37 @@ const EventForm = ({event}) => {
         toInput: inputOf,
         fieldOf,
         create: createEvent,
-        update: updateEvent,
-        canCorrect: ({copies}) => !copies,
+        update: (id, changes, submission) => updateEvent(id, scope.current ?? 'one', changes, submission),
+        // Another first date would make another series.
+        canCorrect: ({copies, start}) => !copies || dateOf(start) === dateOf(inputOf(form.getValues()).start),
         describe: {type: (type) => t(`schedule.types.${type}`)},
         onDone: showSaved,
     });
     useLeaveGuard(form);
 
+    const scopes = event?.following
+        ? [
+              {value: 'one', label: t('schedule.scopes.one'), variant: 'secondary'},
+              {
+                  value: 'following',
+                  label: t('schedule.scopes.following', {total: event.following + 1}),
+                  variant: 'secondary',
+              },
+          ]
+        : undefined;
+    const handleSave = async () => {
+        if (scopes && form.isDirty) {
+            scope.current ??= await ask({title: t('schedule.changeWhich'), choices: scopes});
+            if (!scope.current) return;
+        }
+        form.submit();
+    };
+
     // The director may teach too, and someone who has left stays until they are taken off.
     const optionsOf = (list) =>
         list
             .filter(({status, userId}) => status === 'active' || event?.instructorIds.includes(userId))
-            .map(({userId, displayName}) => ({value: userId, label: displayName}));
+            .map(({userId}) => ({value: userId, label: nameOf(userId)}));
 
     return (
         <Screen
@@ -77,11 +102,12 @@ const EventForm = ({event}) => {
                         title={t('schedule.delete')}
                         message={`${event.title}\n${formatSpan(event)}`}
                         id={event.id}
-                        onDelete={deleteEvent}
+                        onDelete={deleteEvent('one')}
+                        choices={scopes?.map(({value, label}) => ({label, onDelete: deleteEvent(value)}))}
                     />
                 )
             }
-            footer={<SubmitButton form={form} />}
+            footer={<SubmitButton form={form} onPress={handleSave} />}
         >
             <FormField
                 form={form}
@@ -90,8 +116,9 @@ const EventForm = ({event}) => {
                 label={t('schedule.type')}
                 options={EVENT_TYPES.map((value) => ({value, label: t(`schedule.types.${value}`)}))}
             />
-            <FormField form={form} name="title" label={t('editor.title')} />
-            <WhenFields form={form} canRepeat={!event} />
+            <FormField form={form} name="title" label={t('editor.title')} placeholder={t('schedule.titleExample')} />
+            <WhenFields form={form} />
+            {!event && <WeeklyFields form={form} />}
             <Loaded query={members}>
                 {(list) => (
                     <FormField
@@ -104,7 +131,7 @@ const EventForm = ({event}) => {
                     />
                 )}
             </Loaded>
-            <FormField form={form} name="room" label={t('schedule.room')} />
+            <FormField form={form} name="room" label={t('schedule.room')} placeholder={t('schedule.roomExample')} />
         </Screen>
     );
 };

@@ -1,69 +1,47 @@
 import PropTypes from 'prop-types';
-import {useEffect, useRef} from 'react';
-import {useWatch} from 'react-hook-form';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import FieldPair from '@/components/FieldPair';
 import FormField from '@/components/FormField';
 import PickerField from '@/components/PickerField';
-import {countWeeks, MOST_REPEAT_WEEKS} from '@/domain/schedule';
-import {addDays, daysBetween} from '@/domain/time';
-import {formatDate} from '@/helpers/format';
-import {isDate} from './eventForm';
+import {dateOf, HOUR, timeOf} from '@/domain/time';
+import {millisAt} from './eventForm';
 
-/** Start, end and, for a new event, the weekly repeat. The end date moves with the start date. */
-const WhenFields = ({form, canRepeat}) => {
+/** Start and end. The end moves with the start, so that the event keeps its length. */
+const WhenFields = ({form}) => {
     const {t} = useTranslation();
-    const {control, getValues, setValue} = form;
-    const [startDate, repeatUntil] = useWatch({control, name: ['startDate', 'repeatUntil']});
+    // Remembered, since a start that is being typed is no time for a while.
+    const length = useRef(HOUR);
 
-    const lastStartDate = useRef(startDate);
-    useEffect(() => {
-        if (!isDate(startDate) || startDate === lastStartDate.current) return;
-        const endDate = getValues('endDate');
-        setValue(
-            'endDate',
-            isDate(endDate) ? addDays(endDate, daysBetween(lastStartDate.current, startDate)) : startDate,
-        );
-        lastStartDate.current = startDate;
-    }, [startDate, getValues, setValue]);
+    const handleStart = (name, value) => {
+        const values = form.getValues();
+        const before = millisAt('end', values) - millisAt('start', values);
+        if (before > 0) length.current = before;
+        const end = millisAt('start', {...values, [name]: value}) + length.current;
+        const changes = {[name]: value, ...(end && {endDate: dateOf(end), endTime: timeOf(end)})};
+        for (const [field, changed] of Object.entries(changes)) form.setValue(field, changed, {shouldDirty: true});
+        form.clearErrors([...Object.keys(changes), 'root']);
+    };
 
-    const count = isDate(startDate) && isDate(repeatUntil) ? countWeeks(startDate, repeatUntil) : 0;
-    const repeatHint =
-        count > 1 && count <= MOST_REPEAT_WEEKS
-            ? t('schedule.repeatPreview', {
-                  weeks: count,
-                  last: formatDate(addDays(startDate, 7 * (count - 1)), 'fullDate'),
-              })
-            : t('schedule.repeatHint', {max: MOST_REPEAT_WEEKS});
-
-    return (
-        <>
-            {['start', 'end'].map((edge) => (
-                <FieldPair key={edge}>
-                    <FormField form={form} name={`${edge}Date`} as={PickerField} label={t(`schedule.${edge}Date`)} />
-                    <FormField
-                        form={form}
-                        name={`${edge}Time`}
-                        as={PickerField}
-                        mode="time"
-                        label={t(`schedule.${edge}Time`)}
-                    />
-                </FieldPair>
-            ))}
-            {canRepeat && (
-                <FormField
-                    form={form}
-                    name="repeatUntil"
-                    as={PickerField}
-                    isClearable
-                    label={t('schedule.repeatUntil')}
-                    hint={repeatHint}
-                />
-            )}
-        </>
+    const drawField = (name, mode) => (
+        <FormField
+            form={form}
+            name={name}
+            as={PickerField}
+            mode={mode}
+            label={t(`schedule.${name}`)}
+            {...(name.startsWith('start') && {onChange: (value) => handleStart(name, value)})}
+        />
     );
+
+    return ['start', 'end'].map((edge) => (
+        <FieldPair key={edge}>
+            {drawField(`${edge}Date`, 'date')}
+            {drawField(`${edge}Time`, 'time')}
+        </FieldPair>
+    ));
 };
 
-WhenFields.propTypes = {form: PropTypes.object.isRequired, canRepeat: PropTypes.bool.isRequired};
+WhenFields.propTypes = {form: PropTypes.object.isRequired};
 
 export default WhenFields;

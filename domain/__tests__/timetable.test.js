@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import * as fc from 'fast-check';
 import {datesFrom, instantAt, MINUTE, startOfDay, toIso, toMillis} from '../time.js';
-import {arrange, busyHours, DAY_MINUTES, planTimetable, slotsOn} from '../timetable.js';
+import {arrange, busyHours, DAY_MINUTES, planTimetable, slotsOn, splitTitle, stackByHour} from '../timetable.js';
 
 const DATE = '2027-03-01';
 const check = (...property) => fc.assert(fc.property(...property), {seed: 1, numRuns: 300});
@@ -88,21 +88,30 @@ test('should leave out long stretches of empty hours', () => {
 test('should count the events that get no lane, and list a long one once', () => {
     const retreat = {id: 'retreat', start: after(600), end: after(600 + 2 * DAY_MINUTES)};
     const events = [retreat, ...Array.from({length: 6}, () => ({start: after(960), end: after(1050)}))];
-    const {columns, hours, long} = planTimetable(
+    const {columns, hours, lanes, hidden, long} = planTimetable(
         datesFrom(DATE, 2).map((date) => ({date, slots: slotsOn(events, date)})),
         4,
     );
 
+    assert.deepEqual([columns.map(({boxes}) => boxes.length), lanes, hidden, hours], [[4, 0], 4, 2, [16, 17]]);
+    assert.deepEqual(long, [{event: retreat, from: 600, to: DAY_MINUTES}]);
+});
+
+test('should stack each event once, under the hour in which it starts, and leave no row empty', () => {
+    check(day, (boxes) => {
+        const rows = stackByHour([{date: DATE, boxes}]);
+        assert.deepEqual(
+            rows.flatMap(({cells}) => cells[0].boxes),
+            boxes,
+        );
+        for (const {hour, cells} of rows)
+            assert.deepEqual([...new Set(cells[0].boxes.map(({from}) => Math.floor(from / 60)))], [hour]);
+    });
+});
+
+test('should set apart the ending that tells parallel classes apart', () => {
     assert.deepEqual(
-        columns.map(({boxes, lanes, hidden}) => [boxes.length, lanes, hidden]),
-        [
-            [4, 4, 2],
-            [0, 0, 0],
-        ],
-    );
-    assert.deepEqual(hours, [16, 17]);
-    assert.deepEqual(
-        long.map(({event}) => event),
-        [retreat],
+        ['고1 수학 심화 A반', '중2수학B반', '중등영어(2)', 'Reading B', '국어', 'Algebra'].map(splitTitle),
+        [['고1 수학 심화', 'A반'], ['중2수학', 'B반'], ['중등영어', '(2)'], ['Reading', 'B'], ['국어'], ['Algebra']],
     );
 });
