@@ -53,13 +53,14 @@ const ContactSheet = ({contact, onSaved, onDeleted, onClose}) => {
                 label={t('parents.studentName')}
                 placeholder={t('parents.examples.studentName')}
             />
-            <FormField form={form} name="phone" kind="phone" label={t('common.phone')} />
+            <FormField form={form} name="phone" kind="phone" label={t('common.phone')} placeholder="010-1234-5678" />
             <FormField
                 form={form}
                 name="email"
                 kind="email"
                 autoComplete="off"
                 label={t('common.email')}
+                placeholder="name@example.com"
                 hint={t('parents.addressHint')}
             />
             {contact && mayDelete && (

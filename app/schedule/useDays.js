@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {holidayOn} from '@/domain/holidays';
+import {isClosedOn} from '@/domain/recurrence';
 import {datesFrom} from '@/domain/time';
 import {slotsOn} from '@/domain/timetable';
 import {useToday} from '@/stores/clock';
@@ -22,7 +23,7 @@ export const useDays = (events, monday, {showsAll, userId}) => {
             ({instructorIds}) => !userId || !instructorIds.length || instructorIds.includes(userId),
         );
         return datesFrom(monday, 7).map((date) => {
-            const isClosed = Boolean(closures?.some(({from, to}) => from <= date && date <= to));
+            const isClosed = isClosedOn(closures ?? [], date);
             const slots = slotsOn(shown ?? [], date).map((slot) => ({
                 ...slot,
                 isPast: date < today,

@@ -14,17 +14,22 @@ const listenOn = async (server) => {
 
 export const smtpError = (responseCode) => Object.assign(new Error('Refused'), {responseCode});
 
+/** A raw mail to the academy, from nodemailer's message fields. */
+export const composeMail = (fields) => new MailComposer({to: ADDRESS, ...fields}).compile().build();
+
 /**
- * An SMTP and an IMAP server on loopback, without TLS. `sent` collects what SMTP took, parsed, and
- * nothing is passed on. `hooks.onRecipient(address)` and `hooks.onMail(mail)` can throw or stall.
+ * An SMTP and an IMAP server on loopback. With `tls`, a key and a certificate, SMTP is encrypted.
+ * `sent` collects what SMTP took, parsed, and nothing is passed on.
+ * `hooks.onRecipient(address)` and `hooks.onMail(mail)` can throw or stall.
  */
-export const startMailServers = async ({clock = Date.now} = {}) => {
+export const startMailServers = async ({clock = Date.now, tls} = {}) => {
     const sent = [];
     const logins = [];
     const hooks = {};
     const answer = (work, done) => work().then(() => done(), done);
 
     const smtp = new SMTPServer({
+        ...(tls && {secure: true, ...tls}),
         disabledCommands: ['STARTTLS'],
         allowInsecureAuth: true,
         disableReverseLookup: true,
@@ -51,7 +56,7 @@ export const startMailServers = async ({clock = Date.now} = {}) => {
 
     return {
         env: {
-            SMTP_URL: `smtp://127.0.0.1:${await listenOn(smtp.server)}`,
+            SMTP_URL: `${tls ? 'smtps' : 'smtp'}://127.0.0.1:${await listenOn(smtp.server)}`,
             IMAP_URL: `imap://127.0.0.1:${await listenOn(imap.server)}`,
             MAIL_FROM: ADDRESS,
             MAIL_USER: ADDRESS,
@@ -62,8 +67,7 @@ export const startMailServers = async ({clock = Date.now} = {}) => {
         hooks,
         inbox,
         deliver,
-        /** A mail to the academy, from nodemailer's message fields. */
-        receive: async (fields) => deliver(await new MailComposer({to: ADDRESS, ...fields}).compile().build()),
+        receive: async (fields) => deliver(await composeMail(fields)),
         /** What a server does when it rebuilds a mailbox: new UIDs under a new UIDVALIDITY. */
         renumber() {
             inbox.messages.forEach((message, index) => (message.uid = index + 1));
