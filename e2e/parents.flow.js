@@ -84,6 +84,31 @@ test('should show a reply live, and one that came while the socket was down', as
     await expect(group(page, '한지우').filter({hasText: '문자로도 답합니다'})).toBeInViewport();
 });
 
+test('should lead from a reply’s alert to its words, with the quote folded', async ({
+    backend,
+    academy,
+    local,
+    open,
+}) => {
+    const {instructor} = academy;
+    await writeTo(instructor, await addParent(instructor), 'email', '보강 안내');
+    const quote = '2027년 3월 1일 (월) 오후 4:00, 학원님이 작성:<blockquote>보강 안내</blockquote>';
+    await local.mail.receive({from: PARENT.email, html: `<div>네, 갑니다</div><br>${quote}`});
+    await exchangeMessages(backend);
+    const page = await open(instructor);
+    await button(page, /^(Alerts|Notifications)/).click();
+    await button(page, /네, 갑니다/).click();
+
+    const reply = group(page, '한지우');
+    await expect(text(reply, '네, 갑니다')).toBeVisible();
+    await expect(reply).not.toContainText('보강 안내');
+    await button(reply, 'Show all').click();
+    await expect(reply).toContainText('> 보강 안내');
+    await expect
+        .poll(() => instructor.all('/notifications'))
+        .toMatchObject([{type: 'parent:replied', readAt: expect.any(String)}]);
+});
+
 test('should write in Korean under a Korean label', async ({backend, academy, local, open}) => {
     const parent = await addParent(academy.director);
     const page = await open(academy.instructor, {path: `parents/${parent.id}`, language: 'ko', colorScheme: 'dark'});

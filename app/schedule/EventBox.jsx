@@ -50,7 +50,7 @@ const EventBox = ({slot, width, titleLines = 3, showsStart = false, style, onPre
                     {drawText(ending, titleLines, isClosed && styles.off)}
                     {event.type !== 'class' && <Icon name={LOOKS[event.type].icon} size={12} />}
                 </View>
-                <View style={styles.words}>
+                <View style={[styles.words, styles.facts]}>
                     {drawText((isRoomy || showsStart) && time, 1, [styles.fact, {color: ink}])}
                     {drawText(isRoomy && facts, 2, [styles.fact, {color: ink}])}
                 </View>
@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
     roomy: {paddingLeft: SPACE.tiny, borderLeftWidth: 3},
     words: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 3},
     text: {maxWidth: '100%'},
+    facts: {columnGap: SPACE.small},
     fact: {fontWeight: '400'},
     off: {textDecorationLine: 'line-through'},
 });

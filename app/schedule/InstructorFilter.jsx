@@ -56,7 +56,7 @@ InstructorFilter.propTypes = {
 
 const styles = StyleSheet.create({
     target: {justifyContent: 'center', maxWidth: '100%', paddingRight: SPACE.tiny},
-    pill: {paddingHorizontal: SPACE.gap, paddingVertical: 6, borderRadius: RADIUS.pill},
+    pill: {paddingHorizontal: 10, paddingVertical: 6, borderRadius: RADIUS.pill},
 });
 
 export default InstructorFilter;

@@ -12,6 +12,7 @@ import Row from '@/components/Row';
 import Section from '@/components/Section';
 import Segmented from '@/components/Segmented';
 import Stepper from '@/components/Stepper';
+import {SIZE} from '@/constants/tokens';
 import {addDays, mondayOf} from '@/domain/time';
 import {formatDate, formatRange} from '@/helpers/format';
 import {useToday} from '@/stores/clock';
@@ -43,6 +44,8 @@ const ScheduleBlock = () => {
     const week = useDays(events, monday, {showsAll, userId});
     const days = useMemo(() => week.filter((day) => span === 'week' || day.date === date), [week, span, date]);
     const others = countOthers(days);
+    // One day's list is short, and names its instructors.
+    const offersFilter = isDirector && (span === 'week' || layout === 'timetable' || userId !== null);
 
     const choose = (day) => showInSchedule({date: day === today ? null : day});
     const optionsOf = (...values) => values.map((value) => ({value, label: t(`schedule.${value}`)}));
@@ -93,7 +96,7 @@ const ScheduleBlock = () => {
                 label={formatRange(formatDate(monday, 'shortDate'), formatDate(addDays(monday, 6), 'shortDate'))}
                 onStep={(step) => choose(addDays(date, 7 * step))}
             />
-            {span === 'day' && <DayStrip days={week} value={date} onChange={choose} />}
+            {span === 'day' && <DayStrip days={week} value={date} style={styles.strip} onChange={choose} />}
             <Checkbox
                 label={t('schedule.showAll')}
                 value={showsAll}
@@ -102,9 +105,9 @@ const ScheduleBlock = () => {
                 }
                 onChange={(value) => changeView({showsAll: value})}
             />
-            {isDirector && (
+            {offersFilter && (
                 <InstructorFilter
-                    events={events ?? []}
+                    events={events?.filter(({type}) => showsAll || type === 'class') ?? []}
                     value={userId}
                     onChange={(value) => showInSchedule({userId: value})}
                 />
@@ -130,6 +133,8 @@ const ScheduleBlock = () => {
 
 const styles = StyleSheet.create({
     toggle: {flexGrow: 1},
+    // Seven thumb-wide pills need the gutters too on a 320-wide phone.
+    strip: {alignSelf: 'center', width: '100%', minWidth: 7 * SIZE.touch},
     // The block ends the page, so a quiet day would otherwise pull the controls from under the thumb.
     body: {minHeight: 280},
 });

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {covers} from '@/domain/dateRanges';
 import {holidayOn} from '@/domain/holidays';
-import {isClosedOn} from '@/domain/recurrence';
 import {datesFrom} from '@/domain/time';
 import {slotsOn} from '@/domain/timetable';
 import {useToday} from '@/stores/clock';
@@ -23,7 +23,7 @@ export const useDays = (events, monday, {showsAll, userId}) => {
             ({instructorIds}) => !userId || !instructorIds.length || instructorIds.includes(userId),
         );
         return datesFrom(monday, 7).map((date) => {
-            const isClosed = isClosedOn(closures ?? [], date);
+            const isClosed = Boolean(closures?.some((closure) => covers(closure, date)));
             const slots = slotsOn(shown ?? [], date).map((slot) => ({
                 ...slot,
                 isPast: date < today,

@@ -10,7 +10,7 @@ export const useInstructors = () => {
     const order = activeInstructors(members)
         .map(({id}) => id)
         .sort();
-    const plain = {fill: colors.page, ink: colors.muted};
+    const plain = {fill: colors.well, ink: colors.muted};
 
     const memberOf = (userId) => members.find((member) => member.userId === userId);
     const hasLeft = (userId) => memberOf(userId)?.status === 'inactive';

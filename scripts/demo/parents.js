@@ -8,7 +8,7 @@ const ANSWER_AFTER_MS = 2000;
 const PARENTS = [
     {name: '오수진', studentName: '오민재', phone: '010-2000-0001', email: null},
     {name: '윤태호', studentName: '윤서아', phone: null, email: 'yoon@example.com'},
-    {name: '한지우', studentName: '한도윤', phone: '010-2000-0002', email: 'han@example.com'},
+    {name: '한미경', studentName: '한도윤', phone: '010-2000-0002', email: 'han@example.com'},
 ];
 
 export const addParents = async ({director, instructors: [lee, park], server, travel, onClose}) => {

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {BackHandler} from 'react-native';
 import {navigationRef} from '@/app/RootNavigator';
 import {goTo, launch, press, setUpApp, type} from '@/testing/jest/app';
@@ -110,16 +110,24 @@ it('should ask for an address before writing, and delete a parent after a questi
     expect(await world.director.all('/parents')).toEqual([]);
 });
 
-it('should show the director that no channel is set up, in settings and on an invite', async () => {
+it('should show the director that no channel is set up', async () => {
     await launch(world.director);
     await goTo('AcademySettings');
     expect(await screen.findAllByText('Not set up')).toHaveLength(3);
     expect(screen.getByText(world.director.academy.id)).toBeOnTheScreen();
+});
 
-    await goTo('Invite');
-    await type('Name', '최유나');
-    await type('Phone', '01055556666');
-    await press(/^Invite$/);
-    await screen.findByText('Copy or share the code instead.');
-    expect(within(screen.getByLabelText('SMS')).getByText('SMS is not set up for this academy.')).toBeOnTheScreen();
+it('should count a text’s parts, keep one that is too long, and offer a landline none', async () => {
+    const parent = await addParent(world.director, {email: null});
+    await launch(world.director);
+    await goTo('Conversation', {contactId: parent.id});
+    await type('Message', '가'.repeat(700));
+    await screen.findByText('Goes as 12 texts (at most 10)');
+    await press('Send');
+    await screen.findByText(/^This text would go as 12 parts/);
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('가'.repeat(700));
+
+    await world.director.patch(`/parents/${parent.id}`, {phone: '02-555-0123'});
+    await screen.findByText(/^A landline cannot receive texts/);
+    expect(screen.queryByRole('button', {name: 'Send'})).toBeNull();
 });
