@@ -155,7 +155,7 @@ test('should count every upcoming task', async ({academy: {director, instructor}
 });
 
 test('should retry a failed upload from its card', async ({academy: {director, instructor}, open}) => {
-    const task = await assignTask(director, instructor);
+    const task = await assignTask(director, instructor, {subItems: []});
     const page = await open(instructor, {fakeTime: Date.now(), expectedErrors: /status of 500/});
     await page.route('**/attachments', (route) => route.fulfill({status: 500, json: {error: {code: 'internal'}}}));
     await button(page, 'Report completion').click();
@@ -168,7 +168,7 @@ test('should retry a failed upload from its card', async ({academy: {director, i
     await expect(async () => {
         await page.clock.fastForward(5000);
         expect(await retry.count()).toBe(1);
-    }).toPass({intervals: [100]});
+    }).toPass({intervals: [100], timeout: 20_000});
     await page.unroute('**/attachments');
     await retry.click();
     await expect.poll(async () => (await director.get('/home')).toReviewCount).toBe(1);

@@ -57,7 +57,7 @@ test('should fold five ignored days into one row under today’s', async ({backe
     await expect(group(region(page, 'Today'), TITLE)).toHaveCount(1);
     await expect(region(page, 'Overdue').getByRole('button')).toHaveText([/Missed 5 days/]);
     await expectAccessible(page);
-    await expect(region(await open(director), 'Today’s progress')).toContainText('5 overdue from earlier days');
+    await expect(button(await open(director), '5 overdue from earlier days')).toBeVisible();
 });
 
 test('should list the next times, and say what a browser cannot do', async ({academy, open}) => {
