@@ -1,7 +1,7 @@
 import moment from 'moment';
 import 'moment/locale/ko';
 import {describeError, ERRORS} from '@/domain/errors';
-import {addDays, dateOf, SEOUL_OFFSET_MINUTES, startOfDay, timeOf, WEEKDAYS_MONDAY_FIRST} from '@/domain/time';
+import {addDays, dateOf, SEOUL_OFFSET_MINUTES, startOfDay, timeOf} from '@/domain/time';
 import i18n from '@/locales';
 
 /** A Seoul date in one of the patterns under `formats` in the locales. */
@@ -26,12 +26,6 @@ export const formatRange = (from, to) => i18n.t('common.range', {from, to: to ??
 export const formatMonth = (month) => formatDate(`${month}-01`, 'month');
 
 export const formatWeekday = (weekday) => moment.localeData(i18n.language).weekdaysShort()[weekday];
-
-/** "Mon, Wed 14:00". */
-export const formatRepeat = ({frequency, weekdays, timeOfDay}) => {
-    const days = WEEKDAYS_MONDAY_FIRST.filter((day) => weekdays.includes(day)).map(formatWeekday);
-    return `${frequency === 'daily' ? i18n.t('editor.everyDay') : days.join(', ')} ${timeOfDay}`;
-};
 
 export const formatWon = (amount) => i18n.t('common.won', {amount: amount.toLocaleString('en-US')});
 
