@@ -9,7 +9,7 @@
  */
 import {covers, isWithin} from './dateRanges.js';
 import {slotFrom} from './recurrenceDates.js';
-import {addDays, dateOf, endOfDay, instantAt, weekdayOf} from './time.js';
+import {addDays, dateOf, daysBetween, endOfDay, instantAt, weekdayOf} from './time.js';
 
 export const BLANK_CALENDAR = {closures: [], absences: [], workdays: {}, exceptions: [], decided: []};
 
@@ -36,9 +36,10 @@ const presentFor = (calendar, userId, date, asked = []) => {
     return presentFor(calendar, substituteId, date, [...asked, userId]);
 };
 
-/** `hadTurns` lists those who have had a turn, the longest ago first. */
+const lastTurnOf = ({lastTurns}, userId) => lastTurns[userId] ?? '1000-01-01';
+
 const longestWaitingFirst = (rule) =>
-    [...peopleOf(rule)].sort((a, b) => rule.hadTurns.indexOf(a) - rule.hadTurns.indexOf(b));
+    [...peopleOf(rule)].sort((a, b) => daysBetween(lastTurnOf(rule, b), lastTurnOf(rule, a)));
 
 /** `{ownerId, userId, reason}`: whose date it is, who would do it, and what speaks against it. */
 const intentOf = (rule, date, calendar) => {
@@ -88,11 +89,18 @@ const isServed = ({rules, calendar, ledger}, userId, date) =>
         return !ledger.has(date, rule.id) && !own.reason && own.ownerId === userId && own.userId === userId;
     });
 
-/** The substitute who can take over a task that an absent person already has, if there is one. */
-export const substituteFor = (rules, calendar, userId, date) => {
-    const substituteId = presentFor(calendar, userId, date);
+/**
+ * Who takes over a task that an absent person already has: their substitute, or else whoever is next in turn, whose
+ * date it then is (`ownerId`). Undefined where nobody can.
+ */
+export const reliefOf = (rules, calendar, {recurringRuleId, occurrenceDate: date, assigneeId}) => {
     const state = {rules, calendar, ledger: ledgerOf(calendar.decided)};
-    return substituteId && !isServed(state, substituteId, date) ? substituteId : undefined;
+    const nextInTurn = rules
+        .filter((rule) => rule.id === recurringRuleId && isInTurns(rule))
+        .map((rule) => intentOf(rule, date, calendar));
+    return [{userId: presentFor(calendar, assigneeId, date)}, ...nextInTurn].find(
+        ({userId, reason}) => userId && reason !== 'off' && !isServed(state, userId, date),
+    );
 };
 
 const decide = (state, rule, date) => {
@@ -127,8 +135,8 @@ export function* unfold(given, calendar, {until, isByHand = false} = {}) {
         if (!state.ledger.has(date, rule.id)) state.ledger.add(Object.assign(slot, decide(state, rule, date)));
 
         slot.rule = {...rule, nextRunAt: slotFrom(rule, addDays(date, 1))};
-        if (slot.outcome === 'created' && isInTurns(rule))
-            slot.rule.hadTurns = [...rule.hadTurns.filter((userId) => userId !== slot.ownerId), slot.ownerId];
+        if (slot.outcome === 'created' && isInTurns(rule) && date > lastTurnOf(rule, slot.ownerId))
+            slot.rule.lastTurns = {...rule.lastTurns, [slot.ownerId]: date};
         rules[rules.indexOf(rule)] = slot.rule;
         yield slot;
     }

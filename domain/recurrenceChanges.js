@@ -14,7 +14,8 @@ export const BLANK_RULE = {
     template: BLANK_CONTENT,
     assigneeId: null,
     turnIds: [],
-    hadTurns: [],
+    // The date of each person's last turn, by user id.
+    lastTurns: {},
     ...BLANK_SCHEDULE,
     anchorDate: null,
     active: true,

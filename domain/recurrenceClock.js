@@ -28,6 +28,7 @@ const setBack = (rule, now, firstTakenBack) => {
     const next = earliest(slotAfter(rule, now), nextRunAt);
     if (leapedFrom && leapedFrom > catchUpLimit(now))
         return {nextRunAt: earliest(next, slotFrom(rule, dateOf(leapedFrom))), rewoundFrom: null, leapedFrom: null};
+    if (firstTakenBack && next && firstTakenBack <= dateOf(next)) return {nextRunAt: next, rewoundFrom: null};
     const reached = latest(rewoundFrom, earliest(settledAt, nextRunAt && before(nextRunAt, 1)));
     return {nextRunAt: next, rewoundFrom: earliest(reached, firstTakenBack && before(startOfDay(firstTakenBack), 1))};
 };

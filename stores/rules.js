@@ -18,7 +18,6 @@ export const clearMissed = writing('rules', rules.clearMissed);
 export const sendToday = writing('rules', rules.sendToday);
 export const deleteRuleGroup = deleting('rules', rules.remove, detailKey);
 export const deleteRuleGroupWithMissed = deleting('rules', rules.removeWithMissed, detailKey);
-export const stopRule = writing('rules', (id, submission) => rules.remove(id, submission).catch(unlessGone));
 
 const withSchedule = (action) => writing('events', writing('rules', action));
 

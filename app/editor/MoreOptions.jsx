@@ -3,10 +3,10 @@ import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import AttachmentField from '@/components/AttachmentField';
+import ChoiceField from '@/components/ChoiceField';
 import FieldPair from '@/components/FieldPair';
 import FormField from '@/components/FormField';
 import PickerField from '@/components/PickerField';
-import Segmented from '@/components/Segmented';
 import SettingRow from '@/components/SettingRow';
 import {MOST} from '@/domain/inputs/rules';
 import {NEEDS} from '@/domain/taskFields';
@@ -77,7 +77,7 @@ const MoreOptions = ({form, onUploading}) => {
 
     return (
         <>
-            <FormField {...field('needs')} as={Segmented} options={needs} />
+            <FormField {...field('needs')} as={ChoiceField} options={needs} />
             <FormField {...field('attachments')} as={AttachmentField} onBusy={onUploading} />
             {isRecurring && ruleFields}
         </>

@@ -16,9 +16,7 @@ export const ClearMissedButton = ({id}) => {
         if (await confirm({title: t('rules.clearTitle'), message: t('rules.clearNote'), label: t('rules.clear')}))
             await clear();
     };
-    return (
-        <Button variant="secondary" isCompact label={t('rules.clearMissed')} isBusy={isBusy} onPress={handleClear} />
-    );
+    return <Button variant="plain" isCompact label={t('rules.clearMissed')} isBusy={isBusy} onPress={handleClear} />;
 };
 
 ClearMissedButton.propTypes = {id: PropTypes.string.isRequired};

@@ -8,7 +8,6 @@ import AppText from '@/components/AppText';
 import {SPACE} from '@/constants/tokens';
 import {holidayOn} from '@/domain/holidays';
 import {datesFrom} from '@/domain/time';
-import {formatDate} from '@/helpers/format';
 import DayCell from './DayCell';
 import WeekdayHeads from './WeekdayHeads';
 
@@ -22,10 +21,13 @@ Day.propTypes = {date: PropTypes.object.isRequired};
 
 /** A month's days, each a DayCell with `cellProps(date)`, above the names of its public holidays. */
 const MonthGrid = ({month, cellProps}) => {
-    const {i18n} = useTranslation();
-    const holidays = datesFrom(`${month}-01`, 31)
-        .filter((date) => date.startsWith(month) && holidayOn(date))
-        .map((date) => `${formatDate(date, 'shortDate')} ${holidayOn(date, i18n.language)}`);
+    const {t, i18n} = useTranslation();
+    const nameOn = (date) => holidayOn(date, i18n.language);
+    const dates = datesFrom(`${month}-01`, 31).filter((date) => date.startsWith(month) && nameOn(date));
+    const holidays = [...new Set(dates.map(nameOn))].map((name) => {
+        const days = dates.filter((date) => nameOn(date) === name).map((date) => Number(date.slice(8)));
+        return t('closures.holidayDays', {name, days: days.join(', ')});
+    });
     return (
         <CellProps value={cellProps}>
             <Calendar
@@ -40,7 +42,7 @@ const MonthGrid = ({month, cellProps}) => {
             />
             {holidays.length > 0 && (
                 <AppText variant="caption" tone="muted" style={styles.holidays}>
-                    {`• ${holidays.join(', ')}`}
+                    {holidays.join('  ')}
                 </AppText>
             )}
         </CellProps>

@@ -1,84 +1,124 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import * as fc from 'fast-check';
-import {canStartToday, dayResult, followClock, previewDates, slotAfter} from '../recurrence.js';
-import {addDays, dateOf, datesFrom, DAY, endOfDay, instantAt, timeOf, toIso, toMillis, weekdayOf} from '../time.js';
+import rrule from 'rrule';
+import {countDays, isWithin, mergeRanges} from '../dateRanges.js';
+import {holidayOn, holidaysFrom} from '../holidays.js';
+import {itemsOf} from '../pastedList.js';
+import {BLANK_CALENDAR, unfold} from '../recurrence.js';
+import {newRules} from '../recurrenceChanges.js';
+import {followClock} from '../recurrenceClock.js';
+import {slotAfter} from '../recurrenceDates.js';
+import {previewSave} from '../recurrencePreview.js';
+import {addDays, dateOf, datesFrom, DAY, instantAt, timeOf, toIso} from '../time.js';
 
-const holds = (...args) => fc.assert(fc.property(...args), {seed: 7, numRuns: 300});
+const {RRule} = rrule;
+const DATES_COMPARED = 14;
+
+const holds = (...args) => fc.assert(fc.property(...args), {seed: 7, numRuns: 1000});
 
 const minutes = fc.integer({min: 0, max: 3 * 366 * 24 * 60}).map((count) => Date.UTC(2026, 0, 1) + count * 60_000);
-const schedules = fc.record({
-    frequency: fc.constantFrom('daily', 'weekly'),
-    weekdays: fc.uniqueArray(fc.nat(6), {minLength: 1}),
-    timeOfDay: fc.oneof(fc.constantFrom('00:00', '23:59'), minutes.map(timeOf)),
-});
-const offsets = fc.array(fc.nat(20), {maxLength: 6});
+const interval = fc.integer({min: 1, max: 12});
+const kind = (frequency, shape) =>
+    fc.record({
+        frequency: fc.constant(frequency),
+        timeOfDay: fc.oneof(fc.constantFrom('00:00', '23:59'), minutes.map(timeOf)),
+        ...shape,
+    });
+const schedules = fc.oneof(
+    kind('daily'),
+    kind('weekly', {interval, weekdays: fc.uniqueArray(fc.nat(6), {minLength: 1})}),
+    kind('monthly', {interval, monthDay: fc.oneof(fc.integer({min: 1, max: 31}), fc.constantFrom(29, 30, 31))}),
+    kind('monthly', {interval, monthWeek: fc.constantFrom(1, 2, 3, 4, -1), weekdays: fc.tuple(fc.nat(6))}),
+);
 
-/** Looks at each day in turn. */
-const datesAfter = ({frequency, weekdays, timeOfDay}, now) =>
-    datesFrom(dateOf(now), 120).filter(
-        (date) =>
-            (frequency === 'daily' || weekdays.includes(weekdayOf(date))) && toMillis(instantAt(date, timeOfDay)) > now,
-    );
+const ruleOf = (schedule, now) =>
+    newRules({...schedule, template: {}, assigneeIds: ['lee']}, {now: toIso(now), newId: () => 'rule'})[0];
 
-test('should find the first slot strictly after a time', () =>
-    holds(schedules, minutes, (schedule, now) => {
-        const [first, second] = datesAfter(schedule, now);
-        const slot = slotAfter(schedule, now);
-        assert.deepEqual(slot, {date: first, at: instantAt(first, schedule.timeOfDay)});
-        assert.equal(slotAfter(schedule, slot.at).date, second);
-    }));
+/** rrule works on Seoul's wall clock, written as UTC. A short month's last day is the last of the days up to `monthDay`. */
+const datesByRrule = ({frequency, weekdays, monthDay, monthWeek, timeOfDay, startDate, endDate, ...schedule}, now) => {
+    const wall = (date, time = timeOfDay) => new Date(`${date}T${time}Z`);
+    const days = weekdays?.map((weekday) => RRule[['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'][weekday]]);
+    const pattern = {
+        freq: RRule[frequency.toUpperCase()],
+        wkst: RRule.MO,
+        byweekday: monthWeek ? days[0].nth(monthWeek) : days,
+        ...(monthDay && {bymonthday: [28, 29, 30, monthDay].filter((day) => day <= monthDay), bysetpos: -1}),
+    };
+    const everyPeriod = new RRule({...pattern, dtstart: wall(startDate ?? dateOf(now))});
+    const dtstart = everyPeriod.after(wall(dateOf(now), timeOf(now)));
+    return new RRule({
+        ...pattern,
+        dtstart,
+        interval: schedule.interval ?? 1,
+        until: endDate && wall(endDate),
+        count: DATES_COMPARED,
+    })
+        .all()
+        .map((date) => date.toISOString().slice(0, 10));
+};
 
-test('should preview the next five dates that are not paused, skipped, settled or closed', () =>
-    holds(schedules, minutes, fc.tuple(offsets, offsets, offsets), fc.nat(15), (schedule, now, lists, pausedDays) => {
-        const [skips, settled, closed] = lists.map((list) => list.map((days) => addDays(dateOf(now), days)));
-        const resumeOn = addDays(dateOf(now), pausedDays);
-        const stored = {
-            active: false,
-            resumeOn,
-            skips,
-            days: settled.map((date) => ({date})),
-            nextRunAt: slotAfter(schedule, now).at,
+test('should give the dates that rrule gives', () =>
+    holds(schedules, minutes, fc.option(fc.nat(90)), fc.option(fc.nat(900)), (pattern, now, startsIn, lasts) => {
+        const startDate = startsIn === null ? null : addDays(dateOf(now), startsIn);
+        const schedule = {
+            ...pattern,
+            startDate,
+            endDate: lasts === null ? null : addDays(startDate ?? dateOf(now), lasts),
         };
-        const closures = closed.map((from) => ({from, to: addDays(from, 1)}));
-        const barred = [...skips, ...settled, ...closures.flatMap(Object.values)];
-
-        assert.deepEqual(
-            previewDates({schedule, stored, closures}, now),
-            datesAfter(schedule, now)
-                .filter((date) => date >= resumeOn && !barred.includes(date))
-                .slice(0, 5),
-        );
+        const dates = [];
+        for (const {date, at} of unfold([ruleOf(schedule, now)], BLANK_CALENDAR)) {
+            assert.equal(at, instantAt(date, schedule.timeOfDay));
+            if (dates.push(date) === DATES_COMPARED) break;
+        }
+        assert.deepEqual(dates, datesByRrule(schedule, now));
     }));
 
-test('should offer today’s exactly when asking for it adds a date', () =>
+test('should offer today’s exactly when asking for it brings it', () =>
     holds(schedules, minutes, fc.boolean(), (schedule, now, isClosed) => {
-        const closures = isClosed ? [{from: dateOf(now), to: dateOf(now)}] : [];
-        const first = (startToday) => previewDates({schedule, startToday, closures}, now)[0];
-        assert.equal(canStartToday(schedule, closures, now), first(true) !== first(false));
+        const today = dateOf(now);
+        const context = {daysOff: {closures: isClosed ? [{from: today, to: today}] : []}, now: toIso(now)};
+        const preview = (startToday) => previewSave({...schedule, assigneeIds: [], startToday}, context);
+        const bringsToday = (startToday) =>
+            preview(startToday).coming.some(({date, entries}) => date === today && entries[0].outcome === 'created');
+        assert.equal(preview(false).canStartToday, bringsToday(true) && !bringsToday(false));
     }));
 
 test('should stand where it stood once a clock that was set back returns', () =>
     holds(schedules, minutes, fc.integer({min: 1, max: 9000 * DAY}), fc.nat(9), (schedule, now, back, daysBehind) => {
-        const nextRunAt = slotAfter(schedule, now - daysBehind * DAY).at;
-        const rule = {...schedule, nextRunAt, settledAt: toIso(now), rewoundFrom: null};
-        const rewound = {...rule, ...followClock(rule, toIso(now - back)), settledAt: toIso(now - back)};
+        const rule = {...ruleOf(schedule, now - daysBehind * DAY), settledAt: toIso(now)};
+        const rewound = {...followClock(rule, toIso(now - back)), settledAt: toIso(now - back)};
 
-        assert.ok(rewound.nextRunAt <= slotAfter(schedule, now - back).at);
-        assert.deepEqual(followClock(rewound, toIso(now)), {nextRunAt, rewoundFrom: null});
+        assert.ok(rewound.nextRunAt <= slotAfter(rule, now - back));
+        assert.deepEqual({...followClock(rewound, toIso(now)), settledAt: rule.settledAt}, rule);
     }));
 
-test('should tell how a day went', () => {
-    const dueAt = endOfDay('2027-03-01');
-    const after = toIso(toMillis(dueAt) + 1);
-    for (const [expected, ...args] of [
-        ['skipped', null, null, after],
-        ['open', {dueAt}, null, dueAt],
-        ['missed', {dueAt}, null, after],
-        ['late', {dueAt}, 'late', after],
-        ['on_time', {dueAt, deletedAt: after}, 'on_time', after],
-        ['skipped', {dueAt, deletedAt: dueAt}, null, after],
-        ['missed', {dueAt, deletedAt: after}, null, after],
-    ])
-        assert.equal(dayResult(...args), expected);
+test('should merge ranges into the same days, each of them once', () =>
+    holds(fc.array(fc.tuple(fc.nat(30), fc.nat(8))), (spans) => {
+        const dates = datesFrom('2027-02-15', 40);
+        const ranges = spans.map(([start, length]) => ({from: dates[start], to: dates[start + length]}));
+        assert.deepEqual(
+            mergeRanges(ranges).flatMap((range) => datesFrom(range.from, countDays(range))),
+            dates.filter((date) => isWithin(ranges, date)),
+        );
+    }));
+
+test('should name public holidays, and know none in a year without data', () => {
+    assert.deepEqual(
+        ['2027-03-01', '2027-03-02', '2027-09-14', '2099-01-01'].map((date) => holidayOn(date)),
+        ['삼일절', undefined, '추석', undefined],
+    );
+    assert.equal(holidayOn('2027-08-16', 'en'), 'Substitute holiday');
+    assert.deepEqual(holidaysFrom('2027-02-07')[0], {from: '2027-02-07', to: '2027-02-09'});
+});
+
+test('should read a pasted list without its marks, and keep numbers that belong to the text', () => {
+    assert.deepEqual(itemsOf('1. 출석\r\n\r\n - [ ] 채점 \n•청소\n② 마감\n3.5 hours\n-5 points\n'), [
+        '출석',
+        '채점',
+        '청소',
+        '마감',
+        '3.5 hours',
+        '-5 points',
+    ]);
 });

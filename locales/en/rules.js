@@ -119,6 +119,7 @@ export default {
         coming: 'Coming up',
         none: 'No closed days are planned. Pick them on the calendar.',
         holidays: 'Public holidays',
+        holidayDays: '• {{name}} ({{days}})',
         close: 'Close',
         closeNamed: 'Close {{what}}',
     },

@@ -113,6 +113,7 @@ export default {
         coming: '다가오는 휴원',
         none: '예정된 휴원일이 없습니다. 달력에서 골라 주세요.',
         holidays: '다가오는 공휴일',
+        holidayDays: '• {{name}} {{days}}일',
         close: '휴원하기',
         closeNamed: '{{what}} 휴원하기',
     },

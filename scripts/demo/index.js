@@ -23,7 +23,7 @@ const AREAS = [addSchedule, addContracts, addWork, addPayroll, addPostings, addP
 export const startDemo = async ({port, clock = Date.now}) => {
     const dataDir = await mkdtemp(path.join(tmpdir(), 'academy-demo-'));
     const settings = {
-        ...readSettings({PORT: port, HOST: process.env.HOST, DATA_DIR: dataDir}),
+        ...readSettings({PORT: port, HOST: process.env.HOST, DATA_DIR: dataDir, LOG_LEVEL: 'warn'}),
         inMemory: true,
         manualJobs: true,
     };

@@ -36,7 +36,8 @@ const playDay = async ({director, instructors, travel}, daysAgo, waiting) => {
     for (const [index, task] of tasks.entries()) {
         const turn = index + daysAgo;
         const instructor = instructors.find(({id}) => id === task.assigneeId);
-        if (turn % 13 === 0 || (instructor === instructors.at(-1) && daysAgo <= SLIPPING_DAYS)) continue;
+        const hasSlipped = instructor === instructors.at(-1) && daysAgo <= SLIPPING_DAYS && task.title === '출석 확인';
+        if (hasSlipped || (turn % 13 === 0 && daysAgo > 1)) continue;
         const report = await finish(instructor, task, turn, daysAgo <= 2 && turn % 4 === 0 ? 2 : 0);
         if (report) waiting.push(report);
     }

@@ -37,7 +37,8 @@ const mergeClosures = async (db) => {
 
 export const up = async ({table, index, addColumn}, db) => {
     await addColumn('rules', 'groupId', 'text', '');
-    for (const column of ['turnIds', 'hadTurns']) await addColumn('rules', column, 'text', '[]');
+    await addColumn('rules', 'turnIds', 'text', '[]');
+    await addColumn('rules', 'lastTurns', 'text', '{}');
     for (const column of ['monthDay', 'monthWeek']) await addColumn('rules', column, 'int?');
     for (const column of ['anchorDate', 'startDate', 'endDate', 'dueTime', 'leapedFrom'])
         await addColumn('rules', column, 'text?');
@@ -52,6 +53,7 @@ export const up = async ({table, index, addColumn}, db) => {
     await index('rules', ['academyId', 'nextRunAt']);
 
     await addColumn('rule_dates', 'ownerId', 'text?');
+    await addColumn('rule_dates', 'isTurn', 'int', 0);
     await addColumn('rule_skips', 'substituteId', 'users?');
     await mergeClosures(db);
 

@@ -1,26 +1,36 @@
 /** Makes a slot's task, and moves or withdraws tasks that have arrived. */
-import {firstDayBack, isNeverDropped, substituteFor} from '../../../domain/recurrence.js';
+import {firstDayBack, isInTurns, isNeverDropped, reliefOf} from '../../../domain/recurrence.js';
 import {isUntouched} from '../../../domain/tasks.js';
 import {dateOf, DAY, daysBetween, endOfDay, startOfDay, toIso, toMillis} from '../../../domain/time.js';
-import {prepared} from '../../db/queries.js';
+import {prepared, updateRow} from '../../db/queries.js';
 import {eraseAlerts} from '../notifications/store.js';
 import {reviseTask} from '../tasks/changes.js';
 import {changeTask, createTask, isUnfinished, selectTasks, toTask} from '../tasks/store.js';
 import {loadDaysOff, loadMarks} from './calendar.js';
 import {loadRules} from './store.js';
 
-const upsertOutcome = prepared((db, $) =>
-    db
+const upsertOutcome = prepared((db, $) => {
+    const values = {outcome: $.outcome, ownerId: $.ownerId, isTurn: $.isTurn};
+    return db
         .insertInto('rule_dates')
-        .values({ruleId: $.ruleId, date: $.date, outcome: $.outcome, ownerId: $.ownerId})
-        .onConflict((conflict) =>
-            conflict.columns(['ruleId', 'date']).doUpdateSet({outcome: $.outcome, ownerId: $.ownerId}),
-        ),
-);
+        .values({ruleId: $.ruleId, date: $.date, ...values})
+        .onConflict((conflict) => conflict.columns(['ruleId', 'date']).doUpdateSet(values));
+});
+
+/** A rule's `lastTurns`, from its recorded dates. */
+const loadLastTurns = async (db, ruleId) => {
+    const turns = await db
+        .selectFrom('rule_dates')
+        .select((eb) => ['ownerId', eb.fn.max('date').as('last')])
+        .where((eb) => eb.and({ruleId, isTurn: 1}))
+        .groupBy('ownerId')
+        .execute();
+    return Object.fromEntries(turns.map(({ownerId, last}) => [ownerId, last]));
+};
 
 /** Records what became of a slot, and gives its task if it brings one. */
 export const carryOut = async (tx, slot) => {
-    await upsertOutcome(tx.db, slot);
+    await upsertOutcome(tx.db, {...slot, isTurn: Number(slot.outcome === 'created' && isInTurns(slot.rule))});
     if (slot.outcome !== 'created') return null;
     const {template, academyId, creatorId} = slot.rule;
     return createTask(tx, {
@@ -46,7 +56,7 @@ const loadUntouched = async (tasks) =>
 
 /**
  * Takes back what a wrong clock made of the dates after today, but for tasks that someone has worked on or deleted.
- * Gives the first date that is open again, and who has had a turn by now.
+ * Gives the first date that is open again, and the rule's progress without them.
  */
 export const takeBack = async (tx, rule) => {
     const {db, now} = tx;
@@ -68,19 +78,21 @@ export const takeBack = async (tx, rule) => {
         .where('date', 'not in', db.selectFrom('tasks').select('occurrenceDate').where('recurringRuleId', '=', rule.id))
         .returning('date')
         .execute();
-    const turns = await db
+    // A task that stays must not keep its holder out of turns until its day.
+    await db
+        .updateTable('rule_dates')
+        .set({isTurn: 0})
+        .where('ruleId', '=', rule.id)
+        .where('date', '>', today)
+        .execute();
+    const {lastGeneratedDate} = await db
         .selectFrom('rule_dates')
-        .select((eb) => ['ownerId', eb.fn.max('date').as('last')])
+        .select((eb) => eb.fn.max('date').as('lastGeneratedDate'))
         .where((eb) => eb.and({ruleId: rule.id, outcome: 'created'}))
         .where('date', '<=', today)
-        .groupBy('ownerId')
-        .orderBy('last')
-        .execute();
-    return {
-        firstDate: reopened.map(({date}) => date).sort()[0],
-        hadTurns: turns.map(({ownerId}) => ownerId).filter((userId) => rule.turnIds.includes(userId)),
-        lastGeneratedDate: turns.at(-1)?.last ?? null,
-    };
+        .executeTakeFirstOrThrow();
+    const [firstDate] = reopened.map(({date}) => date).sort();
+    return {firstDate, lastGeneratedDate, lastTurns: await loadLastTurns(db, rule.id)};
 };
 
 /** Moves the deadlines of monthly tasks that have arrived off the days of a new closure or absence. */
@@ -105,7 +117,7 @@ export const deferMonthlyDeadlines = async (ctx, {from, to}) => {
     }
 };
 
-/** Gives the untouched tasks of a new absence's dates to the substitute, or withdraws them. */
+/** Gives the untouched tasks of a new absence's dates to someone else, or withdraws them. */
 export const relieve = async (ctx, {userId, from, to}) => {
     const {db} = ctx;
     const {academyId} = ctx.caller;
@@ -119,11 +131,15 @@ export const relieve = async (ctx, {userId, from, to}) => {
         const rule = await db.selectFrom('rules').selectAll().where('id', '=', ruleId).executeTakeFirstOrThrow();
         const rules = await loadRules(db, academyId, (eb) => eb('groupId', '=', rule.groupId));
         const calendar = {...daysOff, ...(await loadMarks(db, rule.groupId, date))};
-        const assigneeId = substituteFor(rules, calendar, userId, date);
-        if (assigneeId) await reviseTask(ctx, task, {assigneeId});
-        else if (!isNeverDropped(rule)) {
-            await withdraw(ctx, task);
-            await upsertOutcome(db, {ruleId, date, outcome: 'away', ownerId: userId});
-        }
+        const relief = reliefOf(rules, calendar, task);
+        if (!relief && isNeverDropped(rule)) continue;
+        await (relief ? reviseTask(ctx, task, {assigneeId: relief.userId}) : withdraw(ctx, task));
+        if (relief && !relief.ownerId) continue;
+
+        const outcome = relief
+            ? {outcome: 'created', ownerId: relief.ownerId, isTurn: 1}
+            : {outcome: 'away', ownerId: userId, isTurn: 0};
+        await upsertOutcome(db, {ruleId, date, ...outcome});
+        await updateRow(db, 'rules', ruleId, {lastTurns: JSON.stringify(await loadLastTurns(db, ruleId))});
     }
 };

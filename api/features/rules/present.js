@@ -30,7 +30,7 @@ const presentEach = ({rules, calendar}, today) => {
             assigneeId: rule.assigneeId,
             assigneeIds: peopleOf(rule),
             inTurns: isInTurns(rule),
-            hadTurns: rule.hadTurns,
+            lastTurns: rule.lastTurns,
             ...scheduleOf(rule),
             anchorDate: rule.anchorDate,
             active: !isPausedOn(rule, today) && !rule.needsReassignment,

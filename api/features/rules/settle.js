@@ -10,7 +10,7 @@ import {toGroups} from './store.js';
 
 // A slot that is settled this late was missed during an outage.
 const OUTAGE_MS = 5 * MINUTE;
-const PROGRESS = ['nextRunAt', 'settledAt', 'rewoundFrom', 'leapedFrom', 'lastGeneratedDate', 'hadTurns'];
+const PROGRESS = ['nextRunAt', 'settledAt', 'rewoundFrom', 'leapedFrom', 'lastGeneratedDate', 'lastTurns'];
 
 const holdAlert = prepared((db, $) =>
     db.insertInto('held_alerts').values({taskId: $.id, academyId: $.academyId, userId: $.assigneeId}),
@@ -23,7 +23,7 @@ const updateProgress = prepared((db, $) =>
 );
 
 const saveProgress = ({db, now}, rule) =>
-    updateProgress(db, {...rule, settledAt: now, hadTurns: JSON.stringify(rule.hadTurns)});
+    updateProgress(db, {...rule, settledAt: now, lastTurns: JSON.stringify(rule.lastTurns)});
 
 /** The rule is due, or the clock has jumped back since it was last settled. */
 const needsSettling = (rule, now) => (rule.nextRunAt && rule.nextRunAt <= now) || rule.settledAt > now;

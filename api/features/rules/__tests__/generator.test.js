@@ -106,7 +106,13 @@ test('should show today’s and one row for five ignored days', async (t) => {
             ['2027-03-05', 5],
         ],
     );
-    assert.deepEqual((await director.get('/home')).progress[0], {userId: instructor.id, done: 0, total: 1, overdue: 5});
+    assert.deepEqual((await director.get('/home')).progress[0], {
+        userId: instructor.id,
+        done: 0,
+        total: 1,
+        overdue: 5,
+        later: 0,
+    });
 });
 
 test('should create each missed date once after a restart, with one summary alert', async (t) => {
