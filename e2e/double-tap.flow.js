@@ -23,6 +23,7 @@ for (const gapMs of [100, 350]) {
             await page.goto(`tasks/${task.id}/report`);
             await twice(button(page, 'See the photos.'));
             await twice(button(page, 'Submit report'));
+            await twice(button(page, 'Report anyway'));
             await expect.poll(stored).toMatchObject({reports: [{memo: 'See the photos.'}]});
             await expect(tab(page, 'Home')).toHaveAttribute('aria-selected', 'true');
         });

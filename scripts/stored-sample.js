@@ -48,6 +48,7 @@ const fillPhone = async (browser, {director, instructors: [, instructor]}) => {
     await pickFiles(page, 'Files', [{name: FILE.name, mimeType: 'text/plain', buffer: Buffer.from(FILE.content)}]);
     await expect(text(page, '1/10')).toBeVisible();
     await button(page, 'Submit report').click();
+    await button(page, 'Report anyway').click();
     await button(group(page, 'drafted'), 'Report completion').click();
     await field(page, 'Memo').fill('Draft memo');
 

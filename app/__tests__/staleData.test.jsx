@@ -17,7 +17,7 @@ const goOffline = () => interceptRequests(() => 'droppedRequest');
 const readCache = async () => JSON.parse(await AsyncStorage.getItem('cache'));
 
 const startReport = async (fields) => {
-    const task = await assignTask(world.director, world.instructor, fields);
+    const task = await assignTask(world.director, world.instructor, {subItems: [], ...fields});
     await launch(world.instructor);
     await screen.findByText(task.title);
     await goTo('Report', {taskId: task.id});
@@ -34,7 +34,7 @@ it('should not let a report that waited offline answer a redo that its author ne
     await director.post(`/reports/${first.id}/review`, {result: 'redo', comment: 'Add the scores'});
     restoreRequests();
 
-    await screen.findByText('1 report was not sent');
+    await screen.findByText('1 report or comment was not sent');
     expect(await director.get(`/tasks/${task.id}`)).toMatchObject({status: 'redo', reports: [{id: first.id}]});
 
     await goTo('Report', {taskId: task.id});
@@ -83,9 +83,9 @@ it('should fetch only the screen in view at a live event, and the one beneath on
     await launch(world.instructor);
     await screen.findByText(task.title);
     await goTo('TaskDetail', {taskId: task.id});
-    await screen.findByText('History');
+    await screen.findByText('History and comments');
     const fetched = [];
-    interceptRequests(({url}) => void fetched.push(url));
+    interceptRequests(({method, url}) => void (method === 'get' && fetched.push(url)));
 
     await world.director.patch(`/tasks/${task.id}`, {title: 'Renamed'});
     await screen.findAllByText('Renamed');
