@@ -1,16 +1,17 @@
 import {createNavigationContainerRef, DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useEffect, useMemo} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {useColors} from '@/context/theme';
 import {resumeAttaching} from '@/stores/drafts';
-import {showBanner, showFailure} from '@/stores/feedback';
+import {showFailure} from '@/stores/feedback';
 import {onAlert} from '@/stores/notifications';
-import {onReminderTapped} from '@/stores/reminders';
-import {useAccount} from '@/stores/session';
+import {startRevoking} from '@/stores/revocations';
+import {onPhoneTap} from '@/stores/ringer';
+import {useAccount, useSession} from '@/stores/session';
 import {startSync} from '@/stores/sync';
-import {describeAlert, openAlert, openHome} from './alerts/alerts';
+import {announceAlert, openAlert} from './alerts/alerts';
 import {roleOf, screensFor} from './screens';
 import TabNavigator from './TabNavigator';
 
@@ -31,7 +32,7 @@ const linkingFor = ({tabs, stack}) => ({
     },
 });
 
-const handleReady = () => resumeAttaching((taskId) => navigationRef.navigate('Report', {taskId})).catch(showFailure);
+const resumeReport = () => resumeAttaching((taskId) => navigationRef.navigate('Report', {taskId})).catch(showFailure);
 
 const RootNavigator = () => {
     const {t} = useTranslation();
@@ -39,6 +40,10 @@ const RootNavigator = () => {
     const account = useAccount();
     const role = roleOf(account);
     const {id: membershipId, status} = account?.membership ?? {};
+    const hasSwitched = useSession(({departure}) => departure === 'switch');
+    const key = `${membershipId} ${role}`;
+    const [readyKey, setReadyKey] = useState(null);
+    const takesTaps = readyKey === key && status === 'active';
     const screens = useMemo(() => screensFor(role), [role]);
     const linking = useMemo(() => linkingFor(screens), [screens]);
     const theme = useMemo(
@@ -50,21 +55,24 @@ const RootNavigator = () => {
         [colors],
     );
 
-    useEffect(() => onReminderTapped(() => navigationRef.isReady() && openHome(navigationRef)), []);
+    useEffect(() => startRevoking(), []);
     useEffect(() => (membershipId ? startSync(status) : undefined), [membershipId, status]);
-    useEffect(
-        () =>
-            onAlert((alert) =>
-                showBanner({tone: 'accent', ...describeAlert(alert), onPress: () => openAlert(navigationRef, alert)}),
-            ),
-        [],
-    );
+    useEffect(() => onAlert((alert) => announceAlert(navigationRef, alert)), []);
+    useEffect(() => (takesTaps ? onPhoneTap((alert) => openAlert(navigationRef, alert)) : undefined), [takesTaps]);
 
+    const handleReady = () => {
+        setReadyKey(key);
+        resumeReport();
+    };
+
+    if (hasSwitched && !account) return null;
     return (
         <NavigationContainer
-            key={`${membershipId} ${role}`}
+            key={key}
             ref={navigationRef}
             linking={linking}
+            // A browser's address still names a page of the academy that was left.
+            initialState={hasSwitched ? {routes: [{name: linking.config.initialRouteName}]} : undefined}
             theme={theme}
             onReady={handleReady}
             documentTitle={{formatter: () => t('common.appName')}}

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useAction} from '@/helpers/useAction';
 import {copyText, shareText} from '@/stores/files';
-import {useAccount, useSession} from '@/stores/session';
+import {useAccount, useAppLink} from '@/stores/session';
 import AppText from './AppText';
 import Button from './Button';
 import Column from './Column';
@@ -14,13 +14,11 @@ import FieldPair from './FieldPair';
 const InviteCode = ({code}) => {
     const {t} = useTranslation();
     const academy = useAccount()?.academy.name;
-    const address = useSession((state) => state.address);
+    const link = useAppLink();
     const [copied, setCopied] = useState(null);
     const [copy] = useAction(async () => (await copyText(code)) && setCopied(code));
-    const [share] = useAction(
-        async () =>
-            (await shareText(t('roster.shareText', {academy, code, link: `${address}/app/`}))) || setCopied(code),
-    );
+    const invitation = [t('roster.shareText', {academy, code}), link].filter(Boolean).join('\n');
+    const [share] = useAction(async () => (await shareText(invitation)) || setCopied(code));
 
     return (
         <Column>

@@ -32,6 +32,7 @@ export const useNames = () => {
 export const activeInstructors = (list = []) =>
     list.filter((member) => member.status === 'active' && member.role === 'instructor');
 
+export const {fetchCommitments} = members;
 export const inviteMember = writing('members', members.invite);
 export const renewInvite = writing('members', members.renewInvite);
 export const admitMember = writing('members', members.admit);

@@ -1,86 +1,103 @@
-/** Keeps the phone's reminders equal to the signed-in member's next recurring times. */
+/** Keeps the phone's reminders equal to the signed-in member's next recurring times and deadlines. */
 import {QueryObserver} from '@tanstack/react-query';
-import {create} from 'zustand';
+import {planReminders} from '@/domain/alerts';
+import {isUnfinished} from '@/domain/tasks';
+import {dateOf} from '@/domain/time';
+import {formatInstant} from '@/helpers/format';
 import i18n from '@/locales';
-import {openDeviceSettings} from '@/services/device';
+import {setBackgroundWork} from '@/services/background';
+import {onForeground, openDeviceSettings} from '@/services/device';
+import {fetchHome} from '@/services/home';
 import * as phone from '@/services/reminders';
 import {fetchSlots} from '@/services/rules';
-import {load, save} from '@/services/storage';
-import {serverNow} from './clock';
+import {useConfirmed} from './cache';
+import {serverNow, useNow} from './clock';
 import {useConnection} from './connection';
-import {queryClient, refresh, useRead} from './queries';
+import {HOME} from './home';
+import {overlay} from './outbox';
+import {isQueued, useOutbox} from './outboxStore';
+import {queryClient, useRead} from './queries';
+import {askOnce, prompt, useRinger, withPhone} from './ringer';
 import {useSession} from './session';
 
 // A topic of its own, because `rules` is fetched again at every checked sub-item.
 const SLOTS = ['slots'];
-const ASKED = 'askedToNotify';
+const SOURCES = [
+    {queryKey: SLOTS, queryFn: () => fetchSlots()},
+    {queryKey: HOME, queryFn: () => fetchHome()},
+];
 
-/** `state` is `on`, `inexact`, `off`, `failed`, `unavailable`, or null until it is known. */
-export const useReminders = create(() => ({state: phone.CAN_REMIND ? null : 'unavailable'}));
+/** A director has no to-dos to ring for. */
+const ownSources = () => (useSession.getState().account?.membership.role === 'instructor' ? SOURCES : []);
 
-export const useSlots = () => useRead(SLOTS, fetchSlots);
-
-export const onReminderTapped = phone.onTap;
-
-const activeMember = ({account}) => (account?.membership.status === 'active' ? account.membership.id : null);
-
-let turn = Promise.resolve();
-
-/** Changes run one after another, so a removal always comes after the rebuild that it interrupts. */
-const inTurn = (change) => {
-    turn = turn.then(change).catch(() => useReminders.setState({state: 'failed'}));
-    return turn;
+/** What is finished on this phone rings no more, even before it is sent. */
+const unfinishedIn = ({redo, today, upcoming}) => {
+    const queued = useOutbox.getState().items.filter(isQueued);
+    const itemsOf = (task) => queued.filter((item) => item.taskId === task.id);
+    return [...redo, ...today, ...upcoming]
+        .map((task) => overlay(task, useConfirmed.getState()[task.id], itemsOf(task)))
+        .filter((task) => isUnfinished(task) && !task.queuedReport);
 };
+
+const planOf = ([slots, home], now) => slots && home && planReminders({slots, tasks: unfinishedIn(home)}, now);
+
+/** What an instructor's phone rings for next, as a query. */
+export const usePlannedReminders = () => {
+    const queries = [useRead(SLOTS, fetchSlots), useRead(HOME, fetchHome)];
+    const now = useNow();
+    const sources = queries.map((query) => query.data);
+    return {...(queries.find((query) => !query.data) ?? queries[0]), data: planOf(sources, now)};
+};
+
+export const describeReminder = ({isArrival, dueAt}, today) =>
+    i18n.t(isArrival ? 'reminders.arrival' : 'reminders.deadline', {due: formatInstant(dueAt, today)});
 
 /** A phone rings by its own clock, which may differ from the server's. */
-const reminderOf = ({ruleId, date, title, at}) => ({
-    id: `${ruleId} ${date}`,
-    title,
-    body: i18n.t('reminders.body'),
-    time: Date.parse(at) - (serverNow() - Date.now()),
+const noteOf = (reminder) => ({
+    id: reminder.id,
+    title: reminder.title,
+    body: describeReminder(reminder, dateOf(reminder.at)),
+    subject: {taskId: reminder.taskId, isArrival: reminder.isArrival},
+    time: reminder.at - (serverNow() - Date.now()),
 });
 
-/** The system's prompt comes once, when there is first something to ring for. */
-const askOnce = async () => {
-    if (await load(ASKED)) return;
-    await save(ASKED, true);
-    // Not awaited: a sign-out must not wait for the answer.
-    phone.askToNotify().then(
-        () => refresh(...SLOTS),
-        () => useReminders.setState({state: 'failed'}),
-    );
-};
-
-const rebuild = (membershipId, slots) =>
-    inTurn(async () => {
-        if (activeMember(useSession.getState()) !== membershipId) return;
-        await phone.nameChannel(i18n.t('reminders.channel'));
-        const {isAllowed, canAsk, isExact} = await phone.readAccess();
-        if (canAsk && slots.length) await askOnce();
-        await phone.replaceAll(isAllowed ? slots.map(reminderOf) : []);
-        useReminders.setState({state: !isAllowed ? 'off' : isExact ? 'on' : 'inexact'});
+const rebuild = () =>
+    withPhone(async ({isAllowed, canAsk, isExact}) => {
+        const sources = ownSources().map(({queryKey}) => queryClient.getQueryData(queryKey));
+        const plan = planOf(sources, serverNow());
+        if (canAsk && plan?.length) await askOnce();
+        if (plan) await phone.replaceAll(isAllowed ? plan.map(noteOf) : [], isExact);
+        const canWake = await setBackgroundWork(true);
+        useRinger.setState({canWake, state: !isAllowed ? 'off' : isExact ? 'on' : 'inexact'});
     });
 
-/** Rebuilds at each fetch of the slots. Returns the function that stops that; the reminders stay. */
+/** For when no screen is there to follow the server. */
+export const renewReminders = async () => {
+    await Promise.all(ownSources().map((source) => queryClient.fetchQuery(source)));
+    await rebuild();
+};
+
+/** Rebuilds whenever something that they rest on changes. Returns the function that stops that; the reminders stay. */
 export const startReminders = () => {
     if (!phone.CAN_REMIND) return undefined;
-    const membershipId = activeMember(useSession.getState());
-    // A connected app shows its own alert for the new task.
-    phone.decideInForeground(() => !useConnection.getState().isOnline);
-    return new QueryObserver(queryClient, {queryKey: SLOTS, queryFn: () => fetchSlots()}).subscribe(
-        ({data, isSuccess, isFetching}) => isSuccess && !isFetching && rebuild(membershipId, data),
-    );
+    // A connected app shows its own alert for a task that arrives.
+    phone.decideInForeground(({isArrival}) => !isArrival || !useConnection.getState().isOnline);
+    const onResult = ({isSuccess, isFetching}) => isSuccess && !isFetching && rebuild();
+    const queuedIn = ({items}) => items.filter(isQueued).length;
+    const stops = [
+        ...ownSources().map((source) => new QueryObserver(queryClient, source).subscribe(onResult)),
+        useOutbox.subscribe((now, before) => queuedIn(now) !== queuedIn(before) && rebuild()),
+        useRinger.subscribe((now, before) => now.answers !== before.answers && rebuild()),
+        onForeground(rebuild),
+    ];
+    rebuild();
+    return () => stops.forEach((stop) => stop());
 };
 
-/** Asks for whatever keeps the reminders from ringing on time. */
-export const fixReminders = async () => {
-    const {isAllowed, canAsk, isExact} = await phone.readAccess();
-    if (!isAllowed) await (canAsk ? phone.askToNotify() : openDeviceSettings());
-    else if (!isExact) await phone.askForExactTimes();
-    await refresh(...SLOTS);
-};
-
-// Covers a sign-out, a 401, a removal, and a launch after any of them was cut short.
-useSession.subscribe((session) => {
-    if (phone.CAN_REMIND && session.isReady && !activeMember(session)) inTurn(phone.removeAll);
-});
+/** Asks for whatever keeps the phone from ringing on time. */
+export const fixReminders = () =>
+    prompt(async () => {
+        const {isAllowed, canAsk, isExact} = await phone.readAccess();
+        if (!isAllowed) await (canAsk ? phone.askToNotify() : openDeviceSettings());
+        else if (!isExact) await phone.askForExactTimes();
+    });

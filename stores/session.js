@@ -1,7 +1,7 @@
 import {create} from 'zustand';
+import {isLoopback} from '@/domain/inputs/accounts';
 import * as accounts from '@/services/accounts';
 import {keepAppOffline} from '@/services/appShell';
-import {isRefusal} from '@/services/failure';
 import {observeHttp, startHttpSession} from '@/services/http';
 import {onStoredByOtherTab} from '@/services/otherTabs';
 import {forgetDownloads} from '@/services/remoteFiles';
@@ -10,17 +10,30 @@ import {load, remove, save} from '@/services/storage';
 import {clearCache, closeCache, openCache} from './cache';
 import {restoreClock, setServerTime} from './clock';
 import {setOnline} from './connection';
-import {ask, clearFeedback} from './feedback';
+import {clearFeedback} from './feedback';
 import {closeOutbox, openOutbox} from './outbox';
 import {restorePreferences} from './preferences';
+import {giveUpToken} from './revocations';
 
 export {IS_ADDRESS_EDITABLE};
 
-/** `account` is `{token, user, academy, membership}`, or null when signed out. */
-export const useSession = create(() => ({isReady: false, address: '', account: null}));
+/**
+ * `account` is `{token, user, academy, membership}`, or null when signed out. `departure` says why the last one was
+ * left, unless its user signed out: `password`, `ended` or `switch`.
+ */
+export const useSession = create(() => ({isReady: false, address: '', account: null, departure: null}));
 
 export const useAccount = () => useSession((state) => state.account);
 export const useIsDirector = () => useSession((state) => state.account?.membership.role === 'director');
+
+const NO_CHANNELS = [];
+
+/** Those of `sms` and `email` that the academy can send through. */
+export const useChannelsSetUp = () => useSession(({account}) => account?.academy.channels ?? NO_CHANNELS);
+
+/** The web app's address, ending in a slash, for sharing. Null where the only one known works on no other device. */
+export const useAppLink = () =>
+    useSession(({account, address}) => account?.academy.link ?? (isLoopback(address) ? null : `${address}/app/`));
 
 const enter = async (account) => {
     startHttpSession(useSession.getState().address, account.token);
@@ -28,9 +41,9 @@ const enter = async (account) => {
     useSession.setState({account});
 };
 
-const unload = () => {
+const unload = (departure = null) => {
     startHttpSession(useSession.getState().address);
-    useSession.setState({account: null});
+    useSession.setState({account: null, departure});
     closeOutbox();
     closeCache();
     clearFeedback();
@@ -38,26 +51,24 @@ const unload = () => {
 };
 
 /** The queue stays on the device, for this person's next sign-in. */
-const leave = async () => {
-    unload();
-    await Promise.all([remove('session'), clearCache()]);
+const leave = async (departure = null) => {
+    unload(departure);
+    const noted = departure && save('departure', departure).catch(() => {});
+    await Promise.all([noted, remove('session'), clearCache()]);
 };
 
 // A browser's tabs sign in and out together.
 onStoredByOtherTab(async (key) => {
     if (key !== 'session') return;
-    const account = await load(key);
+    const [account, departure] = await Promise.all([load(key), load('departure')]);
     if (account?.token === useSession.getState().account?.token) return;
-    unload();
+    unload(account && useSession.getState().account ? 'switch' : departure);
     if (account) await enter(account);
 });
 
-// A token that cannot be revoked now is gone from the device all the same.
-const revoke = (token) => accounts.revoke(useSession.getState().address, token).catch(() => {});
-
-export const signOut = () => {
-    revoke(useSession.getState().account.token);
-    return leave();
+export const signOut = async () => {
+    const {address, account} = useSession.getState();
+    await Promise.all([giveUpToken(address, account.token), leave()]);
 };
 
 export const refreshAccount = async () => {
@@ -84,61 +95,44 @@ observeHttp({
     onSilence: () => setOnline(false),
     onFailure(failure) {
         if (!useSession.getState().account) return;
-        if (failure.status === 401) leave();
+        if (failure.status === 401) leave(failure.details?.reason ?? 'ended');
         if (failure.code === 'removed') checkAccount();
     },
 });
 
-export const restoreSession = async () => {
-    const [account, address] = await Promise.all([
+const restore = async () => {
+    const [account, address, departure] = await Promise.all([
         load('session'),
         load('address'),
+        load('departure'),
         restorePreferences(),
         restoreClock(),
     ]);
-    useSession.setState({address: (IS_ADDRESS_EDITABLE && address) || defaultAddress()});
+    useSession.setState({address: (IS_ADDRESS_EDITABLE && address) || defaultAddress(), departure});
     if (account) await enter(account);
     useSession.setState({isReady: true});
     keepAppOffline();
 };
 
-const signInWith =
-    (open) =>
-    async ({address = useSession.getState().address, ...input}, question) => {
-        useSession.setState({address});
-        startHttpSession(address);
-        const reply = await open(input, question);
-        if (!reply) return;
-        const account = {token: reply.token, user: reply.user, academy: reply.academy, membership: reply.membership};
-        await Promise.all([save('address', address), save('session', account)]);
-        await enter(account);
-    };
+let restoring = null;
 
-const logInAndChoose = async (input, question) => {
-    const reply = await accounts.logIn(input);
-    if (reply.academies.length === 1) return reply;
-    const academyId = await ask({
-        title: question,
-        choices: reply.academies.map(({id, name}) => ({value: id, label: name, variant: 'secondary'})),
-    });
-    if (academyId === reply.academy.id) return reply;
-    revoke(reply.token);
-    return academyId && accounts.logIn({...input, academyId});
+/** The first screen and the background task may both ask. Restoring twice would cut off what is under way. */
+export const restoreSession = async () => {
+    if (!useSession.getState().isReady) await (restoring ??= restore().finally(() => (restoring = null)));
 };
 
-let unansweredEmail = null;
-
-/** When the reply to a sign-up was lost, its account may exist, and the next try signs in to it. */
-const signUpOnce = (input) =>
-    accounts.signUp(input).catch((error) => {
-        if (!isRefusal(error)) unansweredEmail = input.email;
-        if (error.code !== 'email_taken' || input.email !== unansweredEmail) throw error;
-        return accounts.logIn(input).catch(() => Promise.reject(error));
+/** Enters the membership of a reply with a token. One that is open is left, and its queue waits for its return. */
+export const openSession = async ({token, user, academy, membership}) => {
+    const account = {token, user, academy, membership};
+    const {address, account: before} = useSession.getState();
+    await Promise.all([save('address', address), save('session', account), remove('departure')]);
+    unload(before && 'switch');
+    if (before) await Promise.all([giveUpToken(address, before.token), clearCache()]);
+    await enter(account).catch((error) => {
+        unload();
+        throw error;
     });
-
-export const logIn = signInWith(logInAndChoose);
-export const signUp = signInWith(signUpOnce);
-export const join = signInWith(accounts.join);
+};
 
 const thenRefresh = (action) => async (input, submission) => {
     const reply = await action(input, submission);
@@ -147,6 +141,6 @@ const thenRefresh = (action) => async (input, submission) => {
 };
 
 export const updateProfile = thenRefresh(accounts.updateProfile);
-export const renameAcademy = thenRefresh(accounts.renameAcademy);
+export const updateAcademy = thenRefresh(accounts.updateAcademy);
 export const renewAcademyCode = thenRefresh(accounts.renewAcademyCode);
 export const {changePassword} = accounts;

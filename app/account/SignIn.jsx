@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppText from '@/components/AppText';
 import Button from '@/components/Button';
@@ -6,20 +7,25 @@ import Chip from '@/components/Chip';
 import Column from '@/components/Column';
 import FieldPair from '@/components/FieldPair';
 import FormField from '@/components/FormField';
+import Logo from '@/components/Logo';
+import Notice from '@/components/Notice';
+import Row from '@/components/Row';
 import Screen from '@/components/Screen';
 import SubmitButton from '@/components/SubmitButton';
-import {loginInput} from '@/domain/inputs/accounts';
+import {loginInput, TOKEN_IDLE_DAYS} from '@/domain/inputs/accounts';
 import {setPreferences} from '@/stores/preferences';
-import {logIn} from '@/stores/session';
+import {useSession} from '@/stores/session';
+import {logIn} from '@/stores/signIn';
 import AddressField from './AddressField';
+import EmailField from './EmailField';
+import ResetSheet from './ResetSheet';
 import {useAccountForm} from './useAccountForm';
 
-const SignIn = ({navigation}) => {
+const SignIn = ({navigation, route}) => {
     const {t, i18n} = useTranslation();
-    const form = useAccountForm({
-        schemaOf: () => loginInput,
-        onSubmit: (input) => logIn(input, t('account.whichAcademy')),
-    });
+    const departure = useSession((state) => state.departure);
+    const [isResetting, setIsResetting] = useState(false);
+    const form = useAccountForm({schemaOf: () => loginInput, onSubmit: logIn});
     const otherLanguage = i18n.language === 'ko' ? 'en' : 'ko';
     const openSignUp = (mode) =>
         navigation.navigate('SignUp', {
@@ -39,10 +45,17 @@ const SignIn = ({navigation}) => {
                 />
             }
         >
-            <AppText variant="heading" tone="accent">
-                {t('account.tagline')}
-            </AppText>
-            <FormField form={form} name="email" kind="email" label={t('common.email')} />
+            <Row gap="card">
+                <Logo />
+                <Column fills>
+                    <AppText variant="heading">{t('account.tagline')}</AppText>
+                </Column>
+            </Row>
+            {Boolean(departure) && (
+                <Notice tone="warning" message={t(`account.signedOut.${departure}`, {days: TOKEN_IDLE_DAYS})} />
+            )}
+            {Boolean(route.params?.taskId) && <Notice message={t('account.taskAhead')} />}
+            <EmailField form={form} />
             <FormField
                 form={form}
                 name="password"
@@ -51,7 +64,10 @@ const SignIn = ({navigation}) => {
                 onSubmitEditing={form.submit}
             />
             <AddressField form={form} />
-            <SubmitButton form={form} label={t('account.signIn')} />
+            <Column gap="tiny">
+                <SubmitButton form={form} label={t('account.signIn')} />
+                <Button variant="plain" label={t('account.forgot')} onPress={() => setIsResetting(true)} />
+            </Column>
             <Column gap="small">
                 <AppText variant="label">{t('account.newHere')}</AppText>
                 <FieldPair>
@@ -59,13 +75,17 @@ const SignIn = ({navigation}) => {
                     <Button variant="secondary" label={t('account.join')} onPress={() => openSignUp('join')} />
                 </FieldPair>
             </Column>
-            <AppText variant="small" tone="muted">
-                {t('account.forgot')}
-            </AppText>
+            {isResetting && (
+                <ResetSheet
+                    email={form.getValues('email')}
+                    address={form.getValues('address')}
+                    onClose={() => setIsResetting(false)}
+                />
+            )}
         </Screen>
     );
 };
 
-SignIn.propTypes = {navigation: PropTypes.object.isRequired};
+SignIn.propTypes = {navigation: PropTypes.object.isRequired, route: PropTypes.object.isRequired};
 
 export default SignIn;

@@ -6,9 +6,11 @@ import Screen from '@/components/Screen';
 import Segmented from '@/components/Segmented';
 import SubmitButton from '@/components/SubmitButton';
 import {joinInput, signupInput} from '@/domain/inputs/accounts';
-import {LIMITS} from '@/domain/limits';
-import {join, signUp} from '@/stores/session';
+import {join, signUp} from '@/stores/signIn';
 import AddressField from './AddressField';
+import CodeField from './CodeField';
+import EmailField from './EmailField';
+import NewPasswordField from './NewPasswordField';
 import {useAccountForm} from './useAccountForm';
 
 const SignUp = ({route}) => {
@@ -33,27 +35,24 @@ const SignUp = ({route}) => {
                 options={modes}
             />
             {mode === 'join' ? (
-                <FormField
-                    key="code"
-                    form={form}
-                    name="code"
-                    kind="code"
-                    label={t('account.code')}
-                    hint={t('account.codeHint')}
-                />
+                <CodeField form={form} hint={t('account.codeHintForNew')} />
             ) : (
-                <FormField key="academyName" form={form} name="academyName" label={t('account.academyName')} />
+                <FormField
+                    form={form}
+                    name="academyName"
+                    label={t('account.academyName')}
+                    placeholder={t('account.examples.academy')}
+                />
             )}
-            <FormField form={form} name="displayName" autoComplete="name" label={t('account.yourName')} />
-            <FormField form={form} name="email" kind="email" label={t('common.email')} />
             <FormField
                 form={form}
-                name="password"
-                kind="newPassword"
-                label={t('account.password')}
-                hint={t('account.passwordHint', {min: LIMITS.passwordMin})}
-                onSubmitEditing={form.submit}
+                name="displayName"
+                autoComplete="name"
+                label={t('account.yourName')}
+                placeholder={t('account.examples.name')}
             />
+            <EmailField form={form} />
+            <NewPasswordField form={form} name="password" label={t('account.password')} />
             <AddressField form={form} />
         </Screen>
     );

@@ -1,11 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import IconButton from '@/components/IconButton';
-import {useUnreadCount} from '@/stores/notifications';
+import {useNotifications, useUnreadCount} from '@/stores/notifications';
 
 const AlertBell = () => {
     const {t} = useTranslation();
     const navigation = useNavigation();
+    // Fetched ahead, so that the list opens without a connection.
+    useNotifications();
     return (
         <IconButton
             icon="notifications-outline"

@@ -1,47 +1,40 @@
 import PropTypes from 'prop-types';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppText from '@/components/AppText';
-import Badge from '@/components/Badge';
 import Button from '@/components/Button';
-import Card from '@/components/Card';
 import EmptyState from '@/components/EmptyState';
 import PagedList from '@/components/PagedList';
-import Row from '@/components/Row';
 import Screen from '@/components/Screen';
-import {formatInstant} from '@/helpers/format';
+import {LIMITS} from '@/domain/limits';
 import {useAction} from '@/helpers/useAction';
-import {useToday} from '@/stores/clock';
-import {markNotificationsRead, useNotifications} from '@/stores/notifications';
-import {describeAlert, openAlert} from './alerts';
+import {readAlerts, readAllAlerts, useNotifications, useUnreadCount} from '@/stores/notifications';
+import AlertRow from './AlertRow';
+import {screenOf} from './alerts';
+
+const renderAlert = (alert) => <AlertRow alert={alert} />;
 
 const Notifications = ({navigation}) => {
     const {t} = useTranslation();
-    const today = useToday();
     const alerts = useNotifications();
-    const [readAll, isBusy] = useAction(() => markNotificationsRead());
+    const unread = useUnreadCount();
+    const [readAll, isBusy] = useAction(readAllAlerts);
 
-    const renderAlert = (alert) => {
-        const {title, message} = describeAlert(alert);
-        return (
-            <Card stripe={alert.readAt ? undefined : 'accent'} onPress={() => openAlert(navigation, alert)}>
-                <Row wraps isSpread>
-                    <AppText variant="strong">{title}</AppText>
-                    {!alert.readAt && <Badge tone="accent" label={t('alerts.unread')} />}
-                </Row>
-                {Boolean(message) && <AppText numberOfLines={2}>{message}</AppText>}
-                <AppText variant="small" tone="muted">
-                    {formatInstant(alert.createdAt, today)}
-                </AppText>
-            </Card>
-        );
-    };
+    // An alert with no subject to open has said all that it has once this list was seen.
+    useEffect(
+        () =>
+            navigation.addListener('beforeRemove', () => {
+                const seen = alerts.data?.filter((alert) => !alert.readAt && !screenOf(alert)) ?? [];
+                if (seen.length) readAlerts({ids: seen.slice(0, LIMITS.pageSize).map(({id}) => id)});
+            }),
+        [navigation, alerts.data],
+    );
 
     return (
         <Screen
             title={t('alerts.title')}
             isScrolling={false}
             actions={
-                alerts.data?.some((alert) => !alert.readAt) && (
+                unread > 0 && (
                     <Button variant="plain" isCompact label={t('alerts.readAll')} isBusy={isBusy} onPress={readAll} />
                 )
             }

@@ -1,17 +1,33 @@
-import i18n from '@/locales';
-import {showFailure} from '@/stores/feedback';
-import {markNotificationsRead} from '@/stores/notifications';
+import {describeAlert} from '@/helpers/describeAlert';
+import {showBanner} from '@/stores/feedback';
+import {isInView, readAlerts} from '@/stores/notifications';
 
-export const describeAlert = ({type, title, count}) => ({
-    title: i18n.t(`alerts.${type.replace(':', '.')}`, {count: count ?? undefined}),
-    message: title ?? undefined,
-});
+/** What they speak of is no longer there for their reader. */
+const WITHOUT_SUBJECT = ['task:deleted', 'task:given_away', 'contract:withdrawn'];
 
-export const openHome = (navigation) => navigation.navigate('Tabs', {screen: 'Home'}, {pop: true});
+const SCREENS = {
+    member: (membershipId) => ['InstructorDetail', {membershipId}],
+    contract: (contractId) => (contractId ? ['ContractDetail', {contractId}] : ['Contracts']),
+    statement: () => ['Statements'],
+    parent: (contactId) => ['Conversation', {contactId}],
+    message: (contactId) => ['Conversation', {contactId}],
+};
 
+/** The screen of an alert's own subject, as `[name, params]`, if it has one. */
+export const screenOf = ({type = '', taskId, subjectId}) => {
+    if (WITHOUT_SUBJECT.includes(type)) return undefined;
+    return taskId ? ['TaskDetail', {taskId}] : SCREENS[type.split(':')[0]]?.(subjectId);
+};
+
+/** Also for a reminder, which has at most a `taskId`. */
 export const openAlert = (navigation, alert) => {
-    if (!alert.readAt) markNotificationsRead([alert.id]).catch(showFailure);
-    if (alert.taskId) navigation.navigate('TaskDetail', {taskId: alert.taskId});
-    else if (alert.type === 'contract:sent') navigation.navigate('Contracts');
-    else openHome(navigation);
+    if (alert.id && !alert.readAt) readAlerts({ids: [alert.id]});
+    navigation.navigate(...(screenOf(alert) ?? ['Tabs', {screen: 'Home'}, {pop: true}]));
+};
+
+/** The screen of its subject shows the change itself. */
+export const announceAlert = (navigation, alert) => {
+    if (isInView(alert) && screenOf(alert)) return;
+    const {title, message} = describeAlert(alert);
+    showBanner({tone: 'accent', title, message, onPress: () => openAlert(navigation, alert)});
 };

@@ -8,7 +8,8 @@ import Section from '@/components/Section';
 import {academyInput} from '@/domain/inputs/accounts';
 import {useAction} from '@/helpers/useAction';
 import {confirm} from '@/stores/feedback';
-import {renameAcademy, renewAcademyCode, useAccount} from '@/stores/session';
+import {renewAcademyCode, updateAcademy, useAccount} from '@/stores/session';
+import FallbackSwitch from '../alerts/FallbackSwitch';
 import ChannelStatus from '../parents/ChannelStatus';
 import NameForm from './NameForm';
 
@@ -28,8 +29,9 @@ const AcademySettings = () => {
                 label={t('account.academyName')}
                 record={academy}
                 schema={academyInput}
-                onSubmit={renameAcademy}
+                onSubmit={updateAcademy}
             />
+            <FallbackSwitch />
             <Section title={t('more.academyCode')}>
                 <AppText variant="small" tone="muted">
                     {t('more.academyCodeNote')}

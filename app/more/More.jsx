@@ -12,11 +12,11 @@ import Segmented from '@/components/Segmented';
 import SettingRow from '@/components/SettingRow';
 import {MenuContext} from '@/context/menu';
 import {useColors} from '@/context/theme';
-import {confirm} from '@/stores/feedback';
-import {countUnsent, useUnsentReports} from '@/stores/outbox';
+import {useUnsentReports} from '@/stores/outbox';
 import {setPreferences, usePreferences} from '@/stores/preferences';
 import {signOut, useAccount} from '@/stores/session';
 import PolishSwitch from '../postings/PolishSwitch';
+import {confirmLeaving} from './confirmLeaving';
 
 const More = ({navigation}) => {
     const {t} = useTranslation();
@@ -28,16 +28,7 @@ const More = ({navigation}) => {
     const languages = ['device', 'ko', 'en'].map((value) => ({value, label: t(`more.languages.${value}`)}));
 
     const handleSignOut = async () => {
-        const count = countUnsent();
-        if (
-            !count ||
-            (await confirm({
-                title: t('more.unsentTitle', {count}),
-                message: t('more.unsentNote'),
-                label: t('more.signOut'),
-            }))
-        )
-            await signOut();
+        if (await confirmLeaving({message: t('more.unsentNote'), label: t('more.signOut')})) await signOut();
     };
 
     return (
@@ -90,7 +81,7 @@ const More = ({navigation}) => {
                 </Column>
             </Section>
             {membership.role === 'director' && <PolishSwitch />}
-            <SettingRow icon="log-out-outline" tone="error" label={t('more.signOut')} onPress={handleSignOut} />
+            <SettingRow icon="log-out-outline" label={t('more.signOut')} onPress={handleSignOut} />
         </Screen>
     );
 };

@@ -5,10 +5,10 @@ import Notice from '@/components/Notice';
 import Screen from '@/components/Screen';
 import SubmitButton from '@/components/SubmitButton';
 import {passwordInput} from '@/domain/inputs/accounts';
-import {LIMITS} from '@/domain/limits';
 import {useAppForm} from '@/helpers/useAppForm';
 import {showBanner} from '@/stores/feedback';
 import {changePassword} from '@/stores/session';
+import NewPasswordField from '../account/NewPasswordField';
 
 const Password = ({navigation}) => {
     const {t} = useTranslation();
@@ -25,13 +25,7 @@ const Password = ({navigation}) => {
     return (
         <Screen title={t('more.password')} footer={<SubmitButton form={form} />}>
             <FormField form={form} name="currentPassword" kind="password" label={t('more.currentPassword')} />
-            <FormField
-                form={form}
-                name="newPassword"
-                kind="newPassword"
-                label={t('more.newPassword')}
-                hint={t('account.passwordHint', {min: LIMITS.passwordMin})}
-            />
+            <NewPasswordField form={form} name="newPassword" label={t('more.newPassword')} />
             <Notice message={t('more.passwordNote')} />
         </Screen>
     );

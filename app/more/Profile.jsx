@@ -1,11 +1,12 @@
 import PropTypes from 'prop-types';
 import {useTranslation} from 'react-i18next';
-import AppText from '@/components/AppText';
-import Labelled from '@/components/Labelled';
+import Loaded from '@/components/Loaded';
 import Screen from '@/components/Screen';
 import SettingRow from '@/components/SettingRow';
 import {profileInput} from '@/domain/inputs/accounts';
+import {useMember} from '@/stores/members';
 import {updateProfile, useAccount} from '@/stores/session';
+import MemberFacts from '../roster/MemberFacts';
 import OwnPay from '../roster/OwnPay';
 import NameForm from './NameForm';
 
@@ -14,9 +15,6 @@ const Profile = ({navigation}) => {
     const {user, membership} = useAccount();
     return (
         <Screen title={t('more.profile')}>
-            <Labelled label={t('common.email')}>
-                <AppText selectable>{user.email}</AppText>
-            </Labelled>
             <NameForm
                 name="displayName"
                 label={t('account.yourName')}
@@ -24,6 +22,7 @@ const Profile = ({navigation}) => {
                 schema={profileInput}
                 onSubmit={updateProfile}
             />
+            <Loaded query={useMember(membership.id)}>{(member) => <MemberFacts member={member} />}</Loaded>
             {membership.role === 'instructor' && <OwnPay membershipId={membership.id} />}
             <SettingRow icon="key-outline" label={t('more.password')} onPress={() => navigation.navigate('Password')} />
         </Screen>

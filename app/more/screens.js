@@ -1,4 +1,5 @@
 import {DIRECTOR, EVER_STAFF, STAFF} from '../roles';
+import Academies from './Academies';
 import AcademySettings from './AcademySettings';
 import More from './More';
 import Password from './Password';
@@ -18,6 +19,13 @@ export default [
         component: Profile,
         roles: STAFF,
         menu: {icon: 'person-outline', label: 'more.profile'},
+    },
+    {
+        name: 'Academies',
+        path: 'academies',
+        component: Academies,
+        roles: [...EVER_STAFF, 'waiting'],
+        menu: {icon: 'swap-horizontal-outline', label: 'more.academies.title'},
     },
     {
         name: 'Password',

@@ -1,21 +1,18 @@
 import PropTypes from 'prop-types';
 import {useTranslation} from 'react-i18next';
-import Card from '@/components/Card';
-import Fact from '@/components/Fact';
 import FieldPair from '@/components/FieldPair';
 import LoadingScreen from '@/components/LoadingScreen';
 import Notice from '@/components/Notice';
 import Screen from '@/components/Screen';
 import Section from '@/components/Section';
-import {formatPhone} from '@/domain/inputs/phone';
-import {dateOf} from '@/domain/time';
-import {formatDate} from '@/helpers/format';
 import {useMember} from '@/stores/members';
+import {useReadAlerts} from '@/stores/notifications';
 import MemberContracts from '../contracts/MemberContracts';
-import HandoverNotice from '../rules/HandoverNotice';
+import MemberDuties from '../rules/MemberDuties';
 import RecentRecords from '../work/RecentRecords';
 import AdmitButton from './AdmitButton';
 import MemberBadge, {standingOf} from './MemberBadge';
+import MemberFacts from './MemberFacts';
 import MemberPay from './MemberPay';
 import MemberTasks from './MemberTasks';
 import OpenInvite from './OpenInvite';
@@ -24,22 +21,17 @@ import RemoveButton from './RemoveButton';
 const InstructorDetail = ({route}) => {
     const {t} = useTranslation();
     const query = useMember(route.params.membershipId);
+    useReadAlerts(route.params.membershipId);
 
     const draw = (member) => {
-        const {id, userId, email, phone, joinedAt} = member;
+        const {id, userId, joinedAt} = member;
         const standing = standingOf(member);
-        const facts = [
-            [t('common.name'), member.displayName],
-            [t('common.email'), email],
-            [t('common.phone'), phone && formatPhone(phone)],
-            [t('roster.joined'), joinedAt && formatDate(dateOf(joinedAt), 'fullDate')],
-        ].filter(([, value]) => value);
 
         // A removal is made at the page's end, and its handover is offered at the top.
         return (
             <Screen
                 topKey={standing}
-                title={member.displayName}
+                title={member.label}
                 footer={
                     standing === 'waiting' && (
                         <FieldPair leastWidth={120}>
@@ -49,14 +41,10 @@ const InstructorDetail = ({route}) => {
                     )
                 }
             >
-                <HandoverNotice membershipId={id} />
+                <MemberDuties member={member} />
                 {standing === 'waiting' && <Notice tone="warning" message={t('roster.waitingNote')} />}
                 <Section title={t('roster.profile')} action={<MemberBadge member={member} />}>
-                    <Card>
-                        {facts.map(([label, value]) => (
-                            <Fact key={label} label={label} value={value} />
-                        ))}
-                    </Card>
+                    <MemberFacts member={member} />
                 </Section>
                 {standing === 'invited' && <OpenInvite member={member} />}
                 <MemberPay member={member} />

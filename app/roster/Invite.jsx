@@ -12,10 +12,13 @@ import {inviteInput} from '@/domain/inputs/accounts';
 import {useAppForm} from '@/helpers/useAppForm';
 import {useLeaveGuard} from '@/helpers/useLeaveGuard';
 import {inviteMember} from '@/stores/members';
-import InviteDeliveries from '../parents/InviteDeliveries';
+import {useChannelsSetUp} from '@/stores/session';
+import EmailField from '../account/EmailField';
+import InviteDeliveries from './InviteDeliveries';
 
 const Invite = ({navigation}) => {
     const {t, i18n} = useTranslation();
+    const channels = useChannelsSetUp();
     const [invite, setInvite] = useState(null);
     const handleDone = (result) => {
         setInvite(result);
@@ -42,16 +45,16 @@ const Invite = ({navigation}) => {
     }
     return (
         <Screen title={t('roster.invite')} footer={<SubmitButton form={form} label={t('roster.sendCode')} />}>
-            <FormField form={form} name="name" label={t('common.name')} />
-            <FormField form={form} name="phone" kind="phone" label={t('common.phone')} />
+            <FormField form={form} name="name" label={t('common.name')} placeholder={t('account.examples.name')} />
             <FormField
                 form={form}
-                name="email"
-                kind="email"
-                autoComplete="off"
-                label={t('common.email')}
-                hint={t('channels.inviteHint')}
+                name="phone"
+                kind="phone"
+                label={t('common.phone')}
+                placeholder={t('roster.phoneExample')}
             />
+            <EmailField form={form} autoComplete="off" />
+            <Notice message={t(`roster.sentBy.${channels.length > 1 ? 'both' : (channels[0] ?? 'none')}`)} />
         </Screen>
     );
 };

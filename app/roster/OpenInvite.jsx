@@ -11,7 +11,7 @@ import {useAction} from '@/helpers/useAction';
 import {useToday} from '@/stores/clock';
 import {confirm} from '@/stores/feedback';
 import {renewInvite} from '@/stores/members';
-import InviteDeliveries from '../parents/InviteDeliveries';
+import InviteDeliveries from './InviteDeliveries';
 import {useIsExpired} from './MemberBadge';
 
 const OpenInvite = ({member}) => {

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import Button from '@/components/Button';
 import {useAction} from '@/helpers/useAction';
 import {confirm} from '@/stores/feedback';
-import {removeMember} from '@/stores/members';
+import {fetchCommitments, removeMember} from '@/stores/members';
 import {standingOf} from './MemberBadge';
 
 const VERBS = {active: 'remove', waiting: 'decline', invited: 'withdraw'};
@@ -15,9 +15,24 @@ const RemoveButton = ({member}) => {
     const navigation = useNavigation();
     const verb = VERBS[standingOf(member)];
     const label = t(`roster.${verb}`);
+    const listEffects = async () => {
+        const {events, shifts, isClockedIn} = await fetchCommitments(member.id);
+        const effects = [
+            t('roster.effects.tasks'),
+            events > 0 && t('roster.effects.events', {count: events}),
+            shifts > 0 && t('roster.effects.shifts', {count: shifts}),
+            isClockedIn && t('roster.effects.clock'),
+            t('roster.effects.history'),
+        ];
+        return effects
+            .filter(Boolean)
+            .map((effect) => `• ${effect}`)
+            .join('\n');
+    };
     const [remove, isBusy] = useAction(async (submission) => {
-        const title = t(`roster.${verb}Title`, {name: member.displayName});
-        if (!(await confirm({title, message: t(`roster.${verb}Note`), label}))) return;
+        const title = t(`roster.${verb}Title`, {name: member.label});
+        const message = verb === 'remove' ? await listEffects() : t(`roster.${verb}Note`);
+        if (!(await confirm({title, message, label}))) return;
         await removeMember(member.id, submission);
         if (verb !== 'remove' && navigation.isFocused()) navigation.goBack();
     });

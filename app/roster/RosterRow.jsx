@@ -15,7 +15,7 @@ import MemberBadge, {standingOf} from './MemberBadge';
 const RosterRow = ({member}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
-    const name = member.displayName;
+    const name = member.label;
     return (
         <Card role="group" aria-label={name} style={styles.card}>
             <Tap

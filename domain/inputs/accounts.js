@@ -54,3 +54,5 @@ export const serverAddress = () =>
             const [, scheme, host, port] = ADDRESS.exec(value);
             return `${scheme ?? (LOCAL_HOST.test(host) ? 'http' : 'https')}://${host}${port ? `:${port}` : ''}`.toLowerCase();
         });
+
+export const isLoopback = (address) => /^(localhost|\[::1\]|127(\.\d+){3})$/i.test(ADDRESS.exec(address)?.[2]);

@@ -5,7 +5,22 @@ export default {
         sendCode: 'Invite',
         admit: 'Admit',
         codeReady: '{{name}} joins with this code. It works once, for 14 days.',
-        shareText: 'Join {{academy}} on Academy Staff with the code {{code}}: {{link}}',
+        shareText: 'Join {{academy}} on Academy Staff with the code {{code}}',
+        sentBy: {
+            both: 'The code is sent to this phone and e-mail. You can also copy or share it.',
+            sms: 'The code is sent to this phone by SMS, and not by e-mail. You can also copy or share it.',
+            email: 'The code is sent to this e-mail, and not by SMS. You can also copy or share it.',
+            none: 'You get a code to copy or share. Nothing is sent, since this academy has no SMS or e-mail set up.',
+        },
+        byHand: 'The code was not sent. Copy or share it.',
+        sendAgain: 'Send a new code',
+        sameTitle: 'Is {{name}} someone you invited?',
+        sameNote: 'Choose their invite, and its pay, phone number and bank account become theirs.',
+        admitAsNew: 'No, admit as someone new',
+        phoneExample: 'e.g. 010-1234-5678',
+        noPhone: 'Not set',
+        changePhone: 'Change phone number',
+        phoneOfInvite: 'If the code went to a wrong number, make a new code afterwards.',
         status: {
             active: 'Active',
             invited: 'Invited',
@@ -23,8 +38,16 @@ export default {
         withdrawNote: 'Its code stops working.',
         remove: 'Remove instructor',
         removeTitle: 'Remove {{name}}?',
-        removeNote:
-            'Their history is kept, their open tasks are flagged for reassignment, and their recurring tasks pause. They can still read their own contracts, work records and pay statements.',
+        effects: {
+            tasks: 'Their open tasks are flagged for reassignment, and their recurring tasks pause.',
+            events_one: 'They are still on {{count}} coming class or event. Hand it over next.',
+            events_other: 'They are still on {{count}} coming classes and events. Hand these over next.',
+            shifts_one: 'Their weekly shift is deleted.',
+            shifts_other: 'Their {{count}} weekly shifts are deleted.',
+            clock: 'They are clocked in. That record ends now, and waits for your approval.',
+            history:
+                'Their history is kept, and they can still read their own contracts, work records and pay statements.',
+        },
         removedNote:
             'To bring them back with their history, send a new invite and have them join with the same e-mail.',
         code: 'Invite code',

@@ -4,11 +4,12 @@ import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import Card from '@/components/Card';
 import Loaded from '@/components/Loaded';
+import Notice from '@/components/Notice';
 import {useAction} from '@/helpers/useAction';
 import {renewInvite} from '@/stores/members';
 import {useInviteDeliveries} from '@/stores/parents';
-import DeliveryBadge from './DeliveryBadge';
-import StatusLine from './StatusLine';
+import DeliveryBadge from '../parents/DeliveryBadge';
+import StatusLine from '../parents/StatusLine';
 
 /** What became of sending an invite's code. With `onRenewed`, it offers to send a new one. */
 const InviteDeliveries = ({membershipId, onRenewed}) => {
@@ -17,8 +18,8 @@ const InviteDeliveries = ({membershipId, onRenewed}) => {
     const [renew, isRenewing] = useAction(async (submission) => onRenewed(await renewInvite(membershipId, submission)));
 
     const draw = (deliveries) => {
+        if (!deliveries.length) return <Notice message={t('roster.byHand')} />;
         const isAllFailed = deliveries.every(({status}) => status === 'failed');
-        const mayWorkNextTime = deliveries.some(({failure}) => !failure?.endsWith('not_set_up'));
         return (
             <Card>
                 {deliveries.map(({id, channel, status, failure}) => (
@@ -26,12 +27,12 @@ const InviteDeliveries = ({membershipId, onRenewed}) => {
                         <DeliveryBadge status={status} />
                     </StatusLine>
                 ))}
-                {isAllFailed && <AppText variant="small">{t('channels.inviteByHand')}</AppText>}
-                {onRenewed && isAllFailed && mayWorkNextTime && (
+                {isAllFailed && <AppText variant="small">{t('roster.byHand')}</AppText>}
+                {onRenewed && isAllFailed && (
                     <Button
                         variant="plain"
                         isCompact
-                        label={t('channels.inviteAgain')}
+                        label={t('roster.sendAgain')}
                         isBusy={isRenewing}
                         onPress={renew}
                     />
@@ -40,7 +41,7 @@ const InviteDeliveries = ({membershipId, onRenewed}) => {
         );
     };
 
-    return <Loaded query={query}>{(deliveries) => deliveries.length > 0 && draw(deliveries)}</Loaded>;
+    return <Loaded query={query}>{draw}</Loaded>;
 };
 
 InviteDeliveries.propTypes = {membershipId: PropTypes.string.isRequired, onRenewed: PropTypes.func};
