@@ -48,15 +48,22 @@ test('should keep an instructor’s pay and account, show them their own, and re
     await expect(group(page, 'Teacher Lee')).toContainText('Inactive');
 });
 
-test('should admit with one tap, and renew and withdraw an invite', async ({backend, academy, open}) => {
+test('should admit someone as the person of their invite, and renew and withdraw an invite', async ({
+    backend,
+    academy,
+    open,
+}) => {
     const {director} = academy;
     await joinWithCode(backend.url, director.academy.inviteCode, {displayName: 'Teacher Choi'});
     const {code} = await director.post('/invites', {name: 'Teacher Jung'});
+    await director.post('/invites', {name: 'Ms Choi', phone: '01055556666'});
     const page = await open(director, {path: 'roster'});
     await expect(group(page, 'Teacher Choi')).toContainText('Waiting');
     await expectAccessible(page);
     await button(page, 'Admit Teacher Choi').click();
+    await button(dialog(page), 'Ms Choi · 010-5555-6666').click();
     await expect(group(page, 'Teacher Choi')).toContainText('Active');
+    await expect(group(page, 'Ms Choi')).toHaveCount(0);
 
     await openMember(page, 'Teacher Jung');
     await expect(region(page, 'Invite code')).toContainText(code);

@@ -15,9 +15,9 @@ const AcademyRow = ({academy}) => {
     const {t} = useTranslation();
     const {id, name, role, status, unread} = academy;
     const isOpen = useAccount().academy.id === id;
-    const label = t('more.academies.switch');
     const [change, isBusy] = useAction(async () => {
-        if (await confirmLeaving({message: t('more.academies.unsentNote'), label})) await switchAcademy(id);
+        if (await confirmLeaving({message: t('more.academies.unsentNote'), label: t('more.academies.switchAnyway')}))
+            await switchAcademy(id);
     });
     const facts = [
         status === 'active' ? t(`common.${role}`) : t(`more.academies.${status}`),
@@ -39,7 +39,7 @@ const AcademyRow = ({academy}) => {
                     <Button
                         isCompact
                         variant="secondary"
-                        label={label}
+                        label={t('more.academies.switch')}
                         spokenLabel={t('more.academies.switchTo', {name})}
                         isBusy={isBusy}
                         onPress={change}

@@ -47,6 +47,7 @@ export default {
             title: 'Switch or join an academy',
             open: 'Open now',
             switch: 'Switch',
+            switchAnyway: 'Switch anyway',
             switchTo: 'Switch to {{name}}',
             invited: 'Waiting to be admitted',
             inactive: 'Not on the staff',

@@ -9,6 +9,7 @@ export default {
             arrived: 'New task',
             assigned: '{{who}} gave you a task',
             changed: '{{who}} changed your task',
+            moved: '{{who}} moved a deadline',
             given_away: '{{who}} gave your task to someone else',
             deleted: '{{who}} deleted your task',
             reported: '{{who}} reported completion',
@@ -29,7 +30,7 @@ export default {
         statement: {ready: 'Your pay statement for {{month}} is ready'},
         parent: {replied: 'A parent replied'},
         message: {failed: 'Your message to a parent was not sent'},
-        newDeadline: 'Now due {{due}}',
+        due: 'Due {{due}}',
         paySet: {
             hourly: 'Their pay is set to {{amount}} an hour from {{month}}.',
             monthly: 'Their pay is set to {{amount}} a month from {{month}}.',

@@ -45,6 +45,7 @@ export default {
             title: '학원 전환·참여',
             open: '사용 중',
             switch: '전환',
+            switchAnyway: '그래도 전환',
             switchTo: '{{name}} 전환',
             invited: '승인 대기',
             inactive: '소속 아님',

@@ -10,6 +10,7 @@ export default {
             arrived: '새 업무가 도착했습니다',
             assigned: '{{who}}이 새 업무를 보냈습니다',
             changed: '{{who}}이 업무를 수정했습니다',
+            moved: '{{who}}이 기한을 바꿨습니다',
             given_away: '{{who}}이 업무 담당을 다른 선생님으로 바꿨습니다',
             deleted: '{{who}}이 업무를 삭제했습니다',
             reported: '{{who}}이 완료 보고를 올렸습니다',
@@ -28,7 +29,7 @@ export default {
         statement: {ready: '{{month}} 급여 명세서가 나왔습니다'},
         parent: {replied: '학부모님이 답장을 보냈습니다'},
         message: {failed: '학부모님께 메시지를 보내지 못했습니다'},
-        newDeadline: '바뀐 기한: {{due}}',
+        due: '{{due}}까지',
         paySet: {
             hourly: '{{month}}부터 시급 {{amount}}이 적용됩니다.',
             monthly: '{{month}}부터 월급 {{amount}}이 적용됩니다.',

@@ -2,10 +2,12 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {serverNow} from '@/stores/clock';
 import {setOnline} from '@/stores/connection';
+import {queueComplete} from '@/stores/outbox';
 import {refresh} from '@/stores/queries';
 import {signOut} from '@/stores/session';
-import {seoul, setRule} from '@/testing/academy';
+import {assignTask, seoul, seoulIso, setRule} from '@/testing/academy';
 import {goTo, launch, press, setUpApp} from '@/testing/jest/app';
+import {interceptRequests, restoreRequests} from '@/testing/jest/network';
 import {phone} from '@/testing/jest/notifications';
 
 const world = setUpApp();
@@ -14,6 +16,7 @@ const UNDECIDED = {granted: false, canAskAgain: true};
 const REFUSED = {granted: false, canAskAgain: false};
 
 beforeEach(phone.reset);
+afterEach(restoreRequests);
 
 const pendingDates = () => [...phone.pending.keys()].map((id) => id.slice(-10)).sort();
 const expectPending = (count) => waitFor(() => expect(phone.pending.size).toBe(count));
@@ -127,20 +130,56 @@ it('should say when the phone refuses a reminder, and try again', async () => {
     await expectPending(60);
 });
 
-it('should stay silent in the foreground unless the app is offline', async () => {
+it('should ring in the foreground for a deadline, and for an arrival only when the app is offline', async () => {
     await launchWithRule();
     await expectPending(60);
-    expect(await phone.handler.handleNotification()).toMatchObject({shouldShowBanner: false, shouldPlaySound: false});
+    const [arrival, deadline] = phone.pending.values();
+    const rings = async (request) => (await phone.handler.handleNotification({request})).shouldPlaySound;
+    expect([await rings(arrival), await rings(deadline)]).toEqual([false, true]);
 
     act(() => setOnline(false));
-    expect(await phone.handler.handleNotification()).toMatchObject({shouldShowBanner: true, shouldPlaySound: true});
+    expect(await rings(arrival)).toBe(true);
 });
 
-it('should open Home when a reminder is tapped', async () => {
-    await launch(world.instructor);
+const ringAndTap = (id) => {
+    phone.ring(id);
+    act(() => phone.tap(id));
+};
+
+it('should open Home when a recurring task’s reminder is tapped', async () => {
+    await launchWithRule();
+    await expectPending(60);
     await goTo('Profile');
     await screen.findByLabelText('Your name');
-    act(() => phone.tapListeners.forEach((listener) => listener({})));
+    ringAndTap([...phone.pending.keys()][0]);
     expect(await screen.findByRole('tab', {name: 'Home', selected: true})).toBeOnTheScreen();
     expect(screen.queryByLabelText('Your name')).not.toBeOnTheScreen();
+});
+
+it('should ring an hour before a deadline, follow it out of the night, and open its task', async () => {
+    const {director, instructor} = world;
+    const task = await assignTask(director, instructor, {description: 'Both rooms'});
+    await launch(instructor);
+    await goTo('Reminders');
+    await screen.findByText('21:00');
+    await expectPending(1);
+    await director.patch(`/tasks/${task.id}`, {dueAt: seoulIso('2027-03-02 07:00')});
+    await expectPending(0);
+    await director.patch(`/tasks/${task.id}`, {dueAt: seoulIso('2027-03-02 15:00')});
+    await expectPending(1);
+
+    ringAndTap(`due ${task.id}`);
+    expect(phone.rung).toMatchObject([{title: task.title, body: 'Due soon: Today 15:00'}]);
+    expect(await screen.findByText('Both rooms')).toBeOnTheScreen();
+});
+
+it('should drop the deadline of a task that is finished offline, and keep one that still needs its report', async () => {
+    const {director, instructor} = world;
+    const checked = await assignTask(director, instructor, {needs: 'check'});
+    const toReport = await assignTask(director, instructor);
+    await launch(instructor);
+    await expectPending(2);
+    interceptRequests(() => 'droppedRequest');
+    act(() => [checked, toReport].forEach((task) => queueComplete(task)));
+    await waitFor(() => expect([...phone.pending.keys()]).toEqual([`due ${toReport.id}`]));
 });

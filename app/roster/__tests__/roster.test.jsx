@@ -1,8 +1,10 @@
 import {fireEvent, screen, waitFor, within} from '@testing-library/react-native';
-import {assignTask, joinWithCode} from '@/testing/academy';
+import {Share} from 'react-native';
+import {assignTask, hire, joinWithCode} from '@/testing/academy';
 import {draftContract} from '@/testing/contracts';
 import {goTo, launch, press, setUpApp, type} from '@/testing/jest/app';
 import {interceptRequests, restoreRequests} from '@/testing/jest/network';
+import {addEvent, between} from '@/testing/schedule';
 
 const world = setUpApp();
 
@@ -156,4 +158,51 @@ it('should renew an expired invite, and withdraw it', async () => {
     await press('Withdraw invite');
     await waitFor(() => expect(screen.queryAllByText('Teacher Choi').length).toBe(0));
     await expect(joinWithCode(backend.url, inviteCode)).rejects.toThrow('unknown_code');
+});
+
+it('should admit someone as the person of their invite, and correct their number', async () => {
+    const {director} = world;
+    await director.post('/invites', {name: 'Teacher Jung'});
+    await director.post('/invites', {name: 'Teacher Choi', phone: '01055556666'});
+    const applicant = await askToJoin('Teacher Choi');
+    await launch(director);
+    await goTo('InstructorDetail', {membershipId: applicant.membership.id});
+    await press('Admit');
+    await press('Teacher Choi · 010-5555-6666');
+    await screen.findByText('010-5555-6666');
+
+    await press('Change phone number');
+    await type('Phone', '010 5555 7777');
+    await press('Save');
+    expect(await screen.findByText('010-5555-7777')).toBeOnTheScreen();
+    expect((await director.all('/members')).filter(({displayName}) => displayName === 'Teacher Choi')).toHaveLength(1);
+});
+
+it('should tell namesakes apart, and name what a removal touches', async () => {
+    const {director, instructor} = world;
+    const namesake = await hire(director, 'Teacher Lee');
+    await director.patch(pathOf(instructor), {phone: '01055551111'});
+    await director.patch(pathOf(namesake), {phone: '01055552222'});
+    await addEvent(director, {instructorIds: [namesake.id], ...between('2027-04-01 16:00', '2027-04-01 17:00')});
+    await director.post('/shifts', {membershipId: namesake.membership.id, weekday: 1, start: '14:00', end: '19:00'});
+    await namesake.post('/work-records/clock-in');
+
+    await openMember('Teacher Lee (2222)');
+    await press('Remove instructor');
+    await screen.findByText('Remove Teacher Lee (2222)?');
+    expect(screen.getByText(/on 1 coming class.*weekly shift is deleted.*They are clocked in/s)).toBeOnTheScreen();
+});
+
+it('should promise no message where nothing is set up, and share no link to this very device', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({action: 'sharedAction'});
+    await launch(world.director);
+    await goTo('Invite');
+    await screen.findByText(/Nothing is sent, since this academy has no SMS or e-mail/);
+    await type('Name', '최유나');
+    await type('Phone', '01055556666');
+    await press(/^Invite$/);
+    await screen.findByText('The code was not sent. Copy or share it.');
+    expect(screen.queryByText('Failed')).toBeNull();
+    await press('Share');
+    await waitFor(() => expect(share.mock.lastCall[0].message).toMatch(/with the code \w{6}$/));
 });
