@@ -14,6 +14,7 @@ import {startSync} from '@/stores/sync';
 import {announceAlert, openAlert} from './alerts/alerts';
 import {roleOf, screensFor} from './screens';
 import TabNavigator from './TabNavigator';
+import {DRAFT_SCREENS} from './tasks/UnsentItem';
 
 const Stack = createNativeStackNavigator();
 
@@ -32,7 +33,8 @@ const linkingFor = ({tabs, stack}) => ({
     },
 });
 
-const resumeReport = () => resumeAttaching((taskId) => navigationRef.navigate('Report', {taskId})).catch(showFailure);
+const resumeDraft = () =>
+    resumeAttaching((taskId, type) => navigationRef.navigate(DRAFT_SCREENS[type], {taskId})).catch(showFailure);
 
 const RootNavigator = () => {
     const {t} = useTranslation();
@@ -62,7 +64,7 @@ const RootNavigator = () => {
 
     const handleReady = () => {
         setReadyKey(key);
-        resumeReport();
+        resumeDraft();
     };
 
     if (hasSwitched && !account) return null;
