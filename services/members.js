@@ -7,4 +7,3 @@ export const renewInvite = (id, submission) => post(`/members/${id}/invite-code`
 export const admit = (id, input, submission) => post(`/members/${id}/admit`, input, submission);
 export const update = (id, input, submission) => patch(`/members/${id}`, input, submission);
 export const remove = (id, submission) => destroy(`/members/${id}`, undefined, submission);
-export const handOver = (id, assigneeId, submission) => post(`/members/${id}/handover`, {assigneeId}, submission);

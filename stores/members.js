@@ -38,4 +38,3 @@ export const renewInvite = writing('members', members.renewInvite);
 export const admitMember = writing('members', members.admit);
 export const updateMember = writing('members', members.update);
 export const removeMember = writing('members', members.remove);
-export const handOver = writing('members', members.handOver);

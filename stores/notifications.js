@@ -6,6 +6,7 @@ import {PushGateway} from '@/services/pushGateway';
 import {useIsOnline} from './connection';
 import {catchUpAlerts} from './phoneAlerts';
 import {newSubmission, pagesOf, queryClient, usePages, useRead, writing} from './queries';
+import {useAccount} from './session';
 
 const LIST = ['notifications', 'list'];
 
@@ -34,10 +35,11 @@ export const isInView = (alert) => subjectsInView.has(alert.subjectId);
 
 /** Reads the alerts of a task or another subject while someone looks at its screen, those that come meanwhile too. */
 export const useReadAlerts = (subjectId) => {
-    const isOnline = useIsOnline();
+    const isStaff = useAccount()?.membership.status === 'active';
+    const canRead = useIsOnline() && isStaff;
     useFocusEffect(
         useCallback(() => {
-            if (!subjectId || !isOnline) return undefined;
+            if (!subjectId || !canRead) return undefined;
             const read = () => !isInBackground() && readAlerts({subjectId});
             const stops = [
                 onAlert((alert) => alert.subjectId === subjectId && read()),
@@ -47,6 +49,6 @@ export const useReadAlerts = (subjectId) => {
             subjectsInView.add(subjectId);
             read();
             return () => stops.forEach((stop) => stop());
-        }, [subjectId, isOnline]),
+        }, [subjectId, canRead]),
     );
 };

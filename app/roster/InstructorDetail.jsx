@@ -41,12 +41,13 @@ const InstructorDetail = ({route}) => {
                     )
                 }
             >
-                <MemberDuties member={member} />
+                {standing === 'inactive' && <MemberDuties member={member} />}
                 {standing === 'waiting' && <Notice tone="warning" message={t('roster.waitingNote')} />}
                 <Section title={t('roster.profile')} action={<MemberBadge member={member} />}>
                     <MemberFacts member={member} />
                 </Section>
                 {standing === 'invited' && <OpenInvite member={member} />}
+                {standing === 'active' && <MemberDuties member={member} />}
                 <MemberPay member={member} />
                 {Boolean(joinedAt) && (
                     <>

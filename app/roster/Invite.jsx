@@ -6,6 +6,7 @@ import Button from '@/components/Button';
 import Card from '@/components/Card';
 import FormField from '@/components/FormField';
 import InviteCode from '@/components/InviteCode';
+import Notice from '@/components/Notice';
 import Screen from '@/components/Screen';
 import SubmitButton from '@/components/SubmitButton';
 import {inviteInput} from '@/domain/inputs/accounts';
