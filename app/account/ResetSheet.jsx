@@ -3,7 +3,6 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppText from '@/components/AppText';
 import Button from '@/components/Button';
-import FormField from '@/components/FormField';
 import Notice from '@/components/Notice';
 import Sheet from '@/components/Sheet';
 import SubmitButton from '@/components/SubmitButton';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {seoul, seoulIso} from '../../testing/academy.js';
 import {excerptOf, isNight, planReminders, warningTimeOf} from '../alerts.js';
 import {withLabels} from '../namesakes.js';
