@@ -106,7 +106,7 @@ it('should take a deadline from the system’s pickers in Seoul time, and save o
     await screen.findByText(/^The server cannot be reached/);
     await press('Save');
 
-    await screen.findByText('History');
+    await screen.findByText('History and comments');
     expect((await world.director.all('/tasks')).map((task) => task.dueAt)).toEqual([seoulIso('2027-03-05 07:15')]);
 });
 

@@ -12,7 +12,7 @@ import Segmented from '@/components/Segmented';
 import SettingRow from '@/components/SettingRow';
 import {MenuContext} from '@/context/menu';
 import {useColors} from '@/context/theme';
-import {useUnsentReports} from '@/stores/outbox';
+import {useUnsent} from '@/stores/outbox';
 import {setPreferences, usePreferences} from '@/stores/preferences';
 import {signOut, useAccount} from '@/stores/session';
 import PolishSwitch from '../postings/PolishSwitch';
@@ -24,7 +24,7 @@ const More = ({navigation}) => {
     const {language, isColourBlind} = usePreferences();
     const {scheme} = useColors();
     const menu = useContext(MenuContext);
-    const unsent = useUnsentReports().length;
+    const unsent = useUnsent().length;
     const languages = ['device', 'ko', 'en'].map((value) => ({value, label: t(`more.languages.${value}`)}));
 
     const handleSignOut = async () => {

@@ -1,5 +1,6 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
+import '@/stores/background';
 import {serverNow} from '@/stores/clock';
 import {setOnline} from '@/stores/connection';
 import {queueComplete} from '@/stores/outbox';
