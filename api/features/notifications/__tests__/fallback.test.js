@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {assignTask, reportTask, setRule} from '../../../../testing/academy.js';
 import {PUBLIC_URL, reachableAcademyFor} from '../../../../testing/reachable.js';
-import {createFallback} from '../fallback.js';
+import {createFallback} from '../../staffing/fallback.js';
 
 const PHONE = '+821055556666';
 
