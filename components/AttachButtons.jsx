@@ -27,7 +27,7 @@ const AttachButtons = ({isFull, onAttach, onBusy}) => {
 
     return (
         <>
-            <FieldPair leastWidth={84}>
+            <FieldPair leastWidth={100}>
                 {Object.entries(SOURCES).map(([source, icon]) => (
                     <Button
                         key={source}

@@ -19,7 +19,7 @@ const world = setUpApp();
 afterEach(restoreRequests);
 
 const openForm = async () => {
-    const task = await assignTask(world.director, world.instructor);
+    const task = await assignTask(world.director, world.instructor, {subItems: []});
     await launch(world.instructor);
     await press('Report completion');
     await type('Memo', 'Kept');
@@ -100,7 +100,7 @@ it('should say when a photo cannot be compressed, and keep the draft', async () 
 it('should attach a photo to its own draft after Android closed the app behind the camera', async () => {
     const task = await openForm();
     await press('Back');
-    const other = await assignTask(world.director, world.instructor, {title: 'Another'});
+    const other = await assignTask(world.director, world.instructor, {title: 'Another', subItems: []});
     await goTo('Report', {taskId: other.id});
     await type('Memo', 'A later draft');
     await press('Back');
