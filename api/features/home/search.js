@@ -26,9 +26,10 @@ const holds = (columns, spellings) =>
  * tasks of one period is one range of an index, which is read three times as fast as each task's is looked up.
  */
 export const mentionsAmong = async (tasks, academyId, search) => {
+    // Without the count, PostgreSQL walks the ids of every academy to find the two ends.
     const {first, last} = await tasks
         .clearSelect()
-        .select(({fn}) => [fn.min('id').as('first'), fn.max('id').as('last')])
+        .select(({fn}) => [fn.min('id').as('first'), fn.max('id').as('last'), fn.countAll().as('count')])
         .executeTakeFirst();
     const conditions = wordsOf(search).map((spellings) => {
         const isIn = (table, ...columns) => sql`id in (select "taskId" from ${sql.table(table)}
