@@ -5,7 +5,7 @@ import Row from './Row';
 
 /** A task's title, and the `day` that tells it from other occurrences, which is never cut off. */
 const TaskRowTitle = ({title, day, lines = 2, isTicked = false}) => (
-    <Row style={styles.row}>
+    <Row wraps={lines > 1} style={styles.row}>
         <AppText
             variant="strong"
             tone={isTicked ? 'muted' : 'text'}
@@ -15,7 +15,7 @@ const TaskRowTitle = ({title, day, lines = 2, isTicked = false}) => (
             {title}
         </AppText>
         {day && (
-            <AppText variant="label" tone="muted">
+            <AppText variant="label" tone="muted" style={styles.day}>
                 {day}
             </AppText>
         )}
@@ -30,7 +30,8 @@ TaskRowTitle.propTypes = {
 };
 
 const styles = StyleSheet.create({
-    row: {alignItems: 'baseline'},
+    row: {alignItems: 'baseline', rowGap: 0},
+    day: {flexShrink: 0},
     title: {flexShrink: 1},
     ticked: {textDecorationLine: 'line-through'},
 });

@@ -88,5 +88,6 @@ useConfirmed.subscribe((confirmed) =>
 export const acceptReports = writing('tasks', async (ids, submission) => {
     const {accepted} = await reports.acceptReports(ids, submission);
     dropReviews(({report}) => ids.includes(report.id));
+    rescueDrafts([]);
     return accepted;
 });

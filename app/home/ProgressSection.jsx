@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import EmptyState from '@/components/EmptyState';
 import Notice from '@/components/Notice';
 import Section from '@/components/Section';
@@ -11,15 +11,13 @@ import HandoverNotice from '../rules/HandoverNotice';
 import ProgressCard from './ProgressCard';
 import SectionLink from './SectionLink';
 import SomeOf from './SomeOf';
-
-const LEAST_WIDTH_FOR_PAIRS = 350;
+import {useIsCramped} from './useIsCramped';
 
 const ProgressSection = ({progress, isClosed}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const nameOf = useNames();
-    const {width, fontScale} = useWindowDimensions();
-    const cell = [styles.cell, width / fontScale >= LEAST_WIDTH_FOR_PAIRS && styles.half];
+    const cell = [styles.cell, !useIsCramped() && styles.half];
     const link = <SectionLink label={t('home.byMonth')} onPress={() => navigation.navigate('MonthTable')} />;
 
     return (

@@ -21,6 +21,7 @@ import {useToday} from '@/stores/clock';
 import {useNames} from '@/stores/members';
 import {formatMade} from '../tasks/formatMade';
 import {useAccept} from './useAccept';
+import {useIsCramped} from './useIsCramped';
 
 const CONCERN_ICONS = {late: 'time-outline', unchecked: 'checkbox-outline', redone: 'refresh'};
 
@@ -47,6 +48,7 @@ const ReviewCard = ({entry, isSelected = false, onSelect}) => {
     const navigation = useNavigation();
     const styles = useStyles(makeStyles);
     const today = useToday();
+    const isCramped = useIsCramped();
     const {task, report, checks, attachmentCount} = entry;
     const author = useNames()(report.authorId);
     const day = describeOccurrence(task, today);
@@ -85,7 +87,7 @@ const ReviewCard = ({entry, isSelected = false, onSelect}) => {
                         )}
                     </Row>
                 </Column>
-                {attachmentCount > 0 && (
+                {attachmentCount > 0 && !isCramped && (
                     <View>
                         <Thumbnail file={report.attachments[0]} size={SIZE.touch} />
                         {attachmentCount > 1 && (

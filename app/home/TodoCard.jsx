@@ -60,17 +60,21 @@ const Todo = ({task}) => {
                         isTicked={isTicked}
                     />
                     <Row wraps style={styles.facts}>
-                        <AppText variant="small" tone={isLate ? 'error' : 'muted'}>
+                        <TaskBadges isQuiet task={task} />
+                        <AppText
+                            variant="small"
+                            tone={isLate ? 'error' : 'muted'}
+                            numberOfLines={1}
+                            style={isTicked && styles.rest}
+                        >
                             {facts}
                         </AppText>
-                        <TaskBadges isQuiet task={task} />
                     </Row>
                 </Tap>
                 {isWorkable && (isRedo || needs !== 'check') && (
                     <Button
                         isCompact
                         variant={status === 'todo' ? 'secondary' : 'primary'}
-                        icon={needs === 'photo' ? 'camera-outline' : undefined}
                         label={t('home.report')}
                         spokenLabel={t('report.title')}
                         onPress={open('Report')}
@@ -108,8 +112,9 @@ TodoCard.propTypes = {task: PropTypes.object.isRequired};
 const styles = StyleSheet.create({
     card: {paddingVertical: SPACE.gap, paddingRight: SPACE.gap},
     title: {flex: 1, justifyContent: 'center', marginRight: SPACE.small},
-    // As high as a badge from the start, so that one that appears moves no box.
+    // As high as a badge from the start, so that the one that comes with a tick moves no box.
     facts: {minHeight: BADGE_HEIGHT, rowGap: SPACE.tiny, alignContent: 'center'},
+    rest: {flex: 1},
     underTitle: {marginLeft: SIZE.touch - 2, marginVertical: -SPACE.small},
     underRedo: {marginLeft: SPACE.gap - 2},
 });

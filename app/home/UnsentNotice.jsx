@@ -2,12 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import Button from '@/components/Button';
 import Notice from '@/components/Notice';
-import {useUnsentReports} from '@/stores/outbox';
+import {useUnsent} from '@/stores/outbox';
 
 const UnsentNotice = () => {
     const {t} = useTranslation();
     const navigation = useNavigation();
-    const count = useUnsentReports().length;
+    const count = useUnsent().length;
     return (
         count > 0 && (
             <Notice tone="error" title={t('unsent.notice', {count})}>

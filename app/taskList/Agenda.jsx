@@ -14,8 +14,10 @@ const Agenda = ({filters, empty, onShowUpcoming}) => {
     const list = useRef(null);
     const hasOpened = useRef(false);
     const nearest = useTaskList({...filters, ...NEAREST});
+    const soFar = useTaskList({...filters, ...SO_FAR});
     const drawRow = useDayRows(filters);
-    if (!nearest.data && !nearest.error) return <Spinner />;
+    // The list can be scrolled to today only once the rows above and below it are there.
+    if ([nearest, soFar].some(({data, error}) => !data && !error)) return <Spinner />;
 
     const coming = withDays([...(nearest.data ?? [])].reverse());
     const handleLayout = ({nativeEvent: {layout}}) => {
