@@ -107,7 +107,7 @@ test('should open the director’s tasks and roster offline, and say that a deci
 
     await page.context().setOffline(true);
     page = await restart(page);
-    await region(page, 'To review').getByRole('button').click();
+    await text(region(page, 'To review'), 'Please look').click();
     await expect(text(page, 'A decision needs a connection.')).toBeVisible();
     await expect(button(page, 'Accept')).toBeDisabled();
     await button(page, 'Back').click();

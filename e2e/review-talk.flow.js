@@ -100,8 +100,9 @@ test('should want the photo, ask about the unchecked alarm, and show the reviewe
         subItems: [{text: 'Windows'}, {text: 'Alarm'}],
     });
     backend.setTime('2027-03-01 21:50');
-    const phone = await open(instructor, {path: `tasks/${task.id}/report`, expectedErrors: NETWORK_ERRORS});
+    const phone = await open(instructor, {path: `tasks/${task.id}`, expectedErrors: NETWORK_ERRORS});
     await checkbox(phone, 'Windows').click();
+    await button(phone, 'Report completion').click();
     await phone.context().setOffline(true);
     await button(phone, 'All done.').click();
     await button(phone, 'Submit report').click();

@@ -31,11 +31,11 @@ test('should clear a queue with one tap a report, and survive a double tap', asy
         await reportTask(person, tasks.at(-1));
     }
     const page = await open(director);
-    const queue = region(page, 'To review').getByRole('button');
+    const queue = region(page, 'To review').getByRole('group');
     await expect(queue).toHaveText([/First.*Teacher Lee · Today 08:00/, /Second.*Teacher Park/, /Third.*Late/]);
     await expect(tab(page, 'Home, 3')).toBeVisible();
 
-    await queue.first().click();
+    await text(queue, 'First').click();
     await button(page, 'Accept').dblclick({delay: 60});
     await expect(text(page, 'Second')).toBeVisible();
     await button(page, 'Request redo').click();

@@ -64,7 +64,8 @@ test('should run the whole job, from an empty academy to an accepted recurring t
             await field(director, `Sub-item ${index + 1}`).fill(item);
         }
         await button(director, 'Save').click();
-        await expect(text(director, /Every day 08:01/)).toBeVisible();
+        await expect(text(director, /Every day at 08:01/)).toBeVisible();
+        await expect(button(director, 'Save')).toBeHidden();
         await button(director, 'Back').click();
 
         await backend.advance('2027-03-01 08:01');
@@ -88,20 +89,20 @@ test('should run the whole job, from an empty academy to an accepted recurring t
         await pickFiles(instructor, 'Photos', photos);
         await expect(text(instructor, '2/10')).toBeVisible();
         await button(instructor, 'Submit report').click();
-        await expect(text(card, 'Submitted')).toBeVisible();
+        await expect(text(instructor, 'Submitted')).toBeVisible();
 
-        const first = region(director, 'To review').getByRole('button').first();
+        const first = region(director, 'To review').getByRole('group').first();
         await expect(first).toContainText('Two were absent');
-        await expect(first.locator('img')).toHaveCount(2);
         await expect(tab(director, 'Home, 1')).toBeVisible();
-        await first.click();
+        await text(first, 'Two were absent').click();
+        await expect(region(director, 'Report').locator('img')).toHaveCount(2);
     });
 
     await test.step('check 5: a redo needs a comment, and the instructor gets a push', async () => {
         await button(director, 'Request redo').click();
         await button(director, 'Send request').click();
         await expect(text(director, 'Say what needs to be redone.')).toBeVisible();
-        await expect(text(card, 'Submitted')).toBeVisible();
+        await expect(text(instructor, 'Submitted')).toBeVisible();
 
         await field(director, 'What needs redoing').fill('Name the absentees');
         await button(director, 'Send request').click();

@@ -11,7 +11,7 @@ export const update = (id, input, submission) => patch(`/tasks/${id}`, input, su
 export const remove = (id, submission) => destroy(`/tasks/${id}`, undefined, submission);
 export const review = (reportId, input, submission) => post(`/reports/${reportId}/review`, input, submission);
 export const acceptReports = (ids, submission) => post('/reports/accept', {ids}, submission);
-export const markSeen = ({id, version}, submission) => post(`/tasks/${id}/seen`, {expected: {version}}, submission);
+export const markSeen = ({id, version}, submission) => post(`/tasks/${id}/seen`, {version}, submission);
 
 const idsOf = (files) => files.map((file) => file.attachment.id);
 

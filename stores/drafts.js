@@ -73,12 +73,15 @@ export const resumeAttaching = async (onFound) => {
     await attach({id: taskId, title}, type, assets).finally(() => onFound(taskId, type));
 };
 
+/** A photo that this device cannot draw is kept as a file, and becomes a photo on the server. */
+const asUploaded = (file) => (file.isLocal && /\.(hei[cf]|avif)$/i.test(file.name) ? {...file, kind: 'image'} : file);
+
 /** Throws what the server would say against the draft. */
 export const checkDraft = (task, type) => {
     const {memo, files} = draftOf(task, type);
     const attachmentIds = files.map((file) => file.id);
     if (type === 'comment') return checkInput(commentInput, {text: memo, attachmentIds});
-    requireEvidence(task, files);
+    requireEvidence(task, files.map(asUploaded));
     return checkInput(reportInput, {taskId: task.id, memo, attachmentIds});
 };
 

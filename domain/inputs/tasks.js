@@ -25,6 +25,8 @@ export const taskPatchInput = taskInput.partial().extend({status: z.enum(TASK_ST
 
 export const checkMarkInput = z.object({checked: z.boolean(), madeAt});
 
+export const seenInput = z.object({version: z.number().int().min(1).optional()});
+
 export const reportInput = z
     .object({taskId: id(), memo: clearable(text()), attachmentIds, madeAt})
     .refine((report) => report.memo || report.attachmentIds?.length, failWith('report_empty', {}, ['memo']));

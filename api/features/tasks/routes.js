@@ -1,4 +1,4 @@
-import {checkMarkInput, taskBatchInput, taskInput, taskPatchInput} from '../../../domain/inputs/tasks.js';
+import {checkMarkInput, seenInput, taskBatchInput, taskInput, taskPatchInput} from '../../../domain/inputs/tasks.js';
 import {checkSubItem, complete, reopen} from '../../../domain/tasks.js';
 import {found} from '../../db/queries.js';
 import {allow, isDirector} from '../../http/access.js';
@@ -99,10 +99,16 @@ export default [
     },
     {
         route: 'POST /tasks/:id/seen',
-        summary: 'Records that the caller has looked at a task and its comments',
+        summary:
+            'Records that the caller has looked at a task and its comments, unless it has changed since the given version',
         access: 'staff',
         show: showTask,
-        write: async (ctx) => presentTask(await markSeen(ctx, await loadVisibleTask(ctx, ctx.params.id)), ctx.now),
+        body: seenInput,
+        async write(ctx) {
+            const task = await loadVisibleTask(ctx, ctx.params.id);
+            const {version = task.version} = ctx.body;
+            return presentTask(version === task.version ? await markSeen(ctx, task) : task, ctx.now);
+        },
     },
     {
         route: 'DELETE /tasks/:id',

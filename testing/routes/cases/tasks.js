@@ -44,7 +44,7 @@ export default {
     'PATCH /tasks/:id': [DIRECTORS_RECORD, on(task, taskFields)],
     'PATCH /tasks/:id to complete': [OWNERS_STEP, on(task, {status: 'done', madeAt: MADE})],
     'PATCH /tasks/:id to untick': [OWNERS_STEP, on(doneTask, {status: 'todo', madeAt: MADE})],
-    'POST /tasks/:id/seen': [OWN_RECORD, on(task)],
+    'POST /tasks/:id/seen': [OWN_RECORD, on(task, {version: 1})],
     'POST /tasks/:id/comments': [OWN_RECORD, on(task, {text: MEMO, attachmentIds: [], madeAt: MADE, clientId: 'a1'})],
     'DELETE /tasks/:id': [DIRECTORS_RECORD, on(task)],
     'PATCH /tasks/:id/sub-items/:subItemId': [
