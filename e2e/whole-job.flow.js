@@ -106,7 +106,7 @@ test('should run the whole job, from an empty academy to an accepted recurring t
 
         await field(director, 'What needs redoing').fill('Name the absentees');
         await button(director, 'Send request').click();
-        await button(instructor, /A redo was requested/).click();
+        await button(instructor, /Director Kim requested a redo/).click();
         await expect(text(instructor, 'The director asked for a redo')).toBeVisible();
     });
 

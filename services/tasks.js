@@ -3,7 +3,7 @@ import {formWith} from './localFiles';
 import {withKey} from './submission';
 
 export const fetchTask = (id) => get(`/tasks/${id}`);
-/** `appLink` is the web app's public address, where the server knows one. */
+/** Without an `appLink` that works elsewhere, the link works on this device. */
 export const linkTo = (id, appLink) => `${appLink ?? locate('/app/').uri}tasks/${id}`;
 export const create = (input, submission) => post('/tasks', input, submission);
 export const createSeveral = (input, submission) => post('/tasks/batch', input, submission);

@@ -1,4 +1,5 @@
 /** A report or a comment, by its `type`, from its first letter until it is queued. A draft is an outbox item that is not sent. */
+import {useShallow} from 'zustand/react/shallow';
 import {checkInput} from '@/domain/inputs/check';
 import {commentInput, reportInput} from '@/domain/inputs/tasks';
 import {LIMITS} from '@/domain/limits';
@@ -74,7 +75,8 @@ export const resumeAttaching = async (onFound) => {
 };
 
 /** A photo that this device cannot draw is kept as a file, and becomes a photo on the server. */
-const asUploaded = (file) => (file.isLocal && /\.(hei[cf]|avif)$/i.test(file.name) ? {...file, kind: 'image'} : file);
+const asUploaded = (file) =>
+    file.isLocal && /\.(hei[cf]|avif|gif|tiff?)$/i.test(file.name) ? {...file, kind: 'image'} : file;
 
 /** Throws what the server would say against the draft. */
 export const checkDraft = (task, type) => {
@@ -146,7 +148,7 @@ export const rescueDrafts = async (shownTasks) => {
 
 const refusedOf = ({items}, taskId) => items.filter((item) => item.state === 'refused' && item.taskId === taskId);
 
-export const useHasUnsent = (taskId) => useOutbox((state) => refusedOf(state, taskId).length > 0);
+export const useRefused = (taskId) => useOutbox(useShallow((state) => refusedOf(state, taskId)));
 
 /**
  * Makes an unsent item its task's draft again, joined with any draft begun since. Its files

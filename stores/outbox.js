@@ -96,6 +96,4 @@ export const useHold = (taskId) => useOutbox((state) => state.holds[taskId]);
 export const useUnsent = () =>
     useOutbox(useShallow((state) => state.items.filter((item) => ['refused', 'upload_failed'].includes(item.state))));
 
-export {useUnsent as useUnsentReports};
-
 export const countUnsent = () => useOutbox.getState().items.filter((item) => item.state !== 'draft').length;

@@ -10,7 +10,7 @@ import {clearDraft} from '@/stores/drafts';
 import {ask, showBanner} from '@/stores/feedback';
 import {shareText} from '@/stores/files';
 import {useNames} from '@/stores/members';
-import {useAccount, useIsDirector} from '@/stores/session';
+import {useAppLink, useIsDirector} from '@/stores/session';
 import {deleteTask, linkTo} from '@/stores/tasks';
 import {stopRepeating} from '../rules/deletion';
 
@@ -20,13 +20,13 @@ const TaskActions = ({task}) => {
     const navigation = useNavigation();
     const nameOf = useNames();
     const isDirector = useIsDirector();
-    const {academy} = useAccount();
+    const appLink = useAppLink();
     const choice = (value) => ({value, label: t(`tasks.delete.${value}`), variant: 'danger'});
 
     const [share] = useAction(async () => {
         // It may be read on another day, so it never says "Today".
         const due = t('tasks.due', {when: `${formatDate(dateOf(task.dueAt))} ${timeOf(task.dueAt)}`});
-        if (!(await shareText([task.title, due, linkTo(task.id, academy.link)].join('\n'))))
+        if (!(await shareText([task.title, due, linkTo(task.id, appLink)].join('\n'))))
             showBanner({title: t('tasks.linkCopied')});
     });
 

@@ -4,7 +4,7 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import EmptyState from '@/components/EmptyState';
 import LoadingScreen from '@/components/LoadingScreen';
-import {rescueDraftsOf, useHasUnsent} from '@/stores/drafts';
+import {rescueDraftsOf, useRefused} from '@/stores/drafts';
 import {useIsDirector} from '@/stores/session';
 import {useTask} from '@/stores/tasks';
 
@@ -12,7 +12,8 @@ const TaskGone = ({taskId, code}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const isDirector = useIsDirector();
-    const hasUnsent = useHasUnsent(taskId);
+    const refused = useRefused(taskId);
+    const kept = ['report', 'comment'].find((type) => refused.some((item) => item.type === type));
     useEffect(() => rescueDraftsOf(taskId, code), [taskId, code]);
 
     const cause = t(
@@ -25,9 +26,9 @@ const TaskGone = ({taskId, code}) => {
     return (
         <EmptyState
             icon="information-circle-outline"
-            message={hasUnsent ? `${cause} ${t('tasks.gone.kept')}` : cause}
+            message={kept ? `${cause} ${t(`tasks.gone.kept.${kept}`)}` : cause}
             actionLabel={t('tasks.gone.openUnsent')}
-            onAction={hasUnsent ? () => navigation.replace('Unsent') : undefined}
+            onAction={kept ? () => navigation.replace('Unsent') : undefined}
         />
     );
 };

@@ -39,7 +39,7 @@ export default {
             deleted: 'This task was deleted.',
             deletedByDirector: 'The director deleted this task.',
             givenAway: 'The director gave this task to someone else.',
-            kept: 'What you wrote is in Unsent.',
+            kept: {report: 'Your report is in Unsent.', comment: 'Your comment is in Unsent.'},
             openUnsent: 'Open Unsent',
         },
         otherDays: 'Other days of this task',

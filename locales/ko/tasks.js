@@ -39,7 +39,7 @@ export default {
             deleted: '삭제된 업무입니다.',
             deletedByDirector: '원장님이 이 업무를 삭제했습니다.',
             givenAway: '원장님이 이 업무를 다른 선생님에게 배정했습니다.',
-            kept: '작성한 내용은 미전송함에 있습니다.',
+            kept: {report: '작성한 보고는 미전송함에 있습니다.', comment: '작성한 댓글은 미전송함에 있습니다.'},
             openUnsent: '미전송함 열기',
         },
         otherDays: '이 업무의 다른 날짜',

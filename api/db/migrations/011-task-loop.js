@@ -37,10 +37,10 @@ export const up = async ({table, index, addColumn}, db) => {
         taskId: 'tasks',
         authorId: 'users',
         clientId: 'text?',
-        version: 'int?',
+        version: 'int',
         text: 'text',
         attachments: 'text',
-        madeAt: 'text?',
+        madeAt: 'text',
         createdAt: 'text',
         seenAt: 'text?',
     });
