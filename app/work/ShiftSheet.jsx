@@ -11,6 +11,7 @@ import {WEEKDAYS_MONDAY_FIRST} from '@/domain/time';
 import {formatWeekday} from '@/helpers/format';
 import {useRecordForm} from '@/helpers/useRecordForm';
 import {createShifts, removeShift, updateShift} from '@/stores/work';
+import WeekdayField from '../rules/WeekdayField';
 import SheetDelete from './SheetDelete';
 import MemberName from './MemberName';
 
@@ -42,13 +43,11 @@ const ShiftSheet = ({shift, onClose}) => {
             footer={<SubmitButton form={form} />}
         >
             <MemberName id={membershipId} />
-            <FormField
-                form={form}
-                name={id ? 'weekday' : 'weekdays'}
-                as={ChoiceField}
-                options={days}
-                label={t(id ? 'work.shifts.day' : 'work.shifts.days')}
-            />
+            {id ? (
+                <FormField form={form} name="weekday" as={ChoiceField} options={days} label={t('work.shifts.day')} />
+            ) : (
+                <FormField form={form} name="weekdays" as={WeekdayField} label={t('work.shifts.days')} />
+            )}
             <FieldPair leastWidth={130}>
                 <FormField form={form} name="start" as={PickerField} mode="time" label={t('work.shifts.start')} />
                 <FormField form={form} name="end" as={PickerField} mode="time" label={t('work.shifts.end')} />
