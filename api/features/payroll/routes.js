@@ -6,13 +6,15 @@ import {runFileName} from '../../../domain/payrollSheet.js';
 import {monthOf} from '../../../domain/time.js';
 import {each, loadRow, newId, paginate, updateRow} from '../../db/queries.js';
 import {changed, toDirectorsAnd, toStaff} from '../../gateways/events.js';
+import {inSideProcess} from '../../gateways/sideProcess.js';
 import {allow} from '../../http/access.js';
 import {notify, settleAlerts} from '../notifications/store.js';
 import {inMonth} from '../work/store.js';
 import {calculateMonth, findChange, storeLines} from './calculate.js';
 import {presentLine, presentRun, presentRunHeader} from './present.js';
 import {loadLines} from './store.js';
-import {workbookOf} from './workbook.js';
+
+const writeWorkbook = inSideProcess(new URL('./workbook.js', import.meta.url));
 
 const showRun = async (ctx, id) => presentRun(ctx.db, await loadRow(ctx, 'payroll_runs', id));
 
@@ -84,7 +86,7 @@ export default [
         async handle(ctx) {
             const {language} = ctx.query;
             const run = await loadRow(ctx, 'payroll_runs', ctx.params.id);
-            const workbook = await workbookOf(run, await loadLines(ctx.db, run), language);
+            const workbook = await writeWorkbook(ctx, {run, lines: await loadLines(ctx.db, run), language});
             ctx.res.attachment(runFileName(run, language)).set('Cache-Control', 'no-store').end(workbook);
         },
     },

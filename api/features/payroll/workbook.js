@@ -1,3 +1,4 @@
+import writeExcelFile from 'write-excel-file/node';
 import {runTitle, SHEET_COLUMNS, sheetRows} from '../../../domain/payrollSheet.js';
 
 const WIDTHS = {displayName: 18, bankMasked: 30, note: 40};
@@ -9,9 +10,8 @@ const cellOf = (value, column) =>
         ? {type: Number, value, format: column === 'hours' ? '#,##0.00' : '#,##0'}
         : {type: String, value: value ?? ''};
 
-/** The bytes of a run's .xlsx file. */
-export const workbookOf = async (run, lines, language) => {
-    const {default: writeExcelFile} = await import('write-excel-file/node');
+/** The bytes of a run's .xlsx file. It runs in a side process, so that it holds up no other request. */
+const writeWorkbook = ({run, lines, language}) => {
     const rows = sheetRows(lines, language).map((row, index, {length}) =>
         SHEET_COLUMNS.map((column) => ({
             ...cellOf(row[column], column),
@@ -24,3 +24,5 @@ export const workbookOf = async (run, lines, language) => {
         stickyRowsCount: 1,
     }).toBuffer();
 };
+
+export default writeWorkbook;
