@@ -14,20 +14,19 @@ const ContractActions = ({contract, step}) => {
     const {t} = useTranslation();
     const [generate, isGenerating] = useAction((submission) => generatePdf(contract, submission));
     const [open, isOpening] = useAction(() => openPdf(contract));
-    const [takeStep, isStepping] = useAction((submission) => STEPS[step](contract, submission));
-    const handleStep = async () => {
+    const [takeStep, isStepping] = useAction(async (submission) => {
         const isConfirmed = await confirm({
             title: t(`contracts.${step}Title`, {name: contract.instructorName}),
             message: t(`contracts.${step}Note`, {month: formatMonth(contract.startDate.slice(0, 7))}),
             label: t(`contracts.${step}`),
             variant: 'primary',
         });
-        if (isConfirmed) await takeStep();
-    };
+        if (isConfirmed) await STEPS[step](contract, submission);
+    });
 
     if (!contract.pdfUrl) return <Button label={t('contracts.generate')} isBusy={isGenerating} onPress={generate} />;
     return (
-        <FieldPair leastWidth={120}>
+        <FieldPair leastWidth={145}>
             <Button
                 variant="secondary"
                 icon="download-outline"
@@ -40,7 +39,7 @@ const ContractActions = ({contract, step}) => {
                     variant={step === 'withdraw' ? 'secondary' : 'primary'}
                     label={t(`contracts.${step}`)}
                     isBusy={isStepping}
-                    onPress={handleStep}
+                    onPress={takeStep}
                 />
             )}
         </FieldPair>
