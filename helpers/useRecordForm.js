@@ -1,6 +1,7 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {agrees, changesOf, clashesOf, valuesUnder} from '@/domain/changes';
 import {Refusal} from '@/domain/errors';
+import {savedBefore} from '@/stores/queries';
 import {useAppForm} from './useAppForm';
 import {useValueText} from './useValueText';
 
@@ -84,14 +85,20 @@ export const useRecordForm = ({
         return saved;
     };
 
-    const createOrCorrect = (input, submission) =>
-        create(input, submission).catch((error) => {
-            if (error.code !== 'saved_before' || !error.details) throw error;
-            const {record: saved, input: savedInput} = error.details;
-            const changes = changesOf(input, savedInput);
-            if (!canCorrect(saved) || !Object.keys(changes).every((field) => field in editSchema.shape)) throw error;
-            return update(saved.id, {...changes, expected: valuesUnder(changes, saved)}, submission);
-        });
+    const corrections = useRef([]);
+
+    const createOrCorrect = async (input, submission) => {
+        const made = await create(input, submission).then(
+            (saved) => ({record: saved, input}),
+            (error) => (error.code === 'saved_before' && error.details) || Promise.reject(error),
+        );
+        const changes = changesOf(input, made.input, ...corrections.current);
+        if (isEmpty(changes)) return made.record;
+        if (!canCorrect(made.record) || !Object.keys(changes).every((field) => field in editSchema.shape))
+            throw savedBefore(made);
+        corrections.current.push(input);
+        return update(made.record.id, {...changes, expected: valuesUnder(changes, made.record)}, submission);
+    };
 
     const toChanges = (values) =>
         changesOf(

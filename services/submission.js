@@ -3,6 +3,8 @@ import {Failure} from './failure';
 import {exchange, request} from './http';
 import {newId} from './ids';
 
+export const savedBefore = (details) => new Failure('saved_before', {details});
+
 /** For a queued item, whose content and key never change. */
 export const withKey = (key) => (config) => request({...config, key});
 
@@ -24,11 +26,11 @@ export const newSubmission = () => {
     const create = async (config) => {
         const headers = {'Idempotency-Try': posts.push(config.data)};
         const reply = await exchange({...config, key, headers}).catch((error) =>
-            Promise.reject(error.code === 'key_reused' ? new Failure('saved_before') : error),
+            Promise.reject(error.code === 'key_reused' ? savedBefore() : error),
         );
         const input = posts[(reply.headers['idempotency-saved-try'] ?? posts.length) - 1];
         if (JSON.stringify(input) === JSON.stringify(config.data)) return reply.data;
-        throw new Failure('saved_before', {details: {input, record: reply.data}});
+        throw savedBefore({input, record: reply.data});
     };
 
     return (config) => (config.method === 'post' ? create : edit)(config);

@@ -4,7 +4,7 @@ import {QueryClient, useInfiniteQuery, useQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {knownTopic, TOPICS, withAffected} from '@/domain/topics';
 
-export {newSubmission} from '@/services/submission';
+export {newSubmission, savedBefore} from '@/services/submission';
 
 const PAGE_SIZE = 50;
 

@@ -7,8 +7,8 @@ import {addParent, threadOf} from '@/testing/parents';
 const world = setUpApp();
 afterEach(restoreRequests);
 
-const pressUnanswered = async (name, fate = 'droppedReply') => {
-    const idle = failWrites(fate);
+const pressUnanswered = async (name, fates = ['droppedReply']) => {
+    const idle = failWrites(...fates);
     await press(name);
     await screen.findByText(/^The server cannot be reached/);
     await idle();
@@ -43,9 +43,21 @@ it('should make one posting, whichever of the tries was saved', async () => {
     await launch(world.director);
     await goTo('PostingEditor');
     await type('Title', 'First');
-    await pressUnanswered('Save', 'droppedRequest');
+    await pressUnanswered('Save', ['droppedRequest']);
     await type('Title', 'Second');
     await pressUnanswered('Save');
+    await type('Title', 'First');
+    await press('Save');
+    await expectListed('/postings', [{title: 'First'}]);
+});
+
+it('should take back a correction whose reply was lost too', async () => {
+    await launch(world.director);
+    await goTo('PostingEditor');
+    await type('Title', 'First');
+    await pressUnanswered('Save');
+    await type('Title', 'Second');
+    await pressUnanswered('Save', ['pass', 'droppedReply']);
     await type('Title', 'First');
     await press('Save');
     await expectListed('/postings', [{title: 'First'}]);
@@ -63,16 +75,27 @@ it('should take back an edit whose reply was lost, and see no conflict in it', a
     await expectListed('/postings', [{title: 'Teacher'}]);
 });
 
-it('should make one class series', async () => {
-    await launch(world.director);
-    await goTo('ScheduleEditor');
-    await type('Title', 'Algebra');
-    await pick('Repeat weekly until', '2027-03-15');
-    await pressUnanswered('Save');
-    await type('Room', '301');
-    await press('Save');
-    await screen.findByText(/^Your earlier try had already been saved/);
-    expect(await world.director.all('/events')).toHaveLength(3);
+describe('a class series', () => {
+    beforeEach(async () => {
+        await launch(world.director);
+        await goTo('ScheduleEditor');
+        await type('Title', 'Algebra');
+        await pick('Repeat weekly until', '2027-03-15');
+        await pressUnanswered('Save');
+    });
+
+    it('should be made once, with the correction on every class', async () => {
+        await type('Room', '301');
+        await press('Save');
+        await expectListed('/events', Array(3).fill({room: '301'}));
+    });
+
+    it('should say that it was saved when the next try starts on another date', async () => {
+        await pick('Start date', '2027-03-02');
+        await press('Save');
+        await screen.findByText(/^Your earlier try had already been saved/);
+        expect(await world.director.all('/events')).toHaveLength(3);
+    });
 });
 
 describe('a message to a parent', () => {
