@@ -129,7 +129,7 @@ const oneEach = (rules, lead, userIds, newId) => {
     const spare = rules.filter(
         (rule) => isInTurns(rule) || (rule.needsReassignment && !userIds.includes(rule.assigneeId)),
     );
-    const copy = () => ({...lead, id: newId(), lastGeneratedDate: null});
+    const copy = () => ({...lead, id: newId(), lastGeneratedDate: null, lastTurns: {}});
     return userIds.map((userId) => ownRule(userId) ?? staffed(spare.shift() ?? copy(), [userId]));
 };
 

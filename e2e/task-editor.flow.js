@@ -1,4 +1,4 @@
-import {assignTask, seoulIso} from '../testing/academy.js';
+import {assignTask, hire, seoulIso} from '../testing/academy.js';
 import {
     button,
     checkbox,
@@ -7,6 +7,7 @@ import {
     fillIn,
     GONE,
     group,
+    pickFiles,
     radio,
     region,
     swipe,
@@ -26,9 +27,9 @@ test('should assign a one-off task whose sub-items were added, reordered and del
     await button(page, 'Create task').last().click();
 
     await button(page, 'Save').click();
-    await expect(text(page, 'This is required.')).toHaveCount(2);
+    await expect(text(page, 'This is required.')).toBeVisible();
     await fillIn(page, {Title: 'Print worksheets', 'Deadline time': '19:30'});
-    await radio(page, 'Teacher Lee').click();
+    await checkbox(page, 'Teacher Lee').click();
     await button(page, 'Add sub-item').click();
     for (const [index, item] of ['A', 'B', 'C', 'D'].entries()) {
         await field(page, `Sub-item ${index + 1}`).fill(item);
@@ -97,6 +98,55 @@ test('should filter the list by status, assignee and date', async ({
     await radio(page, 'Done').click();
     await button(page, 'Clear filters').click();
     await expect(rows).toHaveCount(3);
+});
+
+test('should assign a task to seven instructors in three taps from Home', async ({academy: {director}, open}) => {
+    for (const name of ['Choi', 'Jung', 'Kang', 'Han', 'Seo']) await hire(director, name);
+    const page = await open(director);
+    await button(page, 'New task').click();
+    await field(page, 'Title').fill('Hand in the term plan');
+    for (const control of [checkbox(page, 'Everyone'), button(page, 'Save')]) await control.click();
+
+    await expect(text(page, 'Assigned to 7 instructors')).toBeVisible();
+    expect(new Set((await director.all('/tasks')).map((task) => task.assigneeId)).size).toBe(7);
+});
+
+test('should take a pasted list and a file, ask about a past deadline, and duplicate the task', async ({
+    academy,
+    open,
+}) => {
+    const {director, instructor, colleague} = academy;
+    const page = await open(director, {
+        path: `task-editor?assigneeId=${instructor.id}`,
+        permissions: ['clipboard-write', 'clipboard-read'],
+    });
+    await fillIn(page, {Title: 'Lock up', 'Deadline time': '07:00'});
+    await button(page, 'Add sub-item').click();
+    await page.evaluate(() => navigator.clipboard.writeText('1. Windows\n2. Lights\n3. Alarm\n'));
+    await field(page, 'Sub-item 1').press('ControlOrMeta+V');
+    await expect(field(page, 'Sub-item 3')).toHaveValue('Alarm');
+    await button(page, 'More options').click();
+    await radio(page, 'Photo report').click();
+    await pickFiles(page, 'Files', [{name: '점검표.txt', mimeType: 'text/plain', buffer: Buffer.from('Room 2')}]);
+    await expect(text(page, '점검표.txt')).toBeVisible();
+    for (const name of ['Save', 'Save anyway', 'Duplicate']) await button(page, name).click();
+
+    for (const name of ['Teacher Lee', 'Teacher Park']) await checkbox(page, name).click();
+    await button(page, 'Save').click();
+    await expect(button(page, 'Duplicate')).toBeVisible();
+    const [{id}] = await colleague.all('/tasks');
+    expect(await colleague.get(`/tasks/${id}`)).toMatchObject({
+        title: 'Lock up',
+        needs: 'photo',
+        dueAt: seoulIso('2027-03-01 22:00'),
+        subItems: [{text: 'Windows'}, {text: 'Lights'}, {text: 'Alarm'}],
+        attachments: [{name: '점검표.txt'}],
+    });
+});
+
+test('should take today from the server when it is opened by its address', async ({academy: {director}, open}) => {
+    const page = await open(director, {path: 'task-editor', fakeTime: '2026-06-15T03:00:00Z'});
+    await expect(field(page, 'Deadline date')).toHaveValue('2027-03-01');
 });
 
 test('should scroll the editor by touch', async ({academy: {director}, open}) => {

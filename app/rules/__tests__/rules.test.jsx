@@ -20,14 +20,14 @@ it('should list a rule, and pause, resume and delete it', async () => {
     await launch(director);
     await goTo('Tasks');
     await press('Recurring', 'radio');
-    await press(/Mon, Wed 14:00 · Teacher Lee/);
+    await press(/Mon, Wed at 14:00/);
 
     await press('Pause');
     await press('Until a date', 'radio');
     confirm('Pause');
     await screen.findByText('Paused · resumes Mon 8 Mar');
     await press('Resume');
-    await screen.findByText('Next: Today');
+    await screen.findByRole('button', {name: 'Skip Today'});
 
     await press('Delete');
     await screen.findByText('Delete this recurring task?');
@@ -48,7 +48,7 @@ it('should skip a date and undo that, and ask for a date in the sheet', async ()
     await press('Undo Wed 3 Mar');
     await expectSkips([]);
 
-    await press('Skip another date');
+    await press('Another date');
     confirm('Skip');
     expect(await screen.findByText('This is required.')).toBeOnTheScreen();
 });
@@ -56,7 +56,7 @@ it('should skip a date and undo that, and ask for a date in the sheet', async ()
 it('should clear missed days, and open a day’s task from the calendar', async () => {
     const {backend, director, instructor} = world;
     const rule = await setRule(director, instructor);
-    await backend.advance('2027-03-03 09:00');
+    for (const day of [1, 2, 3]) await backend.advance(`2027-03-0${day} 09:00`);
     await openRule(rule);
 
     await press('Clear missed days');
@@ -64,10 +64,10 @@ it('should clear missed days, and open a day’s task from the calendar', async 
     await screen.findByText('2 missed days cleared');
     await screen.findByRole('img', {name: 'Tue 2 Mar: Missed'});
     await press('Wed 3 Mar: Open');
-    expect(await screen.findByText('Teacher Lee · Due Today 23:59')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', {name: 'Open the recurring task'})).toBeOnTheScreen();
 });
 
-it('should close a range picked on the calendar, and undo it', async () => {
+it('should close a range picked on the calendar, reopen one day and undo the rest', async () => {
     const {director} = world;
     await launch(director);
     await goTo('More');
@@ -79,7 +79,10 @@ it('should close a range picked on the calendar, and undo it', async () => {
 
     await screen.findByRole('checkbox', {name: 'Thu 1 Apr: Closed'});
     expect(await director.all('/closures')).toMatchObject([{from: '2027-03-31', to: '2027-04-02'}]);
-    await press('Undo Wed 31 Mar – Fri 2 Apr');
+    await press('Thu 1 Apr: Closed', 'checkbox');
+    await press('Reopen');
+    await press('Undo Wed 31 Mar');
+    await press('Undo Fri 2 Apr');
     expect(await screen.findByText(/^No closed days are planned/)).toBeOnTheScreen();
 });
 
@@ -93,9 +96,62 @@ it('should hand a removed instructor’s work over from Home', async () => {
     await screen.findByText('1 open task · 1 recurring task');
     await press('Hand over Teacher Lee’s work');
     await screen.findByRole('radio', {name: 'Teacher Park', checked: true});
+    await screen.findByRole('checkbox', {name: 'Take attendance', checked: true});
     confirm('Hand over');
 
     await screen.findByText('Handed over to Teacher Park');
     expect((await colleague.get('/home')).today).toHaveLength(1);
     expect((await director.all('/rules'))[0]).toMatchObject({assigneeId: colleague.id, active: true});
+});
+
+it('should keep an endless pause endless through an untouched Save, and not overwrite another’s change', async () => {
+    const {director, instructor} = world;
+    const rule = await setRule(director, instructor);
+    const path = `/rules/${rule.id}`;
+    await director.patch(path, {active: false});
+    await openRule(rule);
+    await press('Edit pause');
+    await press('Save');
+    await waitFor(() => expect(screen.queryByText('How long')).toBeNull());
+    expect(await director.get(path)).toMatchObject({active: false, resumeOn: null});
+
+    await press('Edit pause');
+    await director.patch(path, {resumeOn: '2027-03-10'});
+    await press('Save');
+    await screen.findByText(/^Someone else changed/);
+    expect((await director.get(path)).resumeOn).toBe('2027-03-10');
+});
+
+it('should offer today’s after a late resume, and give a coming date to a substitute', async () => {
+    const {backend, director, instructor, colleague} = world;
+    const rule = await setRule(director, instructor);
+    await director.patch(`/rules/${rule.id}`, {active: false});
+    await backend.advance('2027-03-01 10:00');
+    await openRule(rule);
+    await press('Resume');
+    await press('Send today’s now');
+    await screen.findByText('1 task sent');
+
+    await press('Substitute for Tomorrow');
+    await press('Teacher Park', 'radio');
+    await press('Save');
+    await screen.findByText('Teacher Park for Teacher Lee');
+    expect(await colleague.all('/me/slots')).toMatchObject([{date: '2027-03-02'}]);
+});
+
+it('should enter an absence on the instructor’s page, which lists their recurring tasks, and undo it', async () => {
+    const {director, instructor, colleague} = world;
+    await setRule(director, instructor);
+    await launch(director);
+    await goTo('InstructorDetail', {membershipId: instructor.membership.id});
+    await screen.findByText('Every day at 09:00');
+    await press('Add absence');
+    await press('Wed 3 Mar', 'checkbox');
+    await press('Teacher Park', 'radio');
+    await press('Save');
+
+    await screen.findByText('Teacher Park substitutes');
+    expect(await director.all('/absences')).toMatchObject([{to: '2027-03-03', substituteId: colleague.id}]);
+    await press('Undo Wed 3 Mar');
+    expect(await screen.findByText('No absence is planned.')).toBeOnTheScreen();
 });
