@@ -23,7 +23,10 @@ const selectDueToday = prepared((db, $) => {
             join
                 .on('r.academyId', '=', $.academyId)
                 .on('r.nextRunAt', '<=', $.end)
-                .on(sql`(r."assigneeId" || r."turnIds" like ${$.person} or day.away > 0 or ${hasException})`),
+                // SQLite would plan the statement anew for each bound pattern.
+                .on(
+                    sql`(r."assigneeId" || r."turnIds" like '%' || ${$.person} || '%' or day.away > 0 or ${hasException})`,
+                ),
         )
         .selectAll('r')
         .select(['day.closed', 'day.away'])
@@ -34,7 +37,7 @@ const selectDueToday = prepared((db, $) => {
 /** `{isClosed, items}`: whether the academy is closed today, and what is still to arrive, for `userId` or for all. */
 export const loadLaterToday = async ({db, now, caller: {academyId}}, userId) => {
     const today = dateOf(now);
-    const person = `%${userId ?? ''}%`;
+    const person = userId ?? '';
     const rows = await selectDueToday(db, {academyId, person, today, start: startOfDay(today), end: endOfDay(today)});
     const [{id, closed, away}] = rows;
     const items = [];
