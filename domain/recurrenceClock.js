@@ -26,7 +26,7 @@ const catchUpLimit = (now) => before(now, CATCH_UP_DAYS * DAY);
 const setBack = (rule, now, firstTakenBack) => {
     const {nextRunAt, settledAt, rewoundFrom, leapedFrom} = rule;
     const next = earliest(slotAfter(rule, now), nextRunAt);
-    if (leapedFrom && leapedFrom > catchUpLimit(now))
+    if (isSetFarBack(rule, now) && leapedFrom && leapedFrom > catchUpLimit(now))
         return {nextRunAt: earliest(next, slotFrom(rule, dateOf(leapedFrom))), rewoundFrom: null, leapedFrom: null};
     if (firstTakenBack && next && firstTakenBack <= dateOf(next)) return {nextRunAt: next, rewoundFrom: null};
     const reached = latest(rewoundFrom, earliest(settledAt, nextRunAt && before(nextRunAt, 1)));

@@ -161,6 +161,7 @@ test('should ask whether to delete this day or stop repeating', async ({backend,
             .click();
         await button(page, 'Delete').click();
         for (const choice of choices) await button(page, choice).click();
+        await expect(radio(page, 'All tasks')).toBeVisible();
         await expect(button(page, /Take attendance/)).toHaveCount(left);
     };
 

@@ -118,7 +118,7 @@ it('should keep an endless pause endless through an untouched Save, and not over
     await press('Edit pause');
     await director.patch(path, {resumeOn: '2027-03-10'});
     await press('Save');
-    await screen.findByText(/^Someone else changed/);
+    await screen.findByText(/^Someone changed/);
     expect((await director.get(path)).resumeOn).toBe('2027-03-10');
 });
 
