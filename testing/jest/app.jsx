@@ -2,6 +2,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, cleanup, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
 import App from '@/app/App';
+// Compiled here, so that no test waits for it.
+import '@/app/onDemandScreens';
 import {navigationRef} from '@/app/RootNavigator';
 import PickerInput from '@/components/PickerInput';
 import {startHttpSession} from '@/services/http';
