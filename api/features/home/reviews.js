@@ -3,6 +3,7 @@ import {sql} from 'kysely';
 import {checksOf, REVIEWS_ON_HOME} from '../../../domain/home.js';
 import {paginate, prepared} from '../../db/queries.js';
 import {presentReport, presentTask} from '../tasks/present.js';
+import {selectWaiting} from '../tasks/reviewQueue.js';
 import {toTask} from '../tasks/store.js';
 
 const PAGE_BYTES = 200_000;
@@ -36,14 +37,6 @@ export const fitInto = (bytes, entries) => {
     });
 };
 
-const selectWaiting = (db, academyId) =>
-    db
-        .selectFrom('reports')
-        .selectAll()
-        .where('academyId', '=', academyId)
-        .where('reviewResult', '=', sql.lit('pending'))
-        .where(db.selectFrom('tasks').select('deletedAt').whereRef('tasks.id', '=', 'reports.taskId'), 'is', null);
-
 const withTasks = async ({db, now}, reports) => {
     if (!reports.length) return [];
     const ids = reports.map((report) => report.taskId);
@@ -55,12 +48,15 @@ const withTasks = async ({db, now}, reports) => {
 };
 
 const selectOldest = prepared((db, $) =>
-    selectWaiting(db, $.academyId).orderBy('submittedAt').orderBy('id').limit(sql.lit(REVIEWS_ON_HOME)),
+    selectWaiting(db, $.academyId).selectAll().orderBy('submittedAt').orderBy('id').limit(sql.lit(REVIEWS_ON_HOME)),
 );
 
 export const loadOldestReviews = async (ctx) => withTasks(ctx, await selectOldest(ctx.db, ctx.caller));
 
 export const listReviews = (ctx) =>
-    paginate(selectWaiting(ctx.db, ctx.caller.academyId), ctx.query, {by: ['submittedAt', 'id']}, async (reports) =>
-        fitInto(PAGE_BYTES, await withTasks(ctx, reports)),
+    paginate(
+        selectWaiting(ctx.db, ctx.caller.academyId).selectAll(),
+        ctx.query,
+        {by: ['submittedAt', 'id']},
+        async (reports) => fitInto(PAGE_BYTES, await withTasks(ctx, reports)),
     );
