@@ -164,7 +164,7 @@ it('should mark a holiday, a closed day and a class whose instructor has left', 
     await addEvent(director, {instructorIds: [instructor.id]});
     await launch(director);
     await screen.findByText('Algebra');
-    expect(screen.getByText('Independence Movement Day')).toBeOnTheScreen();
+    expect(screen.getByText('March 1st Day')).toBeOnTheScreen();
 
     await director.post('/closures', {from: '2027-03-01', to: '2027-03-01'});
     await director.delete(`/members/${instructor.membership.id}`);
