@@ -38,8 +38,5 @@ export default {
         academyId: 'Academy ID',
         copyId: 'Copy the academy ID',
         note: 'To connect SMS or e-mail, give this ID to whoever runs your server.',
-        inviteHint: 'The code is sent to this phone and e-mail. You can also copy or share it.',
-        inviteByHand: 'Copy or share the code instead.',
-        inviteAgain: 'Send a new code',
     },
 };

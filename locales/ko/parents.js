@@ -38,8 +38,5 @@ export default {
         academyId: '학원 ID',
         copyId: '학원 ID 복사',
         note: '문자나 이메일을 연결하려면 서버 관리자에게 이 ID를 알려 주세요.',
-        inviteHint: '이 전화번호와 이메일로 코드를 보냅니다. 직접 복사하거나 공유할 수도 있습니다.',
-        inviteByHand: '코드를 복사하거나 공유해 주세요.',
-        inviteAgain: '새 코드 보내기',
     },
 };
