@@ -1,14 +1,13 @@
+import {onDemand} from '../onDemand';
 import {STAFF} from '../roles';
-import Conversation from './Conversation';
-import Parents from './Parents';
 
 export default [
     {
         name: 'Parents',
         path: 'parents',
-        component: Parents,
+        component: onDemand('Parents'),
         roles: STAFF,
         tab: {icon: 'chatbubbles', label: 'parents.title'},
     },
-    {name: 'Conversation', path: 'parents/:contactId', component: Conversation, roles: STAFF},
+    {name: 'Conversation', path: 'parents/:contactId', component: onDemand('Conversation'), roles: STAFF},
 ];

@@ -1,14 +1,13 @@
+import {onDemand} from '../onDemand';
 import {DIRECTOR} from '../roles';
-import PostingEditor from './PostingEditor';
-import Postings from './Postings';
 
 export default [
     {
         name: 'Postings',
         path: 'postings',
-        component: Postings,
+        component: onDemand('Postings'),
         roles: DIRECTOR,
         menu: {icon: 'megaphone-outline', label: 'postings.title'},
     },
-    {name: 'PostingEditor', path: 'posting-editor', component: PostingEditor, roles: DIRECTOR},
+    {name: 'PostingEditor', path: 'posting-editor', component: onDemand('PostingEditor'), roles: DIRECTOR},
 ];
