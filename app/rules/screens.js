@@ -1,13 +1,12 @@
+import {onDemand} from '../onDemand';
 import {DIRECTOR, INSTRUCTOR} from '../roles';
-import Closures from './Closures';
-import RuleDetail from './RuleDetail';
 
 export default [
-    {name: 'RuleDetail', path: 'rules/:ruleId', component: RuleDetail, roles: DIRECTOR},
+    {name: 'RuleDetail', path: 'rules/:ruleId', component: onDemand('RuleDetail'), roles: DIRECTOR},
     {
         name: 'Closures',
         path: 'closed-days',
-        component: Closures,
+        component: onDemand('Closures'),
         roles: DIRECTOR,
         menu: {icon: 'calendar-clear-outline', label: 'closures.title'},
     },
