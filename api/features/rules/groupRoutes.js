@@ -7,20 +7,13 @@ import {dateOf} from '../../../domain/time.js';
 import {paginate} from '../../db/queries.js';
 import {loadCalendar} from './calendar.js';
 import {addException, deleteRules, editGroup, loadGroupToChange, removeException} from './changes.js';
+import {changingRoute} from './changingRoute.js';
 import {presentGroups, showGroup} from './present.js';
 import {clearMissed, everyRuleOf, loadDays} from './results.js';
 import {sendByHand} from './settle.js';
 import {announceRules, loadGroupId, selectRules} from './store.js';
 
-/** A route that does `change(ctx, rules)` and replies with the recurring task. */
-const changing = (change) => ({
-    access: 'director',
-    show: showGroup,
-    async write(ctx) {
-        await change(ctx, await loadGroupToChange(ctx, ctx.params.id));
-        return showGroup(ctx, ctx.params.id);
-    },
-});
+const changing = changingRoute(loadGroupToChange, showGroup);
 
 export default [
     {

@@ -19,6 +19,7 @@ import {showTask} from '../tasks/present.js';
 import absenceRoutes from './absenceRoutes.js';
 import {loadCalendar, withCalendars} from './calendar.js';
 import {addException, createRules, deleteRules, editRule, loadRuleToChange, removeException} from './changes.js';
+import {changingRoute} from './changingRoute.js';
 import closureRoutes from './closureRoutes.js';
 import groupRoutes from './groupRoutes.js';
 import {presentRules, showRule} from './present.js';
@@ -44,15 +45,7 @@ const listSlots = async (ctx) => {
     return {items, nextCursor: null};
 };
 
-/** A route that does `change(ctx, rule)` and replies with the rule. */
-const changing = (change) => ({
-    access: 'director',
-    show: showRule,
-    async write(ctx) {
-        await change(ctx, await loadRuleToChange(ctx, ctx.params.id));
-        return showRule(ctx, ctx.params.id);
-    },
-});
+const changing = changingRoute(loadRuleToChange, showRule);
 
 export default [
     {
