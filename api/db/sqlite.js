@@ -24,6 +24,23 @@ const kyselyOver = (acquireConnection) =>
         },
     });
 
+/** The driver's own row objects are hash tables, several times slower to make and to read than copies of one blank. */
+const runnerOf = (statement) => {
+    if (!statement.reader)
+        return (parameters) => ({rows: [], numAffectedRows: BigInt(statement.run(parameters).changes)});
+    const names = statement
+        .raw()
+        .columns()
+        .map(({name}) => name);
+    const blank = Object.fromEntries(names.map((name) => [name, null]));
+    const toRow = (values) => {
+        const row = {...blank};
+        for (let i = 0; i < names.length; i += 1) row[names[i]] = values[i];
+        return row;
+    };
+    return (parameters) => ({rows: statement.all(parameters).map(toRow)});
+};
+
 const connect = (file, lockingMode) => {
     const handle = new Database(file);
     try {
@@ -50,22 +67,17 @@ export const openSqlite = (file, {isExclusive = false} = {}) => {
     handle.pragma(`wal_autocheckpoint = ${PAGES_PER_CHECKPOINT}`);
 
     const statements = new Map();
-    const prepare = (sql) => {
+    const run = (sql, parameters = []) => {
         if (!statements.has(sql)) {
             if (statements.size >= CACHED_STATEMENTS) statements.delete(statements.keys().next().value);
-            statements.set(sql, handle.prepare(sql));
+            statements.set(sql, runnerOf(handle.prepare(sql)));
         }
-        return statements.get(sql);
+        const result = statements.get(sql)(parameters);
+        // `select *` may mean other columns from now on.
+        if (/^(alter|drop) /.test(sql)) statements.clear();
+        return result;
     };
-    const run = (sql) => prepare(sql).run();
-
-    const connection = {
-        async executeQuery({sql, parameters}) {
-            const statement = prepare(sql);
-            if (statement.reader) return {rows: statement.all(parameters)};
-            return {rows: [], numAffectedRows: BigInt(statement.run(parameters).changes)};
-        },
-    };
+    const connection = {executeQuery: async ({sql, parameters}) => run(sql, parameters)};
 
     const waiting = [];
     let openCommit = null;
