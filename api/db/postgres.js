@@ -3,7 +3,7 @@ import {Kysely, PostgresDialect, sql} from 'kysely';
 import pg from 'pg';
 import {DAY} from '../../domain/time.js';
 import {createTurns} from '../turns.js';
-import {prepared, statementNames} from './queries.js';
+import {statementNames} from './queries.js';
 
 const {INT8, NUMERIC} = pg.types.builtins;
 const types = {
@@ -15,22 +15,36 @@ const ABANDONED_TRANSACTION_MS = 60_000;
 // A table that is known to be tiny gets plans that scan it, which outlast its growth.
 const LEAST_ANALYZED_BYTES = 1024 * 1024;
 
-const takeLocks = prepared((db, $) =>
-    db
-        .selectFrom(sql`unnest(${$.locks}::text[])`.as('name'))
-        .select(sql`pg_advisory_xact_lock(hashtextextended(name, 0))`.as('lock')),
-);
-
-/** The pool as Kysely uses it. A statement with a name is parsed and planned once for each connection. */
-const namingStatements = (pool) => ({
-    async connect() {
-        const client = await pool.connect();
+/** Kysely over the clients that `lend` gives. A statement with a name is parsed and planned once for each of them. */
+const kyselyOver = (lend, giveBack) => {
+    const connect = async () => {
+        const client = await lend();
         return {
             query: (text, values) => client.query({name: statementNames.get(text), text, values}),
-            release: client.release,
+            release: (isBroken) => giveBack?.(client, isBroken),
         };
-    },
-});
+    };
+    return new Kysely({dialect: new PostgresDialect({pool: {connect}})});
+};
+
+const takeLock = (name) => `select pg_advisory_xact_lock(hashtextextended(${pg.escapeLiteral(name)}, 0))`;
+
+const transact = async (pool, locks, work) => {
+    const client = await pool.connect();
+    let isBroken = false;
+    try {
+        await client.query(['begin', ...locks.map(takeLock)].join('; '));
+        const result = await work(kyselyOver(() => client));
+        const {command} = await client.query('commit');
+        if (command !== 'COMMIT') throw new Error('A failed statement undid the transaction');
+        return result;
+    } catch (error) {
+        await client.query('rollback').catch(() => (isBroken = true));
+        throw error;
+    } finally {
+        client.release(isBroken);
+    }
+};
 
 /** Autovacuum does the same, but not for a migration's new columns, and not at once after a restore. */
 const gatherStatistics = async (db, signal) => {
@@ -63,17 +77,16 @@ export const openPostgres = (connectionString, log) => {
     // A broken connection also fails its query; an unheard `error` event would end the process.
     pool.on('connect', (client) => client.on('error', () => {}));
     pool.on('error', ({code}) => log.warn({code}, 'An idle database connection was lost'));
-    const read = new Kysely({dialect: new PostgresDialect({pool: namingStatements(pool)})});
+    const read = kyselyOver(
+        () => pool.connect(),
+        (client, isBroken) => client.release(isBroken),
+    );
 
     const inTurn = createTurns();
     const write = (names, work) => {
         const locks = [...new Set(names)].sort();
-        const transact = () =>
-            read.transaction().execute(async (trx) => {
-                await takeLocks(trx, {locks});
-                return work(trx);
-            });
-        const whenFree = ([lock, ...others]) => (lock ? inTurn(lock, () => whenFree(others)) : transact());
+        const whenFree = ([lock, ...others]) =>
+            lock ? inTurn(lock, () => whenFree(others)) : transact(pool, locks, work);
         return whenFree(locks);
     };
 

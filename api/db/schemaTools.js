@@ -33,6 +33,9 @@ export const schemaTools = (db, kind) => {
             sql`alter table ${sql.table(table)} add column ${column([name, spec])} default ${sql.lit(initial)}`.execute(
                 db,
             ),
+        /** PostgreSQL touches no index for an update that fits into its row's page. */
+        leaveRoomForUpdates: (table) =>
+            kind === 'postgres' && sql`alter table ${sql.table(table)} set (fillfactor = 80)`.execute(db),
         /** SQLite reads the columns that an index `carries` without visiting the table. PostgreSQL's entries are too small for texts. */
         index: (table, columns, {unique = false, where, carries = []} = {}) =>
             sql`create ${sql.raw(unique ? 'unique' : '')} index ${sql.id([table, ...columns].join('_'))}

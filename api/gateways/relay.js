@@ -6,6 +6,7 @@ const CHANNEL = 'academy_events';
 // A payload must be under 8,000 bytes, its header included.
 const PIECE_BYTES = 7900;
 const RECONNECT_MS = 500;
+const BETWEEN_BATCHES_MS = 10;
 
 /** Base64 can be cut anywhere. The count of pieces left also keeps PostgreSQL from merging equal ones. */
 const piecesOf = (sender, batch) => {
@@ -112,6 +113,7 @@ export const openRelay = async ({database, log, deliver, reportGap, silenceMs}) 
             const isSent = await (client &&
                 ask('select pg_notify($1, piece) from unnest($2::text[]) as piece', [CHANNEL, pieces]));
             if (hasNews && !isSent) hasDropped = true;
+            await sleep(BETWEEN_BATCHES_MS);
         } while (unsent.length);
         sending = null;
     };

@@ -15,17 +15,24 @@ const digest = (text) => hash('sha256', text, 'base64url').slice(0, 22);
 
 const selectKey = prepared((db, $) => db.selectFrom('write_keys').select(['route', 'receipt']).where('id', '=', $.id));
 
-const insertKey = prepared((db, $) =>
-    db.insertInto('write_keys').values({id: $.id, route: $.route, receipt: $.receipt, createdAt: $.now}),
+const claimKey = prepared((db, $) =>
+    db
+        .insertInto('write_keys')
+        .values({id: $.id, route: $.route, receipt: $.receipt, createdAt: $.now})
+        .onConflict((conflict) => conflict.doNothing())
+        .returning('id'),
 );
 
+const saveReceipt = prepared((db, $) => db.updateTable('write_keys').set({receipt: $.receipt}).where('id', '=', $.id));
+
 /** The ids of one write rise, so the first and the last stand for a list. */
-const receiptOf = ({counts = []}, reply, tryNumber) => ({
-    id: reply?.id ?? reply?.items?.[0]?.id,
-    lastId: reply?.items?.at(-1)?.id,
-    tryNumber,
-    ...Object.fromEntries(counts.map((name) => [name, reply[name]])),
-});
+const receiptOf = ({counts = []}, reply, tryNumber) =>
+    JSON.stringify({
+        id: reply?.id ?? reply?.items?.[0]?.id,
+        lastId: reply?.items?.at(-1)?.id,
+        tryNumber,
+        ...Object.fromEntries(counts.map((name) => [name, reply[name]])),
+    });
 
 /** The record as it is now. One that is gone, or no longer the caller's to see, is only its id. */
 const replyFrom = async (route, ctx, {id, lastId, tryNumber = 1, ...counts}) => {
@@ -47,13 +54,19 @@ export const oncePerKey = async (route, ctx, work) => {
     if (key.length > MOST_KEY_LENGTH) throw refusalAt('Idempotency-Key', 'too_long', {max: MOST_KEY_LENGTH});
 
     const entry = {id: digest(`${caller.membershipId} ${key}`), route: digest(`${req.method} ${req.path}`)};
-    const [earlier] = await selectKey(db, entry);
-    if (earlier && earlier.route !== entry.route) throw new Refusal('key_reused');
-    if (earlier) return replyFrom(route, ctx, JSON.parse(earlier.receipt));
+    const tryNumber = Number(req.headers['idempotency-try']) || undefined;
+    // Most writes reply with the record of their path, and so need no second statement.
+    const usual = receiptOf({}, {id: ctx.params.id}, tryNumber);
+    const [isNew] = await claimKey(db, {...entry, receipt: usual, now});
+    if (!isNew) {
+        const [earlier] = await selectKey(db, entry);
+        if (earlier.route !== entry.route) throw new Refusal('key_reused');
+        return replyFrom(route, ctx, JSON.parse(earlier.receipt));
+    }
 
     const reply = await work();
-    const receipt = receiptOf(route, reply, Number(req.headers['idempotency-try']) || undefined);
-    await insertKey(db, {...entry, receipt: JSON.stringify(receipt), now});
+    const receipt = receiptOf(route, reply, tryNumber);
+    if (receipt !== usual) await saveReceipt(db, {...entry, receipt});
     return reply;
 };
 

@@ -1,4 +1,6 @@
-export const up = async ({table}, db) => {
+export const up = async ({table, leaveRoomForUpdates}, db) => {
+    await leaveRoomForUpdates('tasks');
+
     await table('clock_readings', {ranMs: 'int', at: 'int'}, {key: ['ranMs']});
     // The last write or sign-in stands for a first reading, in case the clock is wrong at the upgrade.
     const uses = db
