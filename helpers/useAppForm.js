@@ -7,11 +7,10 @@ import {formatError} from './format';
 
 const asIs = (values) => values;
 
-/** An earlier try, whose reply was lost, stands in place of this one, and the user is told. */
+/** An earlier try, whose reply was lost, stands in place of this one. */
 const settleForEarlierTry = (error) => {
     if (error.code !== 'saved_before' || !error.details) throw error;
-    showFailure(error);
-    return error.details.record;
+    return {result: error.details.record, warning: error};
 };
 
 /**
@@ -47,10 +46,13 @@ export const useAppForm = ({defaults, schema, toInput = asIs, fieldOf = asIs, on
             const input = checkInput(typeof schema === 'function' ? schema(values) : schema, toInput(values));
             submission.current ??= newSubmission();
             const {current} = submission;
-            const result = await withRetryPrompt(() => onSubmit(input, current, values)).catch(settleForEarlierTry);
+            const sent = withRetryPrompt(() => onSubmit(input, current, values));
+            const {result, warning} = await sent.then((reply) => ({result: reply}), settleForEarlierTry);
             startOver();
             progress.current = 'saved';
             await onDone?.(result);
+            // Last, or the "Saved" of `onDone` would take its place.
+            if (warning) showFailure(warning);
         } catch (error) {
             showError(error);
         } finally {
