@@ -66,9 +66,9 @@ test('should list the next times, and say what a browser cannot do', async ({aca
     await tab(page, 'More').click();
     await button(page, 'Reminders').click();
     await expect(text(page, /^A browser alerts you only/)).toBeVisible();
-    await expect(text(page, 'No recurring task is planned for you.')).toBeVisible();
+    await expect(text(page, 'No recurring task or deadline is coming up.')).toBeVisible();
 
     await setRule(director, instructor, {frequency: 'weekly', weekdays: [4], timeOfDay: '16:30'});
-    await expect(region(page, 'Next recurring tasks')).toContainText(`16:304 Mar${TITLE}`);
+    await expect(region(page, 'Coming up')).toContainText(`16:304 Mar${TITLE}`);
     await expectAccessible(page);
 });
