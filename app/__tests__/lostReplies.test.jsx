@@ -80,6 +80,7 @@ describe('a class series', () => {
         await launch(world.director);
         await goTo('ScheduleEditor');
         await type('Title', 'Algebra');
+        await pick('Start date', '2027-03-01');
         await pick('Repeat weekly until', '2027-03-15');
         await pressUnanswered('Save');
     });
