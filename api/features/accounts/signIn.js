@@ -1,5 +1,6 @@
 import {Refusal, refusalAt} from '../../../domain/errors/index.js';
 import {found, newId} from '../../db/queries.js';
+import {requireOpenSignUp} from '../../quotas.js';
 import {newCode} from '../members/codes.js';
 import {activate} from '../staffing/lifecycle.js';
 import {listAcademies, presentAccount} from './present.js';
@@ -46,6 +47,7 @@ export const createUser = async ({db, now}, {email, displayName}, passwordHash) 
 
 export const signUp = async (ctx) => {
     const {body, services} = ctx;
+    requireOpenSignUp(services);
     const passwordHash = await hashForNewUser(ctx);
     return services.transact([body.email], async (tx) => {
         const userId = await createUser(tx, body, passwordHash);
