@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {sql} from 'kysely';
 import {assignTask, reportTask, setRule} from '../../../../testing/academy.js';
 import {sceneFor} from '../../../../testing/scene.js';
+import {openDatabase} from '../../../db/index.js';
+import {isUnfinished} from '../../tasks/store.js';
+import {isUnreported} from '../store.js';
 
 const idsOf = (tasks) => tasks.map(({id}) => id);
 
@@ -58,4 +62,17 @@ test('should refuse a filter or a cursor that means nothing', async (t) => {
         [`cursor=${nextCursor}`, 'bad_cursor'],
     ])
         assert.equal(await director.refusal('GET', `/tasks?${query}`), `400 ${code}`);
+});
+
+test('should word its conditions as the partial indexes do, or SQLite could not use those', async (t) => {
+    const database = await openDatabase({inMemory: true});
+    t.after(() => database.close());
+    for (const [columns, condition] of [
+        ['academyId_dueAt_id_assigneeId', isUnfinished],
+        ['academyId_assigneeId_recurringRuleId_dueAt_id', isUnreported],
+    ]) {
+        const through = sql`select id from tasks indexed by ${sql.id(`tasks_${columns}`)} where "deletedAt" is null`;
+        await assert.doesNotReject(sql`${through} and ${condition}`.execute(database.read));
+        await assert.rejects(through.execute(database.read), /no query solution/);
+    }
 });
