@@ -17,8 +17,14 @@ const pressUnanswered = async (name, fates = ['droppedReply']) => {
 const expectListed = (address, items) =>
     waitFor(async () => expect(await world.director.all(address)).toMatchObject(items));
 
-const startTask = async () => {
+/** An editor's first date is right once Home has brought the server's time. */
+const openHome = async () => {
     await launch(world.director);
+    await screen.findByText('Teacher Park');
+};
+
+const startTask = async () => {
+    await openHome();
     await goTo('TaskEditor', {assigneeId: world.instructor.id});
     await type('Title', 'Tidy the rom');
     await pressUnanswered('Save');
@@ -77,10 +83,9 @@ it('should take back an edit whose reply was lost, and see no conflict in it', a
 
 describe('a class series', () => {
     beforeEach(async () => {
-        await launch(world.director);
+        await openHome();
         await goTo('ScheduleEditor');
         await type('Title', 'Algebra');
-        await pick('Start date', '2027-03-01');
         await pick('Repeat weekly until', '2027-03-15');
         await pressUnanswered('Save');
     });
