@@ -40,7 +40,7 @@ test('should clear a queue with one tap a report, and survive a double tap', asy
     await expect(text(page, 'Second')).toBeVisible();
     await button(page, 'Request redo').click();
     await field(page, 'What needs redoing').fill('Once more');
-    await checkbox(page, 'Set a new deadline').click();
+    await expect(checkbox(page, 'Set a new deadline')).toBeChecked();
     await fillIn(page, {'Deadline date': '2027-03-04', 'Deadline time': '15:30'});
     await button(page, 'Send request').click();
     await expect(text(page, 'Third')).toBeVisible();

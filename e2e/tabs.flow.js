@@ -13,12 +13,15 @@ import {
     text,
 } from './support/fixtures.js';
 
+// Both tabs may revoke a token after an offline sign-out, and the second is answered with a 401.
+const expectedErrors = new RegExp(`${NETWORK_ERRORS.source}|status of 401`);
+
 /** `first` is an instructor's tab with a draft for `task`, and `reports()` gives the memo and file names of each that the server has. */
 const test = base.extend({
     fakeTime: [null, {option: true}],
     async begun({academy: {director, instructor}, open, fakeTime}, use) {
         const task = await assignTask(director, instructor, {subItems: []});
-        const first = await open(instructor, {fakeTime, expectedErrors: NETWORK_ERRORS});
+        const first = await open(instructor, {fakeTime, expectedErrors});
         await button(first, 'Report completion').click();
         await field(first, 'Memo').fill('Begun');
         const reports = async () =>

@@ -59,10 +59,11 @@ it('should preview a weekly rule and save one for each chosen instructor', async
     for (const name of ['Teacher Lee', 'Teacher Park', 'Wed', 'Sat']) await press(name, 'checkbox');
     await press('Add sub-item');
     await type('Sub-item 1', 'Collect');
-    expect(screen.getByText(/^Wed 3 Mar · Sat 6 Mar · Wed 10 Mar/)).toBeOnTheScreen();
+    for (const date of [/Wed 3 Mar/, /Sat 6 Mar/, /Wed 10 Mar/]) await screen.findByText(date);
     await press('Save');
 
-    await screen.findByText(/Wed, Sat 14:00/);
+    await waitFor(() => expect(screen.queryByRole('button', {name: 'Save'})).not.toBeOnTheScreen());
+    await screen.findByText(/Wed, Sat at 14:00/);
     const rules = await director.all('/rules');
     expect(rules.map((rule) => [rule.assigneeId, rule.template.subItems])).toEqual([
         [instructor.id, ['Collect']],

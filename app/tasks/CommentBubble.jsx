@@ -7,6 +7,7 @@ import Column from '@/components/Column';
 import LinkedText from '@/components/LinkedText';
 import {RADIUS, SPACE} from '@/constants/tokens';
 import {useStyles} from '@/context/theme';
+import {bubbleStyles} from '@/helpers/bubbleStyles';
 
 const FILES_WIDTH = 260;
 
@@ -24,7 +25,7 @@ const CommentBubble = ({name, isOwn, text, files = [], isQueued = false, note}) 
         >
             {!isOwn && <AppText variant="caption">{name}</AppText>}
             {Boolean(text) && (
-                <View style={[styles.bubble, isOwn ? styles.own : styles.theirs]}>
+                <View style={[styles.bubble, isOwn ? styles.ours : styles.theirs]}>
                     <LinkedText tone={isOwn ? 'onAccent' : 'text'}>{text}</LinkedText>
                 </View>
             )}
@@ -53,16 +54,7 @@ CommentBubble.propTypes = {
 
 const makeStyles = (colors) =>
     StyleSheet.create({
-        left: {alignItems: 'flex-start', marginRight: SPACE.gutter * 2},
-        right: {alignItems: 'flex-end', marginLeft: SPACE.gutter * 2},
-        bubble: {
-            maxWidth: '100%',
-            paddingHorizontal: SPACE.card,
-            paddingVertical: SPACE.small,
-            borderRadius: RADIUS.sheet,
-        },
-        own: {backgroundColor: colors.accent, borderTopRightRadius: SPACE.tiny},
-        theirs: {backgroundColor: colors.well, borderTopLeftRadius: SPACE.tiny},
+        ...bubbleStyles(colors),
         files: {maxWidth: '100%'},
         rows: {
             width: FILES_WIDTH,

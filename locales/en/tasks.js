@@ -20,7 +20,6 @@ export default {
         new: 'New task',
         create: 'Create task',
         checked: '{{done}} of {{total}}',
-        repeats: 'Repeats',
         due: 'Due {{when}}',
         complete: 'Complete',
         completeNamed: 'Complete {{title}}',

@@ -20,7 +20,6 @@ export default {
         new: '새 업무',
         create: '업무 만들기',
         checked: '{{done}}/{{total}}',
-        repeats: '반복',
         due: '{{when}}까지',
         complete: '완료',
         completeNamed: '{{title}} 완료',

@@ -12,7 +12,8 @@ import {clearFeedback} from '../feedback';
 import {closeOutbox, queueCheck, queueComplete} from '../outbox';
 import {sendQueued} from '../outboxSender';
 import {useOutbox, whenStored} from '../outboxStore';
-import {checkAccount, logIn, restoreSession, signOut, useSession} from '../session';
+import {checkAccount, restoreSession, signOut, useSession} from '../session';
+import {logIn} from '../signIn';
 
 const HISTORIES = 200;
 const TASKS_EACH = 2;

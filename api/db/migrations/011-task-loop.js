@@ -23,9 +23,7 @@ export const up = async ({table, index, addColumn}, db) => {
     for (const column of ['assignedAt', 'seenAt', 'finishedAt', 'firstDueAt', 'redoAt'])
         await addColumn('tasks', column, 'text?');
     await fillTasks(db);
-    await index('tasks', ['academyId', 'assigneeId', 'attachmentIds'], {
-        where: `"deletedAt" is null and "attachmentIds" <> '[]'`,
-    });
+    await index('tasks', ['academyId', 'assigneeId', 'deletedAt', 'attachmentIds'], {where: `"attachmentIds" <> '[]'`});
 
     await addColumn('attachments', 'isKept', 'int', 0);
     await addColumn('reports', 'madeAt', 'text?');

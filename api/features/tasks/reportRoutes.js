@@ -1,6 +1,6 @@
 import {acceptInput, reportInput, reviewInput} from '../../../domain/inputs/tasks.js';
 import {decide, madeAtOf, requireEvidence, submit} from '../../../domain/tasks.js';
-import {found, loadRow, newId, updateRow} from '../../db/queries.js';
+import {loadRow, newId, updateRow} from '../../db/queries.js';
 import {allow} from '../../http/access.js';
 import {takeAttachments} from '../attachments/store.js';
 import {selectMembers} from '../members/store.js';
@@ -8,7 +8,7 @@ import {alertAbout, notify, settleAlerts} from '../notifications/store.js';
 import {movedDeadline, takeStep} from './changes.js';
 import {presentReport, presentTask, showTask} from './present.js';
 import {loadNextToReview} from './reviewQueue.js';
-import {changeTask, loadOwnTask, loadTask, selectTasks, toTask} from './store.js';
+import {changeTask, findTask, loadOwnTask, loadTask} from './store.js';
 
 const withTask = (report, task, now) => ({...presentReport(report), task: presentTask(task, now)});
 
@@ -97,24 +97,15 @@ export default [
         counts: ['accepted'],
         body: acceptInput,
         async write(ctx) {
-            const {db, caller, body} = ctx;
-            const named = db
-                .selectFrom('reports')
-                .where('academyId', '=', caller.academyId)
-                .where('id', 'in', body.ids);
-            const reports = await named.selectAll().execute();
-            found(reports.length === body.ids.length);
-
-            const pending = reports.filter((report) => report.reviewResult === 'pending');
-            const rows = await selectTasks(db, caller.academyId)
-                .selectAll()
-                .where('id', 'in', named.select('taskId').where('reviewResult', '=', 'pending'))
-                .execute();
-            for (const task of rows.map(toTask)) {
-                const report = pending.find(({taskId}) => taskId === task.id);
+            let accepted = 0;
+            for (const id of ctx.body.ids) {
+                const report = await loadRow(ctx, 'reports', id);
+                const task = report.reviewResult === 'pending' && (await findTask(ctx, report.taskId));
+                if (!task) continue;
                 await review(ctx, report, task, {result: 'accepted'});
+                accepted += 1;
             }
-            return {accepted: rows.length};
+            return {accepted};
         },
     },
 ];

@@ -17,8 +17,10 @@ export const isUnfinished = sql`(status in ('todo', 'done', 'redo') and (status 
 
 const selectTask = prepared((db, $) => selectTasks(db, $.academyId).selectAll().where('id', '=', $.id));
 
-export const loadTask = async ({db, caller}, id) =>
-    toTask(found((await selectTask(db, {id, academyId: caller.academyId}))[0]));
+export const findTask = async ({db, caller}, id) =>
+    (await selectTask(db, {id, academyId: caller.academyId})).map(toTask)[0];
+
+export const loadTask = async (ctx, id) => found(await findTask(ctx, id));
 
 export const loadVisibleTask = async (ctx, id) => {
     const task = await loadTask(ctx, id);
