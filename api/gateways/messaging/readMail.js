@@ -12,6 +12,8 @@ const OTHER_CP949 = /(charset="?|=\?)(?:x-windows-949|uhc)\b/gi;
 const line = {leadingLineBreaks: 1, trailingLineBreaks: 1};
 const HTML_AS_TEXT = {
     wordwrap: false,
+    // Not only <body>: a mail's parts are joined one after another.
+    baseElements: {selectors: []},
     limits: {maxInputLength: 4_000_000, maxDepth: 200},
     selectors: [
         {selector: 'a', options: {hideLinkHrefIfSameAsText: true}},
@@ -41,7 +43,7 @@ async function* piecesOf(source) {
 /** mailparser's `html` also holds the plain parts that have no HTML twin, while its `text` can lack the HTML ones. */
 const parse = async (source) => {
     const [{simpleParser}, {convert}] = await Promise.all([import('mailparser'), import('html-to-text')]);
-    const options = {keepDeliveryStatus: true, keepCidLinks: true, skipTextLinks: true};
+    const options = {keepDeliveryStatus: true, keepCidLinks: true, skipTextLinks: true, skipHtmlToText: true};
     const mail = await simpleParser(Readable.from(piecesOf(source)), options);
     const html = (mail.html || '').replace(/;base64,[^"'>]*/g, '');
     return {...mail, text: convert(html, HTML_AS_TEXT).trim() || (mail.text ?? '')};

@@ -148,12 +148,12 @@ test('should show every word that a parent wrote, and name every file', async (t
         [
             lines(
                 ...[`From: ${from}`, 'Content-Type: multipart/mixed; boundary=b', ''],
-                ...['--b', 'Content-Type: text/plain', '', 'Before'],
+                ...['--b', 'Content-Type: text/html', '', '<html><body>Before</body></html>'],
                 ...['--b', 'Content-Type: image/jpeg; name=big.jpg', '', `${'A'.repeat(76)}\r\n`.repeat(15_000)],
                 ...['--b', 'Content-Type: text/plain', '', 'After'],
                 ...['--b', 'Content-Type: application/pdf; name=last.pdf', '', 'pdf', '--b--'],
             ),
-            'Before\nAfter\n[big.jpg]\n[last.pdf]',
+            'Before\n\nAfter\n[big.jpg]\n[last.pdf]',
         ],
         [
             lines(
