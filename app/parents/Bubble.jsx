@@ -6,8 +6,8 @@ import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import Column from '@/components/Column';
 import Row from '@/components/Row';
-import {RADIUS, SPACE} from '@/constants/tokens';
 import {useStyles} from '@/context/theme';
+import {bubbleStyles} from '@/helpers/bubbleStyles';
 import {withoutQuote} from '@/domain/replies';
 import {formatError, formatInstant} from '@/helpers/format';
 import {useAction} from '@/helpers/useAction';
@@ -81,16 +81,7 @@ Bubble.propTypes = {message: PropTypes.object.isRequired};
 
 const makeStyles = (colors) =>
     StyleSheet.create({
-        left: {alignItems: 'flex-start', marginRight: SPACE.gutter * 2},
-        right: {alignItems: 'flex-end', marginLeft: SPACE.gutter * 2},
-        bubble: {
-            maxWidth: '100%',
-            paddingHorizontal: SPACE.card,
-            paddingVertical: SPACE.small,
-            borderRadius: RADIUS.sheet,
-        },
-        ours: {backgroundColor: colors.accent, borderTopRightRadius: SPACE.tiny},
-        theirs: {backgroundColor: colors.well, borderTopLeftRadius: SPACE.tiny},
+        ...bubbleStyles(colors),
         reason: {textAlign: 'right'},
     });
 
