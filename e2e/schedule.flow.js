@@ -94,6 +94,8 @@ for (const width of [320, 390, 1280]) {
         await expect(radio(page, 'Sun 7 Mar')).toBeChecked();
         const [left, right] = [await third.boundingBox(), await last.boundingBox()];
         expect([right.y, Math.round(right.x - left.x - left.width) || 0]).toEqual([left.y, 0]);
+        const thursday = await radio(page, 'Thu 4 Mar').boundingBox();
+        expect(thursday.x + thursday.width / 2).toBeCloseTo(width / 2, 0);
         await expectAccessible(page);
         await radio(page, 'Teacher Lee').click();
         await expect(last).toBeHidden();

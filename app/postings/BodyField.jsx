@@ -57,6 +57,7 @@ const BodyField = ({form}) => {
             <FormField
                 form={form}
                 name="body"
+                placeholder={t('postings.examples.body')}
                 kind="long"
                 label={t('postings.body')}
                 readOnly={isPolishing}

@@ -48,7 +48,7 @@ const PostingForm = ({posting}) => {
             }
             footer={<SubmitButton form={form} />}
         >
-            <FormField form={form} name="title" label={t('editor.title')} />
+            <FormField form={form} name="title" label={t('editor.title')} placeholder={t('postings.examples.title')} />
             {FACTS.map((name) => (
                 <FormField
                     key={name}

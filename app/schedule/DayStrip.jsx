@@ -43,7 +43,7 @@ const DayStrip = ({days, value, style, onChange}) => {
                             tone={toneOr('warning')}
                             maxFontSizeMultiplier={1}
                             numberOfLines={1}
-                            style={FINE_PRINT}
+                            style={styles.mark}
                         >
                             {t(isClosed ? 'schedule.closed' : 'schedule.holiday')}
                         </AppText>
@@ -85,6 +85,7 @@ const makeStyles = (colors) =>
         },
         today: {backgroundColor: colors.accentSoft},
         on: {backgroundColor: colors.accent},
+        mark: {...FINE_PRINT, fontWeight: '400'},
         dot: {width: 4, height: 4, margin: SPACE.tiny, borderRadius: RADIUS.pill},
     });
 

@@ -96,7 +96,11 @@ const ScheduleBlock = () => {
                 label={formatRange(formatDate(monday, 'shortDate'), formatDate(addDays(monday, 6), 'shortDate'))}
                 onStep={(step) => choose(addDays(date, 7 * step))}
             />
-            {span === 'day' && <DayStrip days={week} value={date} style={styles.strip} onChange={choose} />}
+            {span === 'day' && (
+                <Column>
+                    <DayStrip days={week} value={date} style={styles.strip} onChange={choose} />
+                </Column>
+            )}
             <Checkbox
                 label={t('schedule.showAll')}
                 value={showsAll}

@@ -12,6 +12,8 @@ export default {
         pay: 'Pay',
         body: 'Body',
         examples: {
+            title: 'e.g. Middle school maths instructor',
+            body: 'The work, who you are looking for, and how to apply',
             subject: 'e.g. Middle-school maths',
             hours: 'e.g. Mon, Wed, Fri 16:00–22:00',
             pay: 'e.g. 25,000 won an hour',

@@ -16,7 +16,7 @@ export default {
         holiday: '공휴일',
         closed: '휴원',
         closedDay: '휴원일',
-        whoLeft: '{{name}} (퇴사)',
+        whoLeft: '{{name}} (퇴직)',
         unstaffed: '강사 배정 필요',
         allDay: '종일',
         noClasses: {day: '이날은 수업이 없습니다.', week: '이 주에는 수업이 없습니다.'},
