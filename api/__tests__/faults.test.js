@@ -7,7 +7,7 @@ import path from 'node:path';
 import {json} from 'node:stream/consumers';
 import {describe, it} from 'node:test';
 import {assignTask, createAcademy, seoulIso, setRule, signUpDirector, START} from '../../testing/academy.js';
-import {backendFor} from '../../testing/backend.js';
+import {backendFor, recordLog} from '../../testing/backend.js';
 import {fileForm} from '../../testing/client.js';
 import {at, deploymentFor} from '../../testing/deployment.js';
 import {eventually} from '../../testing/eventually.js';
@@ -73,6 +73,24 @@ describe('a second server on one SQLite folder', () => {
         first.stop('SIGKILL');
         const {user} = await at(await deployment.serve({}, env), director).get('/me');
         assert.equal(user.displayName, 'Still served');
+    });
+});
+
+describe('a request that is given up before its body is read', () => {
+    it('should leave its key to the retry', async (t) => {
+        const {log, entries} = recordLog('info');
+        const {url, services} = await backendFor(t, {env: {DATABASE_URL: ''}, services: {log}});
+        const director = await signUpDirector(url);
+        const [body, key] = [{displayName: 'Renamed'}, {'idempotency-key': 'once'}];
+
+        // The embedded database looks no token up while a write is open.
+        await services.transact([], () => {
+            const headers = {...key, authorization: `Bearer ${director.token}`, 'content-type': 'application/json'};
+            const first = request(`${url}/me`, {method: 'PATCH', headers}).on('error', () => {});
+            first.end(JSON.stringify(body), () => first.destroy());
+            return eventually(() => assert.equal(entries.at(-1).code, 'abandoned'));
+        });
+        assert.equal((await director.patch('/me', body, key)).displayName, 'Renamed');
     });
 });
 

@@ -72,7 +72,9 @@ describe('two processes', {timeout: 300_000}, () => {
         // The alert is written after the task, so this lock stops a generator in the middle of its transaction.
         const blocker = new pg.Client(env.DATABASE_URL).on('error', () => {});
         await blocker.connect();
-        await blocker.query('begin; lock table notifications');
+        await blocker.query(`select pg_advisory_lock(1);
+            create function hold() returns trigger language plpgsql as 'begin perform pg_advisory_xact_lock(1); return new; end';
+            create trigger hold before insert on notifications for each row execute function hold()`);
         const untilWaiting = (count) =>
             eventually(async () => {
                 const waiting =

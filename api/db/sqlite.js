@@ -5,7 +5,8 @@ import {createTurns} from '../turns.js';
 import {gatherStatistics} from './sqliteStatistics.js';
 
 const CACHED_STATEMENTS = 500;
-const WRITES_PER_COMMIT = 200;
+// Reads wait for a commit's writes.
+const WRITES_PER_COMMIT = 40;
 // 16 MB of log. A page that is written many times in between goes to the main file only once.
 const PAGES_PER_CHECKPOINT = 4000;
 

@@ -15,8 +15,8 @@ const OPENING = {failOn: 'none', limitInputPixels: false, autoOrient: true};
 
 sharp.cache(false);
 
-/** A small picture takes under a second. The video codecs are slower, and so are small only at the size that the app sends. */
-const mostSmallPixels = (mime) => LIMITS.imageSide ** 2 * (/hei[cf]|avif/.test(mime) ? 1 : 4);
+/** A small picture is one of the size that the app sends, or a camera's usual JPEG, which shrinks as it is read. */
+const mostSmallPixels = (mime) => LIMITS.imageSide ** 2 * (mime === 'image/jpeg' ? 4 : 1);
 
 const decodeHeic = async ({width, height, decode}) => {
     try {

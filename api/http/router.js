@@ -4,6 +4,7 @@ import {checkInput} from '../../domain/inputs/check.js';
 import {LIMITS} from '../../domain/limits.js';
 import {toIso} from '../../domain/time.js';
 import {noteUse, requireCaller, sessionIdOf} from '../features/accounts/sessions.js';
+import {createTurns} from '../turns.js';
 import {ACCESS} from './access.js';
 import {currentOf, expectedInput, requireExpected} from './expected.js';
 import {oncePerKey} from './idempotency.js';
@@ -12,7 +13,11 @@ const PATH_PART = /^[\w-]{1,64}$/;
 const parseJson = express.json({limit: LIMITS.jsonBytes});
 
 const readBody = (req, res) =>
-    new Promise((resolve, reject) => parseJson(req, res, (error) => (error ? reject(error) : resolve(req.body ?? {}))));
+    new Promise((resolve, reject) => {
+        // The parser would take it for empty, and that write would use up the retry's key.
+        if (!req.socket.readable) throw new Refusal('abandoned');
+        parseJson(req, res, (error) => (error ? reject(error) : resolve(req.body ?? {})));
+    });
 
 // `res.json` copies a long reply into a Buffer, and under load those pile up until a collection.
 const sendJson = (res, status, reply) => {
@@ -29,14 +34,25 @@ const authorize = async (route, req, db) => {
     return caller;
 };
 
+const inTurn = createTurns();
+
+/** One token's writes come in one by one, so that a burst of them queues no look-ups ahead of other people's reads. */
+const admit = (route, req, services, now) => {
+    const lookUp = async () => {
+        const caller = await authorize(route, req, services.database.read);
+        if (caller) await noteUse(services, caller, now);
+        return caller;
+    };
+    return req.method === 'GET' ? lookUp() : inTurn(req.headers.authorization, lookUp);
+};
+
 const handlerOf = (route, services, takesExpected) => async (req, res) => {
     const db = services.database.read;
     const now = toIso(services.clock());
     res.setHeader('Server-Time', now);
 
-    const caller = await authorize(route, req, db);
+    const caller = await admit(route, req, services, now);
     res.locals.academyId = caller?.academyId;
-    if (caller) await noteUse(services, caller, now);
     if (!Object.values(req.params).every((part) => PATH_PART.test(part))) throw new Refusal('not_found');
     const query = route.query && checkInput(route.query, req.query);
     const sent = (route.body || takesExpected) && (await readBody(req, res));
