@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {startBackend} from '../../../../testing/backend.js';
+import {createClient} from '../../../../testing/client.js';
 import {readTables, sceneFor} from '../../../../testing/scene.js';
+import {storedSamples} from '../../../../testing/storedSamples.js';
 
 const setUp = async (t) => {
     const scene = await sceneFor(t);
@@ -79,4 +82,16 @@ test('should add, correct and remove each entry, and leave the others', async (t
     await director.delete(`/pay-rates/${first.id}`);
     const member = await director.get(path);
     assert.deepEqual([member.payAmount, ratesOf(member)], [null, ['2027-06 monthly 2700000']]);
+});
+
+test('should correct an entry that 0.1.0 stored without an id', async (t) => {
+    const sample = storedSamples().find(({version}) => version === '0.1.0');
+    const storage = sample.unpack();
+    const backend = await startBackend({time: sample.time, storage});
+    t.after(() => backend.close().then(storage.remove));
+    const director = createClient(backend.url, sample.accounts.director);
+
+    const {id, payRates} = (await director.all('/members')).find((member) => member.payAmount);
+    await director.patch(`/pay-rates/${payRates[0].id}`, {payAmount: 12345});
+    assert.equal((await director.get(`/members/${id}`)).payAmount, 12345);
 });
