@@ -1,19 +1,18 @@
+import {onDemand} from '../onDemand';
 import {DIRECTOR} from '../roles';
-import Payroll from './Payroll';
-import Statements from './Statements';
 
 export default [
     {
         name: 'Payroll',
         path: 'payroll',
-        component: Payroll,
+        component: onDemand('Payroll'),
         roles: DIRECTOR,
         menu: {icon: 'wallet-outline', label: 'payroll.title'},
     },
     {
         name: 'Statements',
         path: 'statements',
-        component: Statements,
+        component: onDemand('Statements'),
         roles: ['instructor', 'removed'],
         menu: {icon: 'wallet-outline', label: 'payroll.statements'},
     },

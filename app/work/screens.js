@@ -1,11 +1,11 @@
+import {onDemand} from '../onDemand';
 import {EVER_STAFF, INSTRUCTOR} from '../roles';
-import Work from './Work';
 
 export default [
     {
         name: 'Work',
         path: 'work',
-        component: Work,
+        component: onDemand('Work'),
         roles: EVER_STAFF,
         tab: {icon: 'time', label: 'work.tab', roles: INSTRUCTOR},
         menu: {icon: 'time-outline', label: 'work.title', roles: ['director', 'removed']},
