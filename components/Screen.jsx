@@ -67,7 +67,6 @@ const Screen = ({
                     topKey={topKey}
                     endKey={endKey}
                     tabIndex={0}
-
                     contentContainerStyle={[column, styles.content, !footer && {paddingBottom: SPACE.gutter + bottom}]}
                 >
                     {children}

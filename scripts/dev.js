@@ -6,14 +6,15 @@ import {announce} from './demo/announce.js';
 import {startDemo} from './demo/index.js';
 import {runExpo, step} from './lib/run.js';
 
-const METRO_PATHS = /^\/(app|assets|_expo|hot|message|symbolicate|favicon)\b|^[^?]*\.(bundle|map)\b/;
+const METRO_PATHS = /^\/(app|assets|_expo|hot|message|symbolicate|favicon)\b/;
+const BUNDLE = /^[^?]*\.(bundle|map)\b/;
 const {PORT = '4000', METRO_PORT = '8081'} = process.env;
 
 const demo = await step('Filling the sample academy', () => startDemo({port: '0'}));
 const proxy = createProxyMiddleware({
-    router: ({url}) => (METRO_PATHS.test(url) ? `http://localhost:${METRO_PORT}` : demo.url),
+    router: ({url}) => (METRO_PATHS.test(url) || BUNDLE.test(url) ? `http://localhost:${METRO_PORT}` : demo.url),
     // Metro serves the page and public/ at its root.
-    pathRewrite: {'^/app/': '/'},
+    pathRewrite: (url) => (BUNDLE.test(url) ? url : url.replace(/^\/app\//, '/')),
 });
 const front = createServer(proxy).on('upgrade', proxy.upgrade);
 await once(front.listen(Number(PORT), '127.0.0.1'), 'listening');

@@ -3,6 +3,7 @@ import {formatError} from '@/helpers/format';
 import i18n from '@/locales';
 
 const BANNER_MS = 5000;
+const READING_MS = 3500;
 
 /** `hosts` are the mounted FeedbackHosts, the topmost last. */
 export const useFeedback = create(() => ({dialog: null, hosts: [], banners: []}));
@@ -61,14 +62,22 @@ export const dismissBanner = (banner) => {
     useFeedback.setState(({banners}) => ({banners: banners.filter((other) => other !== banner)}));
 };
 
-/** A passing message: `{title, message?, tone?, onPress?}`. A failure stays twice as long, unless a success follows. */
+const dismissAfter = (banner, ms) => {
+    clearTimeout(banner.timer);
+    banner.timer = setTimeout(dismissBanner, Math.max(banner.shownAt + ms - performance.now(), 0), banner);
+};
+
+/**
+ * A passing message: `{title, message?, tone?, onPress?}`. A failure stays twice as long. Once a success
+ * follows, it stays only until it can have been read, since that may have been its retry.
+ */
 export const showBanner = (fields) => {
-    const banner = {tone: 'success', ...fields, key: `${fields.title}${fields.message}`};
-    banner.timer = setTimeout(dismissBanner, BANNER_MS * (isFailure(banner) ? 2 : 1), banner);
-    useFeedback
-        .getState()
-        .banners.filter((other) => other.key === banner.key || !isFailure(other) || banner.tone === 'success')
-        .forEach(dismissBanner);
+    const banner = {tone: 'success', ...fields, key: `${fields.title}${fields.message}`, shownAt: performance.now()};
+    dismissAfter(banner, BANNER_MS * (isFailure(banner) ? 2 : 1));
+    for (const other of useFeedback.getState().banners) {
+        if (other.key === banner.key || !isFailure(other)) dismissBanner(other);
+        else if (banner.tone === 'success') dismissAfter(other, READING_MS);
+    }
     useFeedback.setState(({banners}) => ({banners: [...banners, banner]}));
 };
 

@@ -78,3 +78,16 @@ it('should show one banner, and let no alert or second failure drive a failure a
     }
     expect(shown()).toEqual([]);
 });
+
+it('should let a failure be read before the success that follows it shows', () => {
+    jest.useFakeTimers();
+    act(() => {
+        showFailure({code: 'offline'}, 'Failed');
+        showBanner({title: 'Saved'});
+        jest.advanceTimersByTime(3000);
+    });
+    expect(screen.getByText('Failed')).toBeOnTheScreen();
+    act(() => jest.advanceTimersByTime(1000));
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
+    jest.useRealTimers();
+});
