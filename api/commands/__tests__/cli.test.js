@@ -4,6 +4,7 @@ import {readdir} from 'node:fs/promises';
 import path from 'node:path';
 import {describe, it} from 'node:test';
 import {createAcademy, PASSWORD, signUpDirector} from '../../../testing/academy.js';
+import {newPathFor} from '../../../testing/backups.js';
 import {deploymentFor} from '../../../testing/deployment.js';
 import {freePort} from '../../../testing/postgres.js';
 import {runCli} from '../../../testing/serverProcess.js';
@@ -31,7 +32,7 @@ describe('the command line', () => {
     it('should say why the server cannot start', async (t) => {
         const {env, serve} = await deploymentFor(t);
         const {port} = new URL((await serve()).url);
-        await expectFailure(runCli(['serve'], {...env, PORT: port}), 1, /is in use/);
+        await expectFailure(runCli(['serve'], {DATA_DIR: await newPathFor(t), PORT: port}), 1, /is in use/);
         await expectFailure(runCli(['serve'], {...env, PORT: 'http'}), 1, /^PORT: must be a number/);
         const DATABASE_URL = `postgres://me:secret@127.0.0.1:${await freePort()}/academy`;
         await expectFailure(
