@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import PropTypes from 'prop-types';
-import {Suspense, useState} from 'react';
+import {Suspense, useEffect, useEffectEvent, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import FormField from '@/components/FormField';
@@ -12,11 +12,10 @@ import Spinner from '@/components/Spinner';
 import SubmitButton from '@/components/SubmitButton';
 import {FREQUENCIES, groupPatchInput, ruleBatchInput} from '@/domain/inputs/rules';
 import {taskBatchInput, taskPatchInput} from '@/domain/inputs/tasks';
-import {dateOf} from '@/domain/time';
 import {formatInstant, formatWeekday} from '@/helpers/format';
 import {useLeaveGuard} from '@/helpers/useLeaveGuard';
 import {useRecordForm} from '@/helpers/useRecordForm';
-import {serverNow} from '@/stores/clock';
+import {serverNow, useNow, useToday} from '@/stores/clock';
 import {confirm, showBanner} from '@/stores/feedback';
 import {createRuleGroup, updateRuleGroup} from '@/stores/rules';
 import {updateTask} from '@/stores/tasks';
@@ -49,7 +48,8 @@ const EditorForm = ({task, group, original, assigneeId, repeat: firstRepeat}) =>
     const {t} = useTranslation();
     const navigation = useNavigation();
     const [isUploading, setIsUploading] = useState(false);
-    const [blank] = useState(() => blankValues({original, assigneeId, repeat: firstRepeat, now: serverNow()}));
+    const today = useToday();
+    const blank = blankValues({original, assigneeId, repeat: firstRepeat, now: useNow()});
     const [isRecurring, setIsRecurring] = useState(Boolean(group) || blank.repeat !== 'none');
 
     const showSaved = (saved) => {
@@ -75,6 +75,16 @@ const EditorForm = ({task, group, original, assigneeId, repeat: firstRepeat}) =>
     });
     useLeaveGuard(form);
 
+    // The form may open before the first reply has corrected the device's clock.
+    const proposeDate = useEffectEvent(() => {
+        const typed = form.getValues();
+        const isUntouched = typed.dueDate === form.formState.defaultValues.dueDate;
+        if (task || group || !isUntouched || typed.dueDate === blank.dueDate) return;
+        form.reset(blank);
+        form.reset({...typed, dueDate: blank.dueDate}, {keepDefaultValues: true});
+    });
+    useEffect(() => proposeDate(), [today]);
+
     const [repeat, assigneeIds, inTurns] = useWatch({
         control: form.control,
         name: ['repeat', 'assigneeIds', 'inTurns'],
@@ -88,7 +98,7 @@ const EditorForm = ({task, group, original, assigneeId, repeat: firstRepeat}) =>
         const askFirst = () =>
             confirm({
                 title: t('editor.pastTitle'),
-                message: t('editor.pastNote', {deadline: formatInstant(deadline, dateOf(serverNow()))}),
+                message: t('editor.pastNote', {deadline: formatInstant(deadline, today)}),
                 label: t('editor.saveAnyway'),
                 cancelLabel: t('common.keepEditing'),
                 variant: 'secondary',

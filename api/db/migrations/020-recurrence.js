@@ -51,6 +51,8 @@ export const up = async ({table, index, addColumn}, db) => {
     await groupCopies(db);
     await index('rules', ['groupId']);
     await index('rules', ['academyId', 'nextRunAt']);
+    await db.schema.dropIndex('rules_nextRunAt').execute();
+    await index('rules', ['nextRunAt', 'academyId']);
 
     await addColumn('rule_dates', 'ownerId', 'text?');
     await addColumn('rule_dates', 'isTurn', 'int', 0);

@@ -60,6 +60,7 @@ export const createGenerator = (services) => {
     const isWaiting = ({id}) => failures.has(id) && !failures.get(id).isRetried;
 
     // Two index ranges; an OR would let either database scan every rule.
+    // A batch that keeps to a few academies writes few pages, and holds few locks.
     const findDue = async () => {
         const rules = database.read
             .selectFrom('rules')
@@ -67,7 +68,9 @@ export const createGenerator = (services) => {
             .limit(BATCH + failures.size);
         const now = toIso(clock());
         const usable = (rows) => rows.filter((row) => !isWaiting(row)).slice(0, BATCH);
-        const due = usable(await rules.where('nextRunAt', '<=', now).orderBy('nextRunAt').execute());
+        const due = usable(
+            await rules.where('nextRunAt', '<=', now).orderBy('nextRunAt').orderBy('academyId').execute(),
+        );
         return due.length ? due : usable(await rules.where('settledAt', '>', now).orderBy('settledAt').execute());
     };
 

@@ -2,7 +2,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {NestedReorderableList} from 'react-native-reorderable-list';
 import {assignTask, hire} from '@/testing/academy';
 import {goTo, launch, pick, press, setUpApp, type} from '@/testing/jest/app';
-import {failWrites, restoreRequests} from '@/testing/jest/network';
+import {failWrites, interceptRequests, restoreRequests} from '@/testing/jest/network';
 
 const world = setUpApp();
 afterEach(restoreRequests);
@@ -59,6 +59,18 @@ it('should duplicate a task, and ask before a deadline in the past', async () =>
     await press('Save');
     await press('Save anyway');
     await expectListed(instructor, '/tasks?date=2027-02-26', [{title, subItems: [{text: 'Collect'}, {}, {}]}]);
+});
+
+it('should propose the server’s today, also when the first reply comes after the form has opened', async () => {
+    let connect;
+    const connection = new Promise((resolve) => (connect = resolve));
+    interceptRequests(() => connection);
+    await openEditor({assigneeId: world.instructor.id});
+    await type('Title', 'Term plan');
+    connect();
+    await screen.findByRole('checkbox', {name: 'Teacher Lee'});
+    await press('Save');
+    await expectListed(world.instructor, '/tasks?date=2027-03-01', [{title: 'Term plan'}]);
 });
 
 it('should bring a correction after a lost reply to the recurring task that was made', async () => {
