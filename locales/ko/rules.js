@@ -42,7 +42,7 @@ export default {
         resumesOn: '일시 중지 · {{date}}부터 다시 시작',
         ended: '종료됨',
         missedCount: '{{count}}회 미보고',
-        needsAssigneeNote: '{{name}} 선생님이 퇴사해 그 몫의 업무는 보내지 않습니다. 다른 강사를 골라 주세요.',
+        needsAssigneeNote: '{{name}} 선생님이 퇴직해 그 몫의 업무는 보내지 않습니다. 다른 강사를 골라 주세요.',
         reassign: '강사 고르기',
         pausedNote: '중지한 동안에는 업무를 보내지 않고, 나중에 몰아서 보내지도 않습니다.',
         pause: '일시 중지',
