@@ -34,22 +34,31 @@ export const warningTimeOf = (dueAt) => {
 // iOS keeps 64.
 const MOST_REMINDERS = 60;
 
-const warningOf = (id, {title, dueAt}, taskId) => ({id: `due ${id}`, title, dueAt, taskId, at: warningTimeOf(dueAt)});
+/** Tasks with one deadline ring once, under the first one's title. */
+const warningsOf = (due) =>
+    [...new Set(due.map(({dueAt}) => dueAt))].map((dueAt) => {
+        const [{id, title, isArrival}, ...rest] = due.filter((one) => one.dueAt === dueAt);
+        const taskId = isArrival || rest.length ? undefined : id;
+        return {id: `due ${id}`, title, at: warningTimeOf(dueAt), dueAt, others: rest.length, taskId};
+    });
 
 /**
  * What a phone is to ring for, soonest first: the arrival of each recurring task in `slots`, and the deadlines of
- * those and of the unfinished `tasks`. Each is `{id, title, at, dueAt, isArrival?, taskId?}`.
+ * those and of the unfinished `tasks`. Each is `{id, title, at, dueAt, isArrival?, others?, taskId?}`.
  */
 export const planReminders = ({slots, tasks}, now) => {
     const arrived = new Set(tasks.map((task) => slotIdOf(task.recurringRuleId, task.occurrenceDate)));
-    const ofSlot = (slot) => {
-        const id = slotIdOf(slot.ruleId, slot.date);
-        if (arrived.has(id)) return [];
-        const arrival = {id, title: slot.title, dueAt: slot.dueAt, at: toMillis(slot.at), isArrival: true};
-        const warning = warningOf(id, slot);
-        return warning.at > arrival.at ? [arrival, warning] : [arrival];
-    };
-    return [...slots.flatMap(ofSlot), ...tasks.map((task) => warningOf(task.id, task, task.id))]
+    const arrivals = slots
+        .map(({ruleId, date, title, at, dueAt}) => ({
+            id: slotIdOf(ruleId, date),
+            title,
+            at: toMillis(at),
+            dueAt,
+            isArrival: true,
+        }))
+        .filter(({id}) => !arrived.has(id));
+    const warnings = warningsOf([...tasks, ...arrivals.filter(({at, dueAt}) => warningTimeOf(dueAt) > at)]);
+    return [...arrivals, ...warnings]
         .filter(({at}) => at > now)
         .sort((a, b) => a.at - b.at)
         .slice(0, MOST_REMINDERS);

@@ -49,14 +49,15 @@ export const usePlannedReminders = () => {
     return {...(queries.find((query) => !query.data) ?? queries[0]), data: planOf(sources, now)};
 };
 
-export const describeReminder = ({isArrival, dueAt}, today) =>
-    i18n.t(isArrival ? 'reminders.arrival' : 'reminders.deadline', {due: formatInstant(dueAt, today)});
+export const describeReminder = ({title, others, isArrival, dueAt}, today) => ({
+    title: others ? i18n.t('reminders.several', {title, others}) : title,
+    body: i18n.t(isArrival ? 'reminders.arrival' : 'reminders.deadline', {due: formatInstant(dueAt, today)}),
+});
 
 /** A phone rings by its own clock, which may differ from the server's. */
 const noteOf = (reminder) => ({
     id: reminder.id,
-    title: reminder.title,
-    body: describeReminder(reminder, dateOf(reminder.at)),
+    ...describeReminder(reminder, dateOf(reminder.at)),
     subject: {taskId: reminder.taskId, isArrival: reminder.isArrival},
     time: reminder.at - (serverNow() - Date.now()),
 });

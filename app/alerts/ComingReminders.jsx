@@ -16,20 +16,23 @@ const ComingReminders = () => {
     const {t} = useTranslation();
     const today = useToday();
 
-    const drawReminder = (reminder) => (
-        <TimedRow
-            key={reminder.id}
-            time={timeOf(reminder.at)}
-            note={formatDay(dateOf(reminder.at), today, 'shortDate')}
-        >
-            <Card stripe="quiet">
-                <AppText variant="strong">{reminder.title}</AppText>
-                <AppText variant="small" tone="muted">
-                    {describeReminder(reminder, today)}
-                </AppText>
-            </Card>
-        </TimedRow>
-    );
+    const drawReminder = (reminder) => {
+        const {title, body} = describeReminder(reminder, today);
+        return (
+            <TimedRow
+                key={reminder.id}
+                time={timeOf(reminder.at)}
+                note={formatDay(dateOf(reminder.at), today, 'shortDate')}
+            >
+                <Card stripe="quiet">
+                    <AppText variant="strong">{title}</AppText>
+                    <AppText variant="small" tone="muted">
+                        {body}
+                    </AppText>
+                </Card>
+            </TimedRow>
+        );
+    };
 
     return (
         <Section title={t('reminders.coming')}>

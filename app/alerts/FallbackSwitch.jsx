@@ -1,4 +1,6 @@
 import {useTranslation} from 'react-i18next';
+import AppText from '@/components/AppText';
+import Column from '@/components/Column';
 import Notice from '@/components/Notice';
 import SettingRow from '@/components/SettingRow';
 import {FALLBACK_MINUTES, NIGHT} from '@/domain/alerts';
@@ -17,13 +19,17 @@ const FallbackSwitch = () => {
 
     if (!canSend) return <Notice icon="mail-unread-outline" message={t('alerts.fallback.needsChannel')} />;
     return (
-        <SettingRow
-            icon="mail-unread-outline"
-            label={t('alerts.fallback.label')}
-            note={t('alerts.fallback.note', {minutes: FALLBACK_MINUTES, night: formatRange(NIGHT.from, NIGHT.to)})}
-            value={Boolean(academy.fallbackLanguage)}
-            onChange={change}
-        />
+        <Column gap="small">
+            <SettingRow
+                icon="mail-unread-outline"
+                label={t('alerts.fallback.label')}
+                value={Boolean(academy.fallbackLanguage)}
+                onChange={change}
+            />
+            <AppText variant="small" tone="muted">
+                {t('alerts.fallback.note', {minutes: FALLBACK_MINUTES, night: formatRange(NIGHT.from, NIGHT.to)})}
+            </AppText>
+        </Column>
     );
 };
 

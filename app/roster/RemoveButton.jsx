@@ -17,17 +17,12 @@ const RemoveButton = ({member}) => {
     const label = t(`roster.${verb}`);
     const listEffects = async () => {
         const {events, shifts, isClockedIn} = await fetchCommitments(member.id);
-        const effects = [
-            t('roster.effects.tasks'),
+        const theirs = [
             events > 0 && t('roster.effects.events', {count: events}),
             shifts > 0 && t('roster.effects.shifts', {count: shifts}),
             isClockedIn && t('roster.effects.clock'),
-            t('roster.effects.history'),
-        ];
-        return effects
-            .filter(Boolean)
-            .map((effect) => `• ${effect}`)
-            .join('\n');
+        ].flatMap((effect) => (effect ? `• ${effect}` : []));
+        return [t('roster.effects.tasks'), theirs.join('\n'), t('roster.effects.history')].filter(Boolean).join('\n\n');
     };
     const [remove, isBusy] = useAction(async (submission) => {
         const title = t(`roster.${verb}Title`, {name: member.label});

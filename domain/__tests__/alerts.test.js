@@ -50,6 +50,19 @@ test('should plan arrivals and deadlines in order, and nothing twice for a task 
     );
 });
 
+test('should ring once for tasks with one deadline, and lead to a task only when it is alone', () => {
+    const dueOn = (id, date) => ({id, title: id, dueAt: endOfDay(date)});
+    const tasks = [dueOn('a', '2027-03-01'), dueOn('b', '2027-03-01'), dueOn('c', '2027-03-02')];
+    const [, ...warnings] = planReminders({slots: [slotOn('2027-03-01')], tasks}, 0);
+    assert.deepEqual(
+        warnings.map(({title, others, taskId}) => [title, others, taskId]),
+        [
+            ['a', 2, undefined],
+            ['c', 0, 'c'],
+        ],
+    );
+});
+
 test('should keep the soonest 60', () => {
     const plan = planReminders({slots: datesFrom('2027-03-01', 60).map((date) => slotOn(date)), tasks: []}, 0);
     assert.deepEqual([plan.length, plan.at(-1).id], [60, 'due r 2027-03-30']);

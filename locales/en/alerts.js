@@ -46,6 +46,7 @@ export default {
         channels: {reminders: 'Recurring tasks and deadlines', alerts: 'Alerts'},
         arrival: 'Recurring task · Due: {{due}}',
         deadline: 'Due soon: {{due}}',
+        several: '{{title}} and {{others}} more',
         coming: 'Coming up',
         comingNote:
             'The phone app rings when a recurring task arrives, and an hour before a deadline, even when it is closed. No deadline rings {{night}}.',

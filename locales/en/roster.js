@@ -16,7 +16,7 @@ export default {
         sendAgain: 'Send a new code',
         sameTitle: 'Is {{name}} someone you invited?',
         sameNote: 'Choose their invite, and its pay, phone number and bank account become theirs.',
-        admitAsNew: 'No, admit as someone new',
+        admitAsNew: 'No, admit as new',
         phoneExample: 'e.g. 010-1234-5678',
         noPhone: 'Not set',
         changePhone: 'Change phone number',
@@ -40,13 +40,12 @@ export default {
         removeTitle: 'Remove {{name}}?',
         effects: {
             tasks: 'Their open tasks are flagged for reassignment, and their recurring tasks pause.',
-            events_one: 'They are still on {{count}} coming class or event. Hand it over next.',
-            events_other: 'They are still on {{count}} coming classes and events. Hand these over next.',
+            events_one: '{{count}} coming class or event needs handing over.',
+            events_other: '{{count}} coming classes and events need handing over.',
             shifts_one: 'Their weekly shift is deleted.',
-            shifts_other: 'Their {{count}} weekly shifts are deleted.',
-            clock: 'They are clocked in. That record ends now, and waits for your approval.',
-            history:
-                'Their history is kept, and they can still read their own contracts, work records and pay statements.',
+            shifts_other: '{{count}} weekly shifts are deleted.',
+            clock: 'Their running clock stops.',
+            history: 'Their history is kept, and they can still read their own records and pay.',
         },
         removedNote:
             'To bring them back with their history, send a new invite and have them join with the same e-mail.',

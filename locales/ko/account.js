@@ -1,6 +1,6 @@
 export default {
     account: {
-        tagline: '할 일부터 승인까지, 우리 학원의 하루.',
+        tagline: '할 일부터 승인까지,\n우리 학원의 하루.',
         signIn: '로그인',
         signUp: '가입',
         create: '학원 만들기',

@@ -45,6 +45,7 @@ export default {
         channels: {reminders: '반복 업무와 기한', alerts: '새 소식'},
         arrival: '반복 업무 · {{due}}까지',
         deadline: '기한 임박 · {{due}}까지',
+        several: '{{title}} 외 {{others}}건',
         coming: '예정된 알림',
         comingNote:
             '휴대폰 앱은 닫혀 있어도 반복 업무가 도착할 때와 기한 1시간 전에 울립니다. {{night}}에는 기한 알림이 울리지 않습니다.',

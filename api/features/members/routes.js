@@ -7,6 +7,12 @@ import payRoutes from './payRoutes.js';
 import {announceMember, presentMembers, showMember} from './present.js';
 import {loadMember, selectMembers} from './store.js';
 
+const showTrusted = async (ctx) => {
+    const member = await showMember(ctx, ctx.params.id);
+    allow(isDirector(ctx.caller) || member.id === ctx.caller.membershipId);
+    return member;
+};
+
 export default [
     {
         route: 'GET /members',
@@ -24,19 +30,15 @@ export default [
         route: 'GET /members/:id',
         summary: 'One member, for the director or that member',
         access: 'staff',
-        async handle(ctx) {
-            const member = await showMember(ctx, ctx.params.id);
-            allow(isDirector(ctx.caller) || member.id === ctx.caller.membershipId);
-            return member;
-        },
+        handle: showTrusted,
     },
     {
         route: 'PATCH /members/:id',
         summary: 'Sets a member’s pay, bank account or phone; an instructor sets only their own phone',
         access: 'staff',
-        show: showMember,
+        show: showTrusted,
         async current(ctx) {
-            const member = await showMember(ctx, ctx.params.id);
+            const member = await showTrusted(ctx);
             return {...member, bankAccount: member.bankMasked};
         },
         body: memberInput,

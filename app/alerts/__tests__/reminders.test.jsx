@@ -179,7 +179,8 @@ it('should drop the deadline of a task that is finished offline, and keep one th
     const checked = await assignTask(director, instructor, {needs: 'check'});
     const toReport = await assignTask(director, instructor);
     await launch(instructor);
-    await expectPending(2);
+    await expectPending(1);
+    expect([...phone.pending.values()][0].content.title).toBe(`${checked.title} and 1 more`);
     interceptRequests(() => 'droppedRequest');
     act(() => [checked, toReport].forEach((task) => queueComplete(task)));
     await waitFor(() => expect([...phone.pending.keys()]).toEqual([`due ${toReport.id}`]));

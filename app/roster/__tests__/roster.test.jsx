@@ -165,7 +165,7 @@ it('should tell namesakes apart, and name what a removal touches', async () => {
     await openMember('Teacher Lee (2222)');
     await press('Remove instructor');
     await screen.findByText('Remove Teacher Lee (2222)?');
-    expect(screen.getByText(/on 1 coming class.*weekly shift is deleted.*They are clocked in/s)).toBeOnTheScreen();
+    expect(screen.getByText(/1 coming class.*weekly shift is deleted.*running clock stops/s)).toBeOnTheScreen();
 });
 
 it('should promise no message where nothing is set up, and share no link to this very device', async () => {
