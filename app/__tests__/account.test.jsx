@@ -94,12 +94,12 @@ it('should take a deadline from the system’s pickers in Seoul time, and save o
     await launch(world.director);
     await press('New task');
     await type('Title', 'Order books');
-    await press('Teacher Lee', 'radio');
+    await press('Teacher Lee', 'checkbox');
     await pickOnPhone('Deadline date', seoul('2027-03-05 00:30'));
     await pickOnPhone('Deadline time', seoul('2027-03-01 07:15'));
 
     const fates = ['timeout', 'droppedReply'];
-    interceptRequests(({method, url}) => (method === 'post' && url === '/tasks' ? fates.shift() : 'pass'));
+    interceptRequests(({method, url}) => (method === 'post' && url.startsWith('/tasks') ? fates.shift() : 'pass'));
     await press('Save');
     await screen.findByText('The server is taking too long to answer.');
     await press('Retry');

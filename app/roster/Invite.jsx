@@ -16,6 +16,7 @@ import {inviteMember} from '@/stores/members';
 import {useChannelsSetUp} from '@/stores/session';
 import EmailField from '../account/EmailField';
 import InviteDeliveries from './InviteDeliveries';
+import PhoneField from './PhoneField';
 
 const Invite = ({navigation}) => {
     const {t, i18n} = useTranslation();
@@ -47,13 +48,7 @@ const Invite = ({navigation}) => {
     return (
         <Screen title={t('roster.invite')} footer={<SubmitButton form={form} label={t('roster.sendCode')} />}>
             <FormField form={form} name="name" label={t('common.name')} placeholder={t('account.examples.name')} />
-            <FormField
-                form={form}
-                name="phone"
-                kind="phone"
-                label={t('common.phone')}
-                placeholder={t('roster.phoneExample')}
-            />
+            <PhoneField form={form} />
             <EmailField form={form} autoComplete="off" />
             <Notice message={t(`roster.sentBy.${channels.length > 1 ? 'both' : (channels[0] ?? 'none')}`)} />
         </Screen>

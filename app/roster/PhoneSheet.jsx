@@ -1,12 +1,12 @@
 import PropTypes from 'prop-types';
 import {useTranslation} from 'react-i18next';
-import FormField from '@/components/FormField';
 import Sheet from '@/components/Sheet';
 import SubmitButton from '@/components/SubmitButton';
 import {phoneInput} from '@/domain/inputs/accounts';
 import {formatPhone} from '@/domain/inputs/phone';
 import {useRecordForm} from '@/helpers/useRecordForm';
 import {updateMember} from '@/stores/members';
+import PhoneField from './PhoneField';
 
 const PhoneSheet = ({member, onClose}) => {
     const {t} = useTranslation();
@@ -25,12 +25,8 @@ const PhoneSheet = ({member, onClose}) => {
             onClose={onClose}
             footer={<SubmitButton form={form} isDisabled={!form.isDirty} />}
         >
-            <FormField
+            <PhoneField
                 form={form}
-                name="phone"
-                kind="phone"
-                label={t('common.phone')}
-                placeholder={t('roster.phoneExample')}
                 hint={member.inviteCode ? t('roster.phoneOfInvite') : undefined}
                 onSubmitEditing={form.submit}
             />

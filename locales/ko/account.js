@@ -61,7 +61,7 @@ export default {
         dark: '다크 모드',
         colourBlind: '색각 보정 색상',
         signOut: '로그아웃',
-        unsentTitle: '보내지 못한 작업이 {{count}}건 있습니다',
+        unsentTitle: '보내지 못한 내용이 {{count}}건 있습니다',
         unsentNote: '이 기기에 남아 있다가, 여기서 다시 로그인한 뒤에 전송됩니다.',
         removed: '더 이상 이 학원 소속이 아닙니다. 본인의 계약서, 근무 기록, 급여 명세서는 계속 볼 수 있습니다.',
         password: '비밀번호 변경',

@@ -10,7 +10,7 @@ export default {
             arrived: '새 업무가 도착했습니다',
             assigned: '{{who}}이 새 업무를 보냈습니다',
             changed: '{{who}}이 업무를 수정했습니다',
-            moved: '{{who}}이 기한을 바꿨습니다',
+            moved: '{{who}}이 마감을 바꿨습니다',
             given_away: '{{who}}이 업무 담당을 다른 선생님으로 바꿨습니다',
             deleted: '{{who}}이 업무를 삭제했습니다',
             reported: '{{who}}이 완료 보고를 올렸습니다',
@@ -42,14 +42,14 @@ export default {
     },
     reminders: {
         title: '휴대폰 알림',
-        channels: {reminders: '반복 업무와 기한', alerts: '새 소식'},
+        channels: {reminders: '반복 업무와 마감', alerts: '새 소식'},
         arrival: '반복 업무 · {{due}}까지',
-        deadline: '기한 임박 · {{due}}까지',
+        deadline: '마감 임박 · {{due}}까지',
         several: '{{title}} 외 {{others}}건',
         coming: '예정된 알림',
         comingNote:
-            '휴대폰 앱은 닫혀 있어도 반복 업무가 도착할 때와 기한 1시간 전에 울립니다. {{night}}에는 기한 알림이 울리지 않습니다.',
-        none: '다가오는 반복 업무나 기한이 없습니다.',
+            '휴대폰 앱은 닫혀 있어도 반복 업무가 도착할 때와 마감 1시간 전에 울립니다. {{night}}에는 마감 알림이 울리지 않습니다.',
+        none: '다가오는 반복 업무나 마감이 없습니다.',
         states: {
             on: '앱을 닫아 두어도 알림이 울립니다.',
             inexact: '알림은 켜져 있지만 ‘알람 및 리마인더’를 허용하지 않으면 늦게 울릴 수 있습니다.',

@@ -54,7 +54,7 @@ it('should send the queue, renew the reminders and show each new alert once, wit
     interceptRequests(() => 'droppedRequest');
     act(() => queueComplete(known));
     await kill();
-    const fresh = await assignTask(director, instructor, {title: 'Lock up'});
+    await assignTask(director, instructor, {title: 'Lock up'});
     expect([await system.wake(), rung()]).toEqual([['Failed'], []]);
 
     restoreRequests();
@@ -62,7 +62,7 @@ it('should send the queue, renew the reminders and show each new alert once, wit
     const stop = PushGateway.onReceive(received);
     expect(await system.wake()).toEqual(['Success']);
     expect((await instructor.get(`/tasks/${known.id}`)).status).toBe('done');
-    expect(phone.pending.has(`due ${fresh.id}`)).toBe(true);
+    expect([...phone.pending.values()].map(({content}) => content.title)).toEqual(['Known and 1 more']);
 
     await kill();
     await system.wake();
