@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: SPACE.card,
         paddingVertical: SPACE.gap,
     },
-    facts: {rowGap: SPACE.tiny},
+    facts: {rowGap: SPACE.tiny, marginTop: 2},
     match: {marginTop: SPACE.tiny},
 });
 

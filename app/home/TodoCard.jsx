@@ -64,7 +64,7 @@ const Todo = ({task}) => {
                         <AppText
                             variant="small"
                             tone={isLate ? 'error' : 'muted'}
-                            numberOfLines={1}
+                            numberOfLines={isTicked ? 1 : 2}
                             style={isTicked && styles.rest}
                         >
                             {facts}
