@@ -29,18 +29,19 @@ const loadLastTurns = async (db, ruleId) => {
 };
 
 /** Records what became of a slot, and gives its task if it brings one. */
-export const carryOut = async (tx, slot) => {
-    await upsertOutcome(tx.db, {...slot, isTurn: Number(slot.outcome === 'created' && isInTurns(slot.rule))});
-    if (slot.outcome !== 'created') return null;
-    const {template, academyId, creatorId} = slot.rule;
+export const carryOut = async (tx, {ruleId, date, outcome, ownerId, userId, dueAt, rule}) => {
+    const isCreated = outcome === 'created';
+    await upsertOutcome(tx.db, {ruleId, date, outcome, ownerId, isTurn: Number(isCreated && isInTurns(rule))});
+    if (!isCreated) return null;
+    const {academyId, creatorId, template} = rule;
     return createTask(tx, {
-        ...template,
         academyId,
         creatorId,
-        assigneeId: slot.userId,
-        dueAt: slot.dueAt,
-        recurringRuleId: slot.ruleId,
-        occurrenceDate: slot.date,
+        assigneeId: userId,
+        dueAt,
+        recurringRuleId: ruleId,
+        occurrenceDate: date,
+        ...template,
     });
 };
 
