@@ -1,9 +1,9 @@
 /** Plays a save of the editor through, with the steps that the server will take. */
+import {changesOf} from './changes.js';
 import {BLANK_CALENDAR} from './recurrence.js';
 import {bringsTask, comingDates} from './recurrenceAhead.js';
 import {inheritedSkips, newRules, reviseRules} from './recurrenceChanges.js';
-import {firstOpenDate} from './recurrenceDates.js';
-import {changesOf} from './changes.js';
+import {firstOpenDate, scheduleOf} from './recurrenceDates.js';
 import {dateOf} from './time.js';
 
 // The dates show before anyone has been chosen.
@@ -25,7 +25,7 @@ export const previewSave = (input, {group, daysOff, now}) => {
 
     if (group) {
         const before = group.rules.map(fromReply);
-        const rules = reviseRules(before, changesOf(wanted, group), context);
+        const rules = reviseRules(before, {...scheduleOf(wanted), ...changesOf(wanted, group)}, context);
         const exceptions = [...calendar.exceptions, ...inheritedSkips(before, rules, calendar.exceptions)];
         return {coming: comingDates(rules, {...calendar, exceptions})};
     }

@@ -30,6 +30,7 @@ const Preview = ({form, group}) => {
 
     const input = {...schedule, ...toPeople(values), startToday: values.startToday};
     const {coming, canStartToday} = previewSave(input, {group, daysOff, now});
+    const dueNote = input.dueTime || input.dueInDays ? undefined : t('editor.dueThatDay');
 
     const drawDay = (day) => (
         <Row key={day.date} role="listitem" style={styles.day}>
@@ -49,7 +50,7 @@ const Preview = ({form, group}) => {
                 tone={coming.length ? 'accent' : 'warning'}
                 icon="calendar-outline"
                 title={describeSchedule(t, input, today)}
-                message={coming.length ? undefined : t(group?.active === false ? 'rules.paused' : 'editor.noDates')}
+                message={coming.length ? dueNote : t(group?.active === false ? 'rules.paused' : 'editor.noDates')}
             >
                 {coming.length > 0 && (
                     <Column role="list" aria-label={t('editor.nextDates')} gap="tiny">

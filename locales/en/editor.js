@@ -54,6 +54,7 @@ export default {
         },
         dueInDays: 'Due day',
         ruleDueTime: 'Due time',
+        dueThatDay: 'Due by the end of that day.',
         dueHint: 'Without a time, it is due by the end of that day.',
         startDate: 'Start date',
         endDate: 'End date',

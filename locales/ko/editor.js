@@ -49,6 +49,7 @@ export default {
         intervals: {weekly: '{{count}}주마다', monthly: '{{count}}개월마다'},
         dueInDays: '마감일',
         ruleDueTime: '마감 시간',
+        dueThatDay: '마감은 그날 자정입니다.',
         dueHint: '비워 두면 그날 자정까지입니다.',
         startDate: '시작일',
         endDate: '종료일',

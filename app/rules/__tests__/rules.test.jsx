@@ -14,12 +14,15 @@ const openRule = async (rule) => {
 /** A sheet or dialog repeats the name of the button that opened it, and comes later on the page. */
 const confirm = (name) => fireEvent.press(screen.getAllByRole('button', {name}).at(-1));
 
-it('should list a rule, and pause, resume and delete it', async () => {
+it('should list a rule under its instructor, and pause, resume and delete it', async () => {
     const {director, instructor} = world;
     await setRule(director, instructor, {frequency: 'weekly', weekdays: [1, 3], timeOfDay: '14:00'});
     await launch(director);
     await goTo('Tasks');
     await press('Recurring', 'radio');
+    await press('Teacher Park', 'radio');
+    await screen.findByText('This instructor has no recurring task.');
+    await press('Teacher Lee', 'radio');
     await press(/Mon, Wed at 14:00/);
 
     await press('Pause');
