@@ -55,6 +55,7 @@ const connect = (file, lockingMode) => {
 /**
  * The embedded database. The writes of one event-loop turn share a commit, each under its own
  * savepoint, and none is answered before that commit is on disk. Reads wait for an open commit.
+ * `isExclusive` shuts other connections out.
  */
 export const openSqlite = (file, {isExclusive = false} = {}) => {
     const handle = connect(file, isExclusive ? 'EXCLUSIVE' : 'NORMAL');
@@ -75,7 +76,7 @@ export const openSqlite = (file, {isExclusive = false} = {}) => {
         }
         const result = statements.get(sql)(parameters);
         // `select *` may mean other columns from now on.
-        if (/^(alter|drop) /.test(sql)) statements.clear();
+        if (/^\s*(alter|drop)\b/i.test(sql)) statements.clear();
         return result;
     };
     const connection = {executeQuery: async ({sql, parameters}) => run(sql, parameters)};

@@ -56,6 +56,15 @@ test('should commit the writes of one turn together, and answer none before that
     assert.deepEqual(atFirstAnswer, ['a', 'b']);
 });
 
+test('should read a column that was added since the same statement last ran', async (t) => {
+    const {database, add} = await open(t);
+    const selectAll = () => database.read.selectFrom('notes').selectAll().execute();
+    await add({id: 'a'});
+    await selectAll();
+    await database.write([], (db) => db.schema.alterTable('notes').addColumn('title', 'text').execute());
+    assert.deepEqual(await selectAll(), [{id: 'a', body: null, parent: null, title: null}]);
+});
+
 test('should undo a failing write and keep its neighbours', async (t) => {
     const {add, committed} = await open(t);
     const writes = [add({id: 'a'}), add({id: 'b'}, refuse), add({id: 'a'}), add({id: 'c'})];
