@@ -2,6 +2,7 @@ import {once} from 'node:events';
 import {mkdir} from 'node:fs/promises';
 import {createServer} from 'node:http';
 import {createApp, messageClassesOf} from './app.js';
+import {lockFolder} from './db/folderLock.js';
 import {openDatabase} from './db/index.js';
 import {JOBS} from './features/index.js';
 import {openBus} from './gateways/bus.js';
@@ -28,6 +29,8 @@ const CLOCK_CHECK_MS = 1000;
 /** Opens the database and the gateways. `given` replaces any of them, the clock included. */
 export const openServices = async (settings, given = {}) => {
     await mkdir(settings.dataDir, {recursive: true, mode: 0o700});
+    // Only PostgreSQL carries live events from one process to another.
+    const unlock = settings.databaseUrl || settings.sharesFolder ? null : lockFolder(settings.dataDir);
     const log = given.log ?? createLog(settings.logLevel);
     const channels = openChannels(settings);
     const polisher = openPolisher(settings);
@@ -58,6 +61,7 @@ export const openServices = async (settings, given = {}) => {
     const close = async () => {
         await bus.close();
         await database.close();
+        unlock?.();
     };
     return {...services, transact: createTransact(services), clockWatch: watchClock(services), close};
 };

@@ -45,6 +45,7 @@ export const startBackend = async ({time = START, env, storage, settings, servic
         {
             ...readSettings({PORT: '0', LOG_LEVEL: 'error', ...used.env, ...env}),
             inMemory: !storage,
+            sharesFolder: true,
             manualJobs: true,
             ...settings,
         },

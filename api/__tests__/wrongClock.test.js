@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {DAY, HOUR} from '../../domain/time.js';
 import {seoul, seoulIso, signUpDirector, START} from '../../testing/academy.js';
 import {backendFor, createStorage, recordLog, startBackend} from '../../testing/backend.js';

@@ -1,4 +1,3 @@
-import {lockFolder} from '../db/folderLock.js';
 import {startServer} from '../server.js';
 
 const PARENT_CHECK_MS = 200;
@@ -25,13 +24,10 @@ export default {
 
 docs/operating.md lists every setting.`,
     async run(settings) {
-        // Only PostgreSQL carries live events from one process to another.
-        const unlock = settings.databaseUrl ? null : lockFolder(settings.dataDir);
         const server = await startServer(settings);
         const asked = untilAskedToStop();
         console.log(`Academy Staff is running at ${server.url}/app/`);
         await asked;
         await server.close();
-        unlock?.();
     },
 };

@@ -1,4 +1,3 @@
-import {mkdirSync} from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 
@@ -10,7 +9,6 @@ const WAIT_MS = 2000;
  * lock on an empty file, which the system lifts however the process ends.
  */
 export const lockFolder = (dataDir) => {
-    mkdirSync(dataDir, {recursive: true, mode: 0o700});
     const lock = new Database(path.join(dataDir, 'server.lock'), {timeout: WAIT_MS});
     try {
         lock.exec('pragma journal_mode = memory; begin exclusive');

@@ -1,12 +1,10 @@
-// The thread that `gatherStatistics` starts. It answers once it is ready, and then after each index.
+// The thread that `gatherStatistics` starts, with a connection of its own. It answers once it has run a statement.
 import {parentPort, workerData} from 'node:worker_threads';
 import Database from 'better-sqlite3';
-import {SAMPLE} from './sqliteStatistics.js';
 
-const handle = new Database(workerData).exec(`${SAMPLE}; pragma wal_autocheckpoint = 0`);
+const handle = new Database(workerData);
 
-parentPort.on('message', (index) => {
-    handle.exec(`analyze "${index}"`);
-    parentPort.postMessage(index);
+parentPort.on('message', (statement) => {
+    handle.exec(statement);
+    parentPort.postMessage('done');
 });
-parentPort.postMessage('ready');

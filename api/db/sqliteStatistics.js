@@ -4,7 +4,7 @@ import {Worker} from 'node:worker_threads';
 // Names each table that has no statistics, or has grown or shrunk tenfold, and analyzes none.
 const LIST_OUTDATED = 'pragma optimize(0x10003)';
 // A limit also leaves out the histograms, with which SQLite would plan a statement anew for each value.
-export const SAMPLE = 'pragma analysis_limit = 10000';
+const SAMPLE = 'pragma analysis_limit = 10000';
 
 const outdatedIndexes = (handle) =>
     handle
@@ -24,13 +24,18 @@ export const gatherStatistics = async ({handle, write, betweenWrites}, signal) =
     if (handle.memory) return write([], () => void handle.exec(`${SAMPLE}; analyze`));
 
     const worker = new Worker(new URL('./sqliteAnalyzer.js', import.meta.url), {workerData: handle.name, execArgv: []});
-    const analyze = (index) => {
-        worker.postMessage(index);
+    const run = (statement) => {
+        worker.postMessage(statement);
         return once(worker, 'message');
     };
     try {
-        await once(worker, 'message');
-        for (const index of indexes) if (!signal?.aborted) await betweenWrites(() => analyze(index));
+        await run(`${SAMPLE}; pragma wal_autocheckpoint = 0`);
+        for (const index of indexes) {
+            if (signal?.aborted) return;
+            // Fetches the index from the disk while no write has to wait for that.
+            await run(`select count(*) from dbstat where name = '${index}'`);
+            await betweenWrites(() => run(`analyze "${index}"`));
+        }
     } finally {
         await worker.terminate();
     }
