@@ -167,6 +167,7 @@ const play = async (steps, faults) => {
             closeOutbox();
             startHttpSession(backend.url);
             setOnline(true);
+            useSession.setState({isReady: false, account: null});
             await restoreSession();
         },
         async switchUser() {
