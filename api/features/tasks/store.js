@@ -48,8 +48,8 @@ const insertStatusChange = prepared((db, $) =>
 export const createTask = async (tx, {subItems = [], ...fields}) => {
     const id = newId();
     const task = newTask({
-        ...fields,
         id,
+        ...fields,
         createdAt: tx.now,
         assignedAt: tx.now,
         updatedAt: tx.now,
