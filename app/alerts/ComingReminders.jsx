@@ -7,7 +7,7 @@ import Section from '@/components/Section';
 import TimedRow from '@/components/TimedRow';
 import {NIGHT} from '@/domain/alerts';
 import {dateOf, timeOf} from '@/domain/time';
-import {formatDay, formatRange} from '@/helpers/format';
+import {formatDate, formatRange} from '@/helpers/format';
 import {useToday} from '@/stores/clock';
 import {describeReminder, usePlannedReminders} from '@/stores/reminders';
 import SomeOf from '../home/SomeOf';
@@ -19,11 +19,7 @@ const ComingReminders = () => {
     const drawReminder = (reminder) => {
         const {title, body} = describeReminder(reminder, today);
         return (
-            <TimedRow
-                key={reminder.id}
-                time={timeOf(reminder.at)}
-                note={formatDay(dateOf(reminder.at), today, 'shortDate')}
-            >
+            <TimedRow key={reminder.id} time={timeOf(reminder.at)} note={formatDate(dateOf(reminder.at), 'shortDate')}>
                 <Card stripe="quiet">
                     <AppText variant="strong">{title}</AppText>
                     <AppText variant="small" tone="muted">

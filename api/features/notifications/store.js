@@ -23,8 +23,8 @@ export const notify = async ({db, now, emit, caller}, alerts) => {
     for (const {details, ...alert} of alerts) {
         if (alert.userId === caller?.userId) continue;
         const row = {
-            ...BLANK,
             subjectId: alert.taskId ?? null,
+            ...BLANK,
             ...alert,
             id: newId(),
             actorName,
