@@ -1,5 +1,5 @@
 import {onDemand} from '../onDemand';
-import {DIRECTOR, INSTRUCTOR} from '../roles';
+import {DIRECTOR} from '../roles';
 
 export default [
     {name: 'RuleDetail', path: 'rules/:ruleId', component: onDemand('RuleDetail'), roles: DIRECTOR},

@@ -3,9 +3,7 @@ import {codecOf} from '../../db/codec.js';
 import {found, groupBy} from '../../db/queries.js';
 import {changed, toStaff} from '../../gateways/events.js';
 
-const {fromRow, toRow} = codecOf(BLANK_RULE);
-
-export const toRule = fromRow;
+const {fromRow: toRule, toRow} = codecOf(BLANK_RULE);
 
 /** Rows as lists of rules, one list for each recurring task. */
 export const toGroups = (rows) => [...groupBy(rows.map(toRule), 'groupId').values()];
