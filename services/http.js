@@ -95,6 +95,8 @@ export const upload = async (url, form, {key, onProgress} = {}) => {
     const abort = () => stop.abort();
     let stall = setTimeout(abort, STALL_MS);
     const onUploadProgress = ({progress}) => {
+        // Progress can be reported after the reply.
+        if (stop.signal.aborted) return;
         clearTimeout(stall);
         stall = setTimeout(abort, STALL_MS);
         onProgress?.(progress ?? 0);
@@ -113,6 +115,7 @@ export const upload = async (url, form, {key, onProgress} = {}) => {
             onUploadProgress,
         });
     } finally {
+        abort();
         clearTimeout(stall);
         ended.removeEventListener('abort', abort);
     }
