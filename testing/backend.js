@@ -47,6 +47,8 @@ export const startBackend = async ({time = START, env, storage, settings, servic
             inMemory: !storage,
             sharesFolder: true,
             manualJobs: true,
+            // A test may skip months without anyone signing in again.
+            tokenIdleMs: Infinity,
             ...settings,
         },
         {clock: () => now, uptime: () => uptime, passwords: quickPasswords, ...services},

@@ -1,5 +1,5 @@
 import {WebSocketServer} from 'ws';
-import {findCaller} from '../features/accounts/sessions.js';
+import {findCaller, isIdle} from '../features/accounts/sessions.js';
 
 const AUTH_WITHIN_MS = 10_000;
 const PING_EVERY_MS = 30_000;
@@ -33,7 +33,7 @@ const statusesOf = async (db, sessionIds) => {
 };
 
 /** Serves `/ws`: each signed-in socket gets the events that its member may see. */
-export const serveSockets = ({server, bus, database, log}) => {
+export const serveSockets = ({server, bus, database, log, settings, clock}) => {
     const sockets = new WebSocketServer({server, path: '/ws', maxPayload: 4096});
     const byAcademy = new Map();
     const silent = new WeakSet();
@@ -41,7 +41,7 @@ export const serveSockets = ({server, bus, database, log}) => {
     const admit = async (socket, data) => {
         const {type, token} = messageIn(data);
         const caller = type === 'auth' && typeof token === 'string' && (await findCaller(database.read, token));
-        if (!caller) return socket.close(SIGNED_OUT);
+        if (!caller || isIdle(settings, caller, clock())) return socket.close(SIGNED_OUT);
         if (caller.status !== 'active') return socket.close(NOT_ALLOWED);
         if (socket.readyState !== socket.OPEN) return;
 

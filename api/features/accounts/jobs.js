@@ -1,7 +1,6 @@
-import {TOKEN_IDLE_DAYS} from '../../../domain/inputs/accounts.js';
 import {DAY} from '../../../domain/time.js';
 import {purge} from '../../purge.js';
-import {USE_NOTED_EVERY_MS} from './sessions.js';
+import {TOKEN_IDLE_MS} from './sessions.js';
 
 const forgetPushTokens = (_sessionIds, {transact}) =>
     transact([], ({db}) =>
@@ -18,7 +17,7 @@ export default [
         name: 'idle tokens',
         table: 'sessions',
         column: 'usedAt',
-        age: TOKEN_IDLE_DAYS * DAY + USE_NOTED_EVERY_MS,
+        age: TOKEN_IDLE_MS,
         after: forgetPushTokens,
     }),
     purge({name: 'old reset codes', table: 'reset_codes', key: 'userId', column: 'createdAt', age: DAY}),

@@ -1,11 +1,14 @@
 import {createHash, randomBytes} from 'node:crypto';
 import {Refusal} from '../../../domain/errors/index.js';
-import {HOUR, toMillis} from '../../../domain/time.js';
+import {TOKEN_IDLE_DAYS} from '../../../domain/inputs/accounts.js';
+import {DAY, HOUR, toMillis} from '../../../domain/time.js';
 import {prepared, updateRow} from '../../db/queries.js';
 import {disconnect} from '../../gateways/events.js';
 
 /** A token's use is written down this often, so that reading stays a read. */
-export const USE_NOTED_EVERY_MS = HOUR;
+const USE_NOTED_EVERY_MS = HOUR;
+
+export const TOKEN_IDLE_MS = TOKEN_IDLE_DAYS * DAY + USE_NOTED_EVERY_MS;
 
 // A session that a new password ended keeps its row under an id that no token has, to tell its device why.
 const ENDED_BY_PASSWORD = 'password:';
@@ -31,8 +34,12 @@ export const requireCaller = async (db, id) => {
     throw new Refusal('signed_out', ended && {reason: 'password'});
 };
 
-/** It only ever moves ahead, so a wrong clock shortens no token's life. A full disk must not fail a read. */
-export const noteUse = async ({database, log}, {sessionId, usedAt}, now) => {
+/** Its row stays until the purge, so a token that only a wrong clock made idle works again once that is corrected. */
+export const isIdle = ({tokenIdleMs = TOKEN_IDLE_MS}, {usedAt}, now) => toMillis(now) - toMillis(usedAt) > tokenIdleMs;
+
+/** It only ever moves ahead, so a clock in the past shortens no token's life. A full disk must not fail a read. */
+export const noteUse = async ({database, log, settings}, {sessionId, usedAt}, now) => {
+    if (isIdle(settings, {usedAt}, now)) throw new Refusal('signed_out');
     if (toMillis(now) - toMillis(usedAt) < USE_NOTED_EVERY_MS) return;
     await database
         .write([], (db) => updateRow(db, 'sessions', sessionId, {usedAt: now}))
