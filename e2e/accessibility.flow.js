@@ -72,7 +72,7 @@ for (const [name, palette] of Object.entries(PALETTES)) {
 
         const mine = await open(instructor, {...options, expectedErrors: OFFLINE_OR_REFUSED});
         await check(mine, heading(mine, '다가오는 업무'));
-        await visit(mine, button(mine, LONG), heading(mine, '진행 기록'));
+        await visit(mine, button(mine, LONG), heading(mine, '진행 기록과 댓글'));
         await visit(mine, button(mine, '완료 보고'), text(mine, '2/10'));
 
         await mine.context().setOffline(true);
@@ -93,7 +93,7 @@ for (const [name, palette] of Object.entries(PALETTES)) {
 
         const desk = await open(director, options);
         await check(desk, text(desk, LONG));
-        await visit(desk, text(desk, LONG), heading(desk, '진행 기록'));
+        await visit(desk, text(desk, LONG), heading(desk, '진행 기록과 댓글'));
         await visit(desk, button(desk, `${LONG}.jpg`), button(desk, '저장하기'));
         await button(desk, '닫기').click();
         await visit(desk, button(desk, '보완 요청'), button(desk, '요청 보내기'));
@@ -103,6 +103,12 @@ for (const [name, palette] of Object.entries(PALETTES)) {
         await button(desk, '새 업무').last().click();
         await button(desk, '세부 항목 추가').click();
         await visit(desk, radio(desk, '매주'), text(desk, '요일'));
+        await visit(desk, radio(desk, '매월'), text(desk, '매월 며칠'));
+        await visit(desk, button(desk, '추가 설정'), text(desk, '완료 방식'));
+        await desk.goto('');
+        await visit(desk, button(desk, '월별 현황'), heading(desk, '월별 현황'));
+        await desk.goto('reviews');
+        await check(desk, text(desk, LONG));
         await desk.goto('more');
         await check(desk, heading(desk, '화면'));
     });

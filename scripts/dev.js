@@ -8,7 +8,8 @@ import {runExpo, step} from './lib/run.js';
 
 const METRO_PATHS = /^\/(app|assets|_expo|hot|message|symbolicate|favicon)\b/;
 const BUNDLE = /^[^?]*\.(bundle|map)\b/;
-const {PORT = '4000', METRO_PORT = '8081'} = process.env;
+const PORT = process.env.PORT ?? '4000';
+const METRO_PORT = process.env.METRO_PORT ?? '8081';
 
 const demo = await step('Filling the sample academy', () => startDemo({port: '0'}));
 const proxy = createProxyMiddleware({

@@ -151,7 +151,7 @@ it('should name the file that the server refused, and send the report without it
     const task = await openForm();
     willPickFiles([
         {name: 'whole.png', content: PICTURE},
-        {name: 'cut.png', content: PICTURE.subarray(0, 200)},
+        {name: 'cut.png', content: PICTURE.subarray(0, 40)},
     ]);
     await press('Files');
     await screen.findByText('2/10');

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {it} from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {storedSize} from '../pictures.js';
 
 const side = fc.integer({min: 1, max: 60_000});
