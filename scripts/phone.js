@@ -11,7 +11,7 @@ const addresses = Object.values(networkInterfaces())
 const host = process.env.PHONE_HOST ?? addresses.find((address) => address.startsWith('192.168.')) ?? addresses[0];
 if (!host) throw new Error('This computer is on no network that a phone could reach. Join one, or set PHONE_HOST.');
 
-const server = await startServer(readSettings({HOST: '0.0.0.0', ...process.env}));
+const server = await startServer(readSettings({HOST: '0.0.0.0', LOG_LEVEL: 'warn', ...process.env}));
 const url = `http://${host}:${server.port}`;
 console.log(`The backend is at ${url}. Scan the code below with a phone on the same network.`);
 
