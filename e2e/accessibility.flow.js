@@ -78,7 +78,8 @@ for (const [name, palette] of Object.entries(PALETTES)) {
         await mine.context().setOffline(true);
         await pickFiles(mine, '파일', [{name: `${LONG}.txt`, mimeType: 'text/plain', buffer: Buffer.from('text')}]);
         await check(mine, text(mine, '3/10'));
-        await visit(mine, button(mine, '보고 보내기'), group(mine, /^보내지 못한 보고/));
+        await visit(mine, button(mine, '보고 보내기'), button(mine, '이대로 보고하기'));
+        await visit(mine, button(mine, '이대로 보고하기'), group(mine, /^보내지 못한 보고/));
         await button(mine, '뒤로').click();
         await visit(mine, checkbox(mine, LONG), mine.getByRole('img', {name: '전송 전'}));
         await mine.route('**/attachments', (route) => route.abort());
