@@ -12,7 +12,7 @@ export default {
         pay: 'Pay',
         body: 'Body',
         examples: {
-            title: 'e.g. Middle school maths instructor',
+            title: 'e.g. Middle-school maths instructor',
             body: 'The work, who you are looking for, and how to apply',
             subject: 'e.g. Middle-school maths',
             hours: 'e.g. Mon, Wed, Fri 16:00–22:00',
