@@ -14,6 +14,6 @@ export default {
     'PATCH /parents/:id': [SHARED_RECORD, on(parent, PARENT)],
     'DELETE /parents/:id': [OWN_RECORD, on(parent)],
     'GET /parents/:id/messages': [SHARED_RECORD, on(parent)],
-    'POST /parents/:id/messages': [SHARED_RECORD, on(parent, {body: MEMO, channel: 'sms'})],
+    'POST /parents/:id/messages': [SHARED_RECORD, on(parent, {body: MEMO, channel: 'email'})],
     'POST /messages/:id/resend': [SHARED_RECORD, on(failedMessage)],
 };
