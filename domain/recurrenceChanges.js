@@ -42,7 +42,7 @@ export const leadOf = (rules, today) => {
 
 /** Whether two rules are one recurring task, or copies that were set one by one. */
 export const isSameDuty = (a, b) => {
-    const [first, second] = [a, b].map((rule) => JSON.stringify([rule.template.title, scheduleOf(rule)]));
+    const [first, second] = [a, b].map((rule) => JSON.stringify([contentOf(rule.template), scheduleOf(rule)]));
     return a.groupId === b.groupId || first === second;
 };
 

@@ -5,7 +5,7 @@ import {isOverdue} from '../../../domain/tasks.js';
 import {notify, settleAlerts} from '../notifications/store.js';
 import {prepareAcademy} from '../rules/changes.js';
 import {clearTasks, selectMissed} from '../rules/results.js';
-import {involving, loadRules, saveRule} from '../rules/store.js';
+import {involving, loadRules, saveRule, toGroups} from '../rules/store.js';
 import {countComingEvents, passEventsOn} from '../schedule/store.js';
 import {deleteTask} from '../tasks/changes.js';
 import {editTask, isUnfinished, selectTasks, toTask} from '../tasks/store.js';
@@ -51,16 +51,22 @@ const passRuleOn = (rule, {from, to, theirs, now}) => {
     return staffed(rule, [...people], isInTurns(rule));
 };
 
-/** Whether the successor has the same recurring task for this occurrence's date. A redo is work of its own. */
-const hasTwin = async (db, task, {to, theirs, rules}) => {
-    const rule = rules.find(({id}) => id === task.recurringRuleId);
-    const twinRuleIds = theirs.filter((own) => rule && isSameDuty(rule, own)).map(({id}) => id);
-    if (!twinRuleIds.length || task.reportCount) return false;
-    const twins = selectTasks(db, task.academyId)
-        .select('id')
-        .where((eb) => eb.and({assigneeId: to, occurrenceDate: task.occurrenceDate}))
-        .where('recurringRuleId', 'in', twinRuleIds);
-    return Boolean(await twins.executeTakeFirst());
+/** Those of `tasks` that the successor has too, for the same date and by whatever way. A redo is work of its own. */
+const twinsAmong = async (db, tasks, academyId, assigneeId) => {
+    const occurrences = tasks.filter((task) => task.recurringRuleId && !task.reportCount);
+    if (!occurrences.length) return [];
+    const rows = await db.selectFrom('rules').selectAll().where('academyId', '=', academyId).execute();
+    const rules = toGroups(rows).flat();
+    const ruleOf = (task) => rules.find(({id}) => id === task.recurringRuleId);
+    const dates = occurrences.map((task) => task.occurrenceDate);
+    const theirs = await selectTasks(db, academyId)
+        .select(['recurringRuleId', 'occurrenceDate'])
+        .where('assigneeId', '=', assigneeId)
+        .where('occurrenceDate', 'in', dates)
+        .execute();
+    return occurrences.filter((task) =>
+        theirs.some((own) => own.occurrenceDate === task.occurrenceDate && isSameDuty(ruleOf(task), ruleOf(own))),
+    );
 };
 
 /** What `exceptIds` names stays for another handover. Overdue tasks get the deadline `dueAt`, where one is given. */
@@ -70,8 +76,9 @@ export const handOver = async (tx, member, {assigneeId, exceptIds = [], dueAt, w
     await prepareAcademy(tx, academyId);
     const work = await loadWork(tx, member);
     const theirs = await loadRules(db, academyId, involving(assigneeId));
-    const parties = {from: member.userId, to: assigneeId, rules: work.rules, theirs, now};
+    const parties = {from: member.userId, to: assigneeId, theirs, now};
     const [tasks, rules] = [work.tasks, work.rules].map((items) => items.filter(({id}) => !exceptIds.includes(id)));
+    const twins = await twinsAmong(db, tasks, academyId, assigneeId);
 
     const {cleared} = await clearTasks(tx, missedBy(tx, member));
     const moved = {tasks: 0, rules: 0};
@@ -80,7 +87,7 @@ export const handOver = async (tx, member, {assigneeId, exceptIds = [], dueAt, w
         if (!rule.deletedAt) moved.rules += 1;
     }
     for (const task of tasks) {
-        if (await hasTwin(db, task, parties)) {
+        if (twins.includes(task)) {
             await deleteTask(tx, task, {isQuiet: true});
             continue;
         }

@@ -38,6 +38,40 @@ for (const [name, crews] of Object.entries({'as one': [['lee', 'park']], 'as two
         assert.deepEqual([await holders(), (await director.all('/rules')).length], [['03-01 Park', '03-02 Park'], 1]);
     });
 
+for (const standIn of ['lee', 'park'])
+    test(`should not double a day that the ${standIn === 'lee' ? 'leaver' : 'successor'} has as a substitute`, async (t) => {
+        const academy = await academyOfThree(t);
+        const {director, lee, park, choi, holders, liveThrough} = academy;
+        await setGroup(director, [choi, standIn === 'lee' ? park : lee]);
+        const today = {from: '2027-03-01', to: '2027-03-01'};
+        await director.post('/absences', {...today, userId: choi.id, substituteId: academy[standIn].id});
+        await liveThrough(1);
+        await director.delete(pathOf(lee));
+        await handOver(director, lee, park);
+        assert.deepEqual(await holders(), ['03-01 Park']);
+    });
+
+test('should not double a day of a recurring task that the leaver was taken off', async (t) => {
+    const {director, lee, park, holders, liveThrough} = await academyOfThree(t);
+    const {path} = await setGroup(director, [lee, park]);
+    await liveThrough(1);
+    await director.patch(path, {assigneeIds: [park.id]});
+    await director.delete(pathOf(lee));
+    await handOver(director, lee, park);
+    assert.deepEqual(await holders(), ['03-01 Park']);
+});
+
+test('should pass on a recurring task that has only its title and time in common with the successor’s', async (t) => {
+    const {director, lee, park, holders, liveThrough} = await academyOfThree(t);
+    await setGroup(director, [lee], {template: {title: 'Attendance', description: 'Class 3A'}});
+    await setGroup(director, [park], {template: {title: 'Attendance', description: 'Class 2B'}});
+    await liveThrough(1);
+    await director.delete(pathOf(lee));
+    await handOver(director, lee, park);
+    await liveThrough(2);
+    assert.deepEqual(await holders(), ['03-01 Park', '03-01 Park', '03-02 Park', '03-02 Park']);
+});
+
 test('should keep what is left out for another, and give overdue tasks the new deadline', async (t) => {
     const {backend, director, lee, park, choi} = await academyOfThree(t);
     const [dueAt, later] = ['2027-03-03 22:00', '2027-03-09 22:00'].map(seoulIso);
