@@ -71,6 +71,15 @@ export const takeBack = async (tx, rule) => {
             .where((eb) => eb.and({userId, academyId: rule.academyId, type: 'task:summary'}))
             .where('createdAt', '>', now)
             .execute();
+    // What stays would else have arrived after its deadline, and count for nobody.
+    await db
+        .updateTable('tasks')
+        .set({assignedAt: now})
+        .where('recurringRuleId', '=', rule.id)
+        .where('assignedAt', '>', now)
+        .where('deletedAt', 'is', null)
+        .where('finishedAt', 'is', null)
+        .execute();
 
     const reopened = await db
         .deleteFrom('rule_dates')

@@ -31,8 +31,18 @@ const needsSettling = (rule, now) => (rule.nextRunAt && rule.nextRunAt <= now) |
 const lastDateAfter = ({lastGeneratedDate}, {outcome, date}) =>
     outcome === 'created' && date > (lastGeneratedDate ?? '') ? date : lastGeneratedDate;
 
-const onTheClock = async (tx, rule) => {
-    if (!needsSettling(rule, tx.now)) return rule;
+/** How far the clock had come. A weekly or monthly rule was itself last settled days before that. */
+const loadLastSettledAt = async (db) =>
+    (
+        await db
+            .selectFrom('rules')
+            .select((eb) => eb.fn.max('settledAt').as('last'))
+            .executeTakeFirstOrThrow()
+    ).last;
+
+const onTheClock = async (tx, stored) => {
+    if (!needsSettling(stored, tx.now)) return stored;
+    const rule = stored.settledAt > tx.now ? {...stored, settledAt: await loadLastSettledAt(tx.db)} : stored;
     if (!isSetFarBack(rule, tx.now)) return followClock(rule, tx.now);
     const {firstDate, ...progress} = await takeBack(tx, rule);
     return followClock({...rule, ...progress}, tx.now, firstDate);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {PASSWORD, seoul} from '../../../../testing/academy.js';
+import {PASSWORD, reportTask, seoul, setRule} from '../../../../testing/academy.js';
 import {createClient} from '../../../../testing/client.js';
 import {academyOfThree, academyWithRule, alertsOf, daysOf, setGroup, tasksOf} from '../../../../testing/rules.js';
 
@@ -44,6 +44,23 @@ test('should bring dates that were taken back on their real days, in turn, and k
     assert.deepEqual(await holders(), ['03-01 Lee', '03-02 Park', '03-03 Choi', '03-21 Choi']);
     await backend.advance('2027-03-25 09:00');
     assert.equal((await holders()).length, 25);
+});
+
+test('should take back a weekly task that was made less than a week ahead of the corrected clock', async (t) => {
+    const {backend, director, colleague, rule} = await academyWithRule(t, {frequency: 'weekly', weekdays: [6]});
+    await setRule(director, colleague);
+    for (const day of ['06', '11']) await backend.advance(`2027-03-${day} 09:00`);
+    await misread(backend, '2027-03-01 10:00');
+    assert.deepEqual(await daysOf(director, rule), []);
+    await backend.advance('2027-03-06 09:00');
+    assert.deepEqual(await daysOf(director, rule), [6]);
+});
+
+test('should count today’s task, though a clock that was ahead made it after its deadline', async (t) => {
+    const {backend, director, instructor, rule} = await academyWithRule(t);
+    for (const time of ['2027-03-21 10:00', '2027-03-01 10:00']) await misread(backend, time);
+    await reportTask(instructor, (await tasksOf(director, rule))[0]);
+    assert.equal((await instructor.all('/summary?month=2027-03'))[0].onTime, 1);
 });
 
 test('should take back the early days of a rule that was deleted meanwhile', async (t) => {
