@@ -118,9 +118,13 @@ const requireSomeoneToRun = (rules, {active, resumeOn}) => {
     return rules;
 };
 
-export const reviseRule = (before, {assigneeId = before.assigneeId, ...changes}, {now}) => {
-    const rule = revised(before, changes, now);
-    return requireSomeoneToRun([assigneeId === rule.assigneeId ? rule : staffed(rule, [assigneeId])], changes)[0];
+/** Another `assigneeId` gives the rule to that person alone. Only a rule in turns can have several `assigneeIds`. */
+export const reviseRule = (before, {assigneeId = before.assigneeId, assigneeIds, ...changes}, {now}) => {
+    const isGivenAway = assigneeId !== before.assigneeId;
+    const userIds = isGivenAway ? [assigneeId] : (assigneeIds ?? peopleOf(before));
+    const inTurns = isInTurns(before) && !isGivenAway;
+    if (userIds.length > 1 && !inTurns) throw refusalAt('assigneeIds', 'too_many', {max: 1});
+    return requireSomeoneToRun([staffed(revised(before, changes, now), userIds, inTurns)], changes)[0];
 };
 
 /** A newcomer takes over a rule that has no one person, or else gets a copy of the lead. */

@@ -64,6 +64,7 @@ export const rulePatchInput = z
     .object({
         template: template.partial(),
         assigneeId: id(),
+        assigneeIds: several.assigneeIds,
         ...schedule,
         active: z.boolean(),
         resumeOn: clearable(date()),

@@ -41,8 +41,9 @@ const save = async (ctx, rules, skips = []) => {
 /** Someone who has left may keep a rule of their own that waits for its handover, but gets nothing new. */
 const requireUsable = async (ctx, {assigneeId, assigneeIds, inTurns, template}, before = []) => {
     const kept = inTurns || before.some(isInTurns) ? [] : before.flatMap(peopleOf);
-    for (const userId of assigneeIds ?? (assigneeId ? [assigneeId] : []))
-        if (!kept.includes(userId)) await requireAssignable(ctx, userId, assigneeIds ? 'assigneeIds' : 'assigneeId');
+    if (assigneeId && !kept.includes(assigneeId)) await requireAssignable(ctx, assigneeId);
+    for (const userId of assigneeIds ?? [])
+        if (!kept.includes(userId)) await requireAssignable(ctx, userId, 'assigneeIds');
     await requireAttachable(ctx, template?.attachmentIds, 'template.attachmentIds');
 };
 

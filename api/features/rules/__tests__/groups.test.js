@@ -74,6 +74,19 @@ test('should pass the turn on though the last was never done, and use none for a
     assert.deepEqual([rules.length, await holders()], [1, ['03-01 Park', '03-03 Lee', '03-04 Choi', '03-05 Park']]);
 });
 
+test('should change who takes turns through the rule, and refuse several people for any other rule', async (t) => {
+    const {director, lee, park, choi, holders, liveThrough} = await academyOfThree(t);
+    const {id} = await setGroup(director, [lee, park], {inTurns: true});
+    const change = {assigneeIds: [choi.id, lee.id]};
+    await director.patch(`/rules/${id}`, change);
+    await liveThrough(1, 2, 3);
+    assert.deepEqual(await holders(), ['03-01 Choi', '03-02 Lee', '03-03 Choi']);
+    assert.equal(
+        await director.refusal('PATCH', `/rules/${(await setRule(director, lee)).id}`, change),
+        '400 too_many',
+    );
+});
+
 test('should follow planned shifts, where someone without any works every day', async (t) => {
     const {director, lee, park, holders, liveThrough} = await academyOfThree(t);
     await director.post('/shifts', {membershipId: lee.membership.id, weekday: 2, start: '14:00', end: '18:00'});
