@@ -11,7 +11,7 @@ import {useToday} from '@/stores/clock';
 import {useRuleGroups} from '@/stores/rules';
 import Absences from './Absences';
 import ActionRow, {ActionRows} from './ActionRow';
-import {describeSchedule} from './describe';
+import {describeSchedule, pausedIn} from './describe';
 import HandoverNotice from './HandoverNotice';
 import {involves} from './RuleCard';
 import UnsentToday from './UnsentToday';
@@ -28,7 +28,7 @@ const ActiveDuties = ({member}) => {
         <Tap key={group.id} onPress={() => navigation.navigate('RuleDetail', {ruleId: group.id})}>
             <ActionRow
                 title={group.template.title}
-                note={group.active ? describeSchedule(t, group, today) : t('rules.paused')}
+                note={pausedIn(group).includes(member.userId) ? t('rules.paused') : describeSchedule(t, group, today)}
             >
                 <Icon name="chevron-forward" size={18} tone="muted" />
             </ActionRow>

@@ -5,6 +5,7 @@ import Button from '@/components/Button';
 import FieldPair from '@/components/FieldPair';
 import {useAction} from '@/helpers/useAction';
 import {updateRuleGroup} from '@/stores/rules';
+import {pausedIn} from './describe';
 import PauseSheet, {pauseOf} from './PauseSheet';
 
 const PauseButtons = ({group}) => {
@@ -22,7 +23,9 @@ const PauseButtons = ({group}) => {
                     label={t(group.active ? 'rules.pause' : 'rules.changePause')}
                     onPress={() => setIsPausing(true)}
                 />
-                {!group.active && <Button icon="play" label={t('rules.resume')} isBusy={isResuming} onPress={resume} />}
+                {pausedIn(group).length > 0 && (
+                    <Button icon="play" label={t('rules.resume')} isBusy={isResuming} onPress={resume} />
+                )}
             </FieldPair>
             {isPausing && <PauseSheet group={group} onClose={() => setIsPausing(false)} />}
         </>

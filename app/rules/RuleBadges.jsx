@@ -4,11 +4,14 @@ import Badge from '@/components/Badge';
 import Row from '@/components/Row';
 import {formatDay} from '@/helpers/format';
 import {useToday} from '@/stores/clock';
+import {pausedIn, usePeopleText} from './describe';
 
 /** What is out of the ordinary about a recurring task. One that simply runs has no badge. */
 const RuleBadges = ({group: {rules, active, resumeOn, missedCount}, withMissed = false}) => {
     const {t} = useTranslation();
     const today = useToday();
+    const namesOf = usePeopleText();
+    const paused = pausedIn({rules});
     const badges = [
         withMissed &&
             missedCount > 0 && {
@@ -25,6 +28,7 @@ const RuleBadges = ({group: {rules, active, resumeOn, missedCount}, withMissed =
             icon: 'pause',
             label: resumeOn ? t('rules.resumesOn', {date: formatDay(resumeOn, today)}) : t('rules.paused'),
         },
+        active && paused.length > 0 && {icon: 'pause', label: `${namesOf(paused)}: ${t('rules.paused')}`},
         rules.every((rule) => !rule.nextRunAt) && {icon: 'flag', label: t('rules.ended')},
     ].filter(Boolean);
     if (!badges.length) return null;

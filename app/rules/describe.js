@@ -44,6 +44,10 @@ export const describeSchedule = (t, schedule, today) => {
         .join(', ');
 };
 
+/** Whose part of a recurring task is paused. That of someone who left and came back is, while the others run. */
+export const pausedIn = ({rules}) =>
+    rules.filter((rule) => rule.paused && !rule.needsReassignment).flatMap((rule) => rule.assigneeIds);
+
 export const describeRange = ({from, to}, today) =>
     from === to ? formatDay(from, today) : formatRange(formatDay(from, today), formatDay(to, today));
 

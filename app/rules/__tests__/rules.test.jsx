@@ -39,6 +39,18 @@ it('should list a rule under its instructor, and pause, resume and delete it', a
     expect(await director.all('/rules')).toEqual([]);
 });
 
+it('should say whose part is paused while the others run, and resume it', async () => {
+    const {director, instructor, colleague} = world;
+    const rule = await setRule(director, instructor);
+    await director.patch(`/rule-groups/${rule.id}`, {assigneeIds: [instructor.id, colleague.id]});
+    await director.patch(`/rules/${rule.id}`, {active: false});
+    await openRule(rule);
+
+    await screen.findByText('Teacher Lee: Paused');
+    await press('Resume');
+    await waitFor(async () => expect((await director.get(`/rules/${rule.id}`)).active).toBe(true));
+});
+
 it('should skip a date and undo that, and ask for a date in the sheet', async () => {
     const {director, instructor} = world;
     const rule = await setRule(director, instructor);
