@@ -9,7 +9,9 @@ const groupCopies = async (db) => {
     const kinds = new Map();
     for (const rule of rules) {
         const {academyId, template, frequency, weekdays, timeOfDay, active, resumeOn} = rule;
-        const kind = JSON.stringify([academyId, template, frequency, weekdays, timeOfDay, active, resumeOn]);
+        // A pause until a date was how one person was away, and it stays stored after that date.
+        const isStopped = !active && !resumeOn;
+        const kind = JSON.stringify([academyId, template, frequency, weekdays, timeOfDay, isStopped]);
         if (!kinds.has(kind)) kinds.set(kind, []);
         const group = kinds.get(kind).find(({people}) => !people.has(rule.assigneeId));
         if (group) {

@@ -39,6 +39,21 @@ test('should group identical copies, with nobody twice in a group, and merge clo
     ]);
 });
 
+for (const [pause, resumeOn, sizes] of [
+    ['until a date', "'2027-01-01'", [3, 1, 1, 1]],
+    ['without end', 'null', [1, 2, 1, 1, 1]],
+])
+    test(`should group a copy only if it runs again by itself: paused ${pause}`, async (t) => {
+        const director = await upgrade(
+            t,
+            `update rules set active = 0, "resumeOn" = ${resumeOn} where id = (select min(id) from rules)`,
+        );
+        assert.deepEqual(
+            (await director.all('/rule-groups')).map(({rules}) => rules.length),
+            sizes,
+        );
+    });
+
 test('should take back the early dates that a wrong clock left under 0.1.0', async (t) => {
     const director = await upgrade(
         t,
