@@ -53,6 +53,8 @@ export const openLimiter = (database, settings) => {
 
     const giveBack = (name, key, points = 1) => points && limiters[name].reward(digest(key), points);
 
+    const forget = (name, key) => limiters[name].delete(digest(key));
+
     const count = async (name, key, points = 1) => {
         const {duration, refusal = 'too_often', max} = rates[name];
         try {
@@ -61,7 +63,7 @@ export const openLimiter = (database, settings) => {
             if (!(error instanceof RateLimiterRes)) throw error;
             // A count that began while the clock ran ahead would last until that date.
             if (error.msBeforeNext > duration * 1000 + MINUTE) {
-                await limiters[name].delete(digest(key));
+                await forget(name, key);
                 return count(name, key, points);
             }
             await giveBack(name, key, points);
@@ -82,5 +84,5 @@ export const openLimiter = (database, settings) => {
      */
     const guess = (name, key, attempt) => inTurn(`${name} ${key}`, () => countUnlessRight(name, key, attempt));
 
-    return {count, giveBack, guess};
+    return {count, giveBack, forget, guess};
 };

@@ -7,7 +7,7 @@ import {MINUTE, toMillis} from '../../../domain/time.js';
 import {randomCode} from '../members/codes.js';
 import {channelsSetUp, languageOf, queueDelivery} from '../outgoing/store.js';
 import {endSessions} from './sessions.js';
-import {findUser, holdPassword} from './signIn.js';
+import {findUser, forgetGuesses, holdPassword} from './signIn.js';
 
 // With the password in it, a code ends at any change of the password, its own included.
 const digestOf = (code, user) => hash('sha256', `${code} ${user.passwordHash}`, 'base64url');
@@ -78,4 +78,5 @@ export const resetPassword = async (ctx) => {
         if (!(await holdPassword(tx.db, user, passwordHash))) throw refusalAt('code', 'wrong_reset_code');
         await endSessions(tx, user.id);
     });
+    await forgetGuesses(ctx, body.email);
 };

@@ -10,10 +10,14 @@ export const findUser = (db, email) => db.selectFrom('users').selectAll().where(
 
 export const loadUser = (db, id) => db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 
+const guesserOf = (req, email) => `${req.ip} ${email}`;
+
 export const guessPassword = ({req, services}, email, password, user) =>
-    services.limiter.guess('password', `${req.ip} ${email}`, () =>
+    services.limiter.guess('password', guesserOf(req, email), () =>
         services.passwords.matches(password, user?.passwordHash),
     );
+
+export const forgetGuesses = ({req, services}, email) => services.limiter.forget('password', guesserOf(req, email));
 
 /**
  * Whether the password that was checked before this transaction is still the user's. It is a write,

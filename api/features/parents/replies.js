@@ -26,6 +26,13 @@ const namedContact = async (db, academyId, answers) => {
     return contacts.sort((a, b) => answers.indexOf(a.deliveryId) - answers.indexOf(b.deliveryId))[0];
 };
 
+/** An answer to the server's mail to staff can quote a password's reset code, and any address can be made a contact's. */
+const answersStaffMail = async (db, [nearest]) => {
+    if (!nearest) return false;
+    const delivery = await db.selectFrom('deliveries').select('contactId').where('id', '=', nearest).executeTakeFirst();
+    return delivery?.contactId === null;
+};
+
 const sentAt = (eb) => eb.fn.coalesce('d.handedAt', 'm.createdAt');
 
 /** Of siblings with one parent: the one last sent a message that did not fail, or else the first entered. */
@@ -46,6 +53,7 @@ const contactAt = async ({db, now}, academyId, channel, address) => {
 /** Puts an inbox item where it belongs. What matches no contact is dropped. */
 export const fileItem = async (tx, academyId, channel, {bounced, answers, from, subject, text, files}) => {
     if (bounced) return settleDelivery(tx, bounced, 'send_bounced', (eb) => eb.and({academyId, channel}));
+    if (await answersStaffMail(tx.db, answers)) return;
 
     const address = storable(from);
     const contact =

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {joinWithCode, PASSWORD, signUpDirector} from '../../../../testing/academy.js';
+import {addParent, threadOf} from '../../../../testing/parents.js';
 import {reachableAcademyFor} from '../../../../testing/reachable.js';
 import {readTables, sceneFor} from '../../../../testing/scene.js';
 
@@ -62,6 +63,30 @@ test('should allow an account five mails an hour and ten wrong codes', async (t)
     assert.equal(await anonymous.refusal('POST', '/auth/reset-code', {email}), '429 too_often');
     for (let guesses = 0; guesses < 10; guesses += 1) assert.equal(await reset('000000'), WRONG);
     assert.equal(await reset(code), '429 too_often');
+});
+
+test('should sign in at once with the new password, after ten wrong guesses at the old one', async (t) => {
+    const {anonymous, email, askForCode, reset} = await setUp(t);
+    const logIn = () => anonymous.refusal('POST', '/auth/login', {email, password: NEW_PASSWORD});
+    for (let guesses = 0; guesses < 10; guesses += 1) await logIn();
+    const code = await askForCode();
+    assert.deepEqual([await reset('000000'), await logIn()], [WRONG, '429 too_often']);
+    assert.deepEqual([await reset(code), await logIn()], [DONE, '200 undefined']);
+});
+
+test('should keep an answer that quotes the code from a director who made that address a parent’s', async (t) => {
+    const {backend, anonymous, director, email, mail} = await setUp(t);
+    const contact = await addParent(director, {email});
+    await anonymous.post('/auth/reset-code', {email});
+    await backend.jobs.runNow('email out');
+    const [{messageId, text}] = mail.sent;
+    await mail.receive({from: email, inReplyTo: messageId, text: `I did not ask for this.\n\n> ${text}`});
+    await mail.receive({from: email, text: 'My son is ill today.'});
+    await backend.jobs.runNow('email in');
+    assert.deepEqual(
+        (await threadOf(director, contact)).map(({body}) => body),
+        ['My son is ill today.'],
+    );
 });
 
 test('should say so where the server has no mail', async (t) => {
