@@ -12,11 +12,16 @@ export const rateIn = (rates, month) =>
 
 const ACCOUNT_DIGITS = {least: 8, most: 20};
 
-// Groups of digits with marks or spaces between them. A date that follows, such as 2월 or 3/1부터, is no such group.
-const NUMBER = /\d+(?:(?:[\p{Pd}\p{Cf}−./_·]+|[\p{Pd}\p{Cf}−./_·\s]+(?![\d.-]*(?:[년월일/]|부터|까지)))\d+)*/gu;
+const DATE = String.raw`20\d\d(?:[-./]\d\d?){1,2}(?![-./]?\d)`;
+// Digits that begin a note, such as 2027.02, 2월, 3/1부터, 2번 or 3.3%.
+const NOTE = String.raw`${DATE}|[\d.-]*(?:[년월일/%]|부터|까지)|\d번`;
+const MARK = String.raw`\p{Pd}\p{Cf}−./_·`;
+/** Groups of digits with marks or spaces between them, up to a note. */
+const NUMBER = new RegExp(String.raw`\d+(?:(?:[${MARK}]+|[${MARK}\s]+(?!${NOTE}))\d+)*`, 'gu');
+const ONLY_DATE = new RegExp(`^${DATE}$`);
 
 const digitsIn = (number) => number.replace(/\D/g, '').length;
-const isLong = (number) => digitsIn(number) >= ACCOUNT_DIGITS.least;
+const isLong = (number) => digitsIn(number) >= ACCOUNT_DIGITS.least && !ONLY_DATE.test(number);
 
 /** Beside a second long number, such as a phone's, it would be a guess which one is the account. */
 export const hasAccountNumber = (text) => {

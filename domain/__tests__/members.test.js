@@ -42,6 +42,10 @@ test('should take the last digits from the account’s number, and not from a no
         '/ 2027년 2월 10일부터',
         '3/1부터',
         '2027.3.1부터',
+        '2027.02~',
+        '(2027-02-01부터)',
+        '2번 계좌',
+        '3.3% 공제',
         '(from 1 Feb)',
         '월급통장',
     ])
