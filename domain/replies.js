@@ -18,10 +18,12 @@ export const withoutQuote = ({direction, channel, body}) =>
 
 const oneLine = (text) => text.normalize('NFC').replace(/\s+/g, ' ').trim();
 
+const opensWith = (text, words) => text.startsWith(words) && !/^[\p{L}\p{N}]/u.test(text.slice(words.length));
+
 /** The subject, unless it is one of `ourSubjects`; the words; the files' names; and last the quote. */
 export const composeReply = ({subject = '', text, files}, ourSubjects) => {
     const topic = oneLine(subject).replace(ANSWER_PREFIX, '');
-    const isNews = !ourSubjects.map(oneLine).includes(topic) && !oneLine(text).startsWith(topic);
+    const isNews = !ourSubjects.map(oneLine).includes(topic) && !opensWith(oneLine(text), topic);
     const starts = [MARKED_QUOTE, QUOTE_HEADING].map((quote) => text.search(quote)).filter((start) => start >= 0);
     const end = Math.min(text.length, ...starts);
     const own = [isNews && topic, text.slice(0, end).trim(), ...files.map((name) => `[${name}]`)];

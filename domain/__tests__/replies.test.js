@@ -33,6 +33,12 @@ test('should leave whole what only quotes, what merely looks like a quote, and a
     assert.equal(withoutQuote({direction: 'in', channel: 'sms', body: '감사해요\n>_<'}), '감사해요\n>_<');
 });
 
+test('should leave out a subject only where the text opens with its whole words', () => {
+    const bodyOf = (text) => composeReply({subject: '네', text, files: []}, []);
+    assert.equal(bodyOf('네이버 메일 앱에서 보냈습니다.'), '네\n네이버 메일 앱에서 보냈습니다.');
+    assert.equal(bodyOf('네, 알겠습니다.'), '네, 알겠습니다.');
+});
+
 test('should lose no word of the subject, the text or the files', () => {
     const words = fc.array(fc.constantFrom('결석', '네', '>', ' ', '\n', ...QUOTES)).map((parts) => parts.join(' '));
     const reply = fc.record({subject: words, text: words, files: fc.subarray(['a.pdf', '사진.jpg'])});
