@@ -24,7 +24,7 @@ const WORDS = {
         instructor: '선생님',
         about: (student) => `${student} 학생 안내`,
         invited: '강사 초대',
-        invitation: ({name, code}) => `${name} 선생님, 초대 코드는 ${code}입니다. Academy Staff 앱에 입력해 주세요`,
+        invitation: ({name, code}) => `${name} 선생님, 초대 코드는 ${code}입니다. 학원 스태프 앱에 입력해 주세요`,
     },
 };
 
