@@ -57,6 +57,8 @@ export const checksOf = ({subItems}) => ({
 
 /** Why a waiting report deserves a closer look. One with no concerns is routine. */
 export const concernsOf = ({task, report, checks}) =>
-    [isLateReport(task, report) && 'late', checks.done < checks.total && 'unchecked', task.redoAt && 'redone'].filter(
-        Boolean,
-    );
+    [
+        isLateReport(task, report) && 'late',
+        checks.done < checks.total && 'unchecked',
+        task.reportCount > 1 && 'redone',
+    ].filter(Boolean);

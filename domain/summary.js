@@ -3,7 +3,7 @@ import {resultOf} from './taskResult.js';
 
 export const FIGURES = ['onTime', 'late', 'missed', 'open', 'redone'];
 
-/** The figures that a task adds to: its result, and `redone` if it was ever sent back. */
+/** The figures that a task adds to: its result, and `redone` if it was ever sent back to this assignee. */
 export const figuresOf = (task, now) => {
     const result = resultOf(task, now);
     if (!result) return [];

@@ -57,7 +57,7 @@ export const BLANK_TASK = {
     finishedAt: null,
     // The deadline at that report, which a redo may move afterwards.
     firstDueAt: null,
-    // When a redo was last requested.
+    // When this assignee was last asked for a redo.
     redoAt: null,
 };
 

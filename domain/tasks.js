@@ -126,6 +126,8 @@ const statusAfterEdit = (task, {needs, subItems}, hasNewWork, now) => {
     return areAllChecked(subItems) && !areAllChecked(task.subItems) ? doneAt(needs, now) : {};
 };
 
+const UNJUDGED = {finishedAt: null, firstDueAt: null, redoAt: null};
+
 /**
  * Sub-items that stay keep their ids and checks. A new sub-item or assignee reopens a done task, and removing
  * the last unchecked sub-item completes it. A new assignee is judged by their own work. A done task comes
@@ -138,7 +140,7 @@ export const edit = (task, {subItems, ...fields}, {newId, now}) => {
     const changes = {
         ...fields,
         ...(subItems && {subItems: mergeSubItems(task, subItems, newId)}),
-        ...(isReassigned && {needsReassignment: false, assignedAt: now, finishedAt: null, firstDueAt: null}),
+        ...(isReassigned && {...UNJUDGED, needsReassignment: false, assignedAt: now}),
     };
     if (agrees(changes, task)) return {};
     const status = task.status !== 'redo' && statusAfterEdit(task, {...task, ...changes}, hasNewWork, now);

@@ -88,15 +88,15 @@ export const timeOfDay = () =>
         .refine((value) => /^([01]\d|2[0-3]):[0-5]\d$/.test(value), failWith('bad_time'));
 
 const ISO_INSTANT = /^(.{10})T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
-const isInstant = (value) => z.regexes.date.test(ISO_INSTANT.exec(value)?.[1] ?? '') && isInYears(value);
+const isInstant = (value) => z.regexes.date.test(ISO_INSTANT.exec(value)?.[1] ?? '');
 
 /** An ISO 8601 instant with its zone, given back in UTC. */
-export const instant = () =>
+export const instant = ({isOfAnyYear = false} = {}) =>
     z
         .string()
         .trim()
         .min(1)
-        .refine(isInstant, failWith('bad_instant', YEARS))
+        .refine((value) => isInstant(value) && (isOfAnyYear || isInYears(value)), failWith('bad_instant', YEARS))
         .meta({format: 'date-time'})
         .transform(toIso);
 

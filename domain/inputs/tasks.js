@@ -12,8 +12,8 @@ const subItems = z
     .refine((items) => isDistinct(items.flatMap((item) => item.id ?? [])), failWith('repeated'));
 
 const {attachmentIds} = CONTENT_RULES;
-/** When it was done on the device, which may be long before it is sent. */
-const madeAt = instant().optional();
+/** When it was done on the device, which may be long before it is sent. A wrong clock is no reason to refuse it. */
+const madeAt = instant({isOfAnyYear: true}).optional();
 
 const newTask = (assignees) =>
     z.object({...CONTENT_RULES, ...assignees, dueAt: instant(), subItems: subItems.optional()});

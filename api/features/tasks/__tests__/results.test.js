@@ -30,7 +30,7 @@ test('should judge a report by when it was made, and keep when it arrived', asyn
     const reports = [
         await reportTask(instructor, task, {madeAt: EVENING}),
         await reportTask(instructor, unclaimed),
-        await reportTask(instructor, ahead, {madeAt: seoulIso('2030-01-01 00:00')}),
+        await reportTask(instructor, ahead, {madeAt: seoulIso('2230-01-01 00:00')}),
     ];
     const now = seoulIso(MORNING);
     assert.deepEqual(
@@ -42,6 +42,12 @@ test('should judge a report by when it was made, and keep when it arrived', asyn
         ],
     );
     assert.deepEqual(await results(), ['on_time', 'late', 'late']);
+});
+
+test('should date a step from a clock that was reset to 1970 at the task’s arrival', async (t) => {
+    const {backend, instructor, task} = await setUp(t);
+    backend.setTime(MORNING);
+    assert.equal((await reportTask(instructor, task, {madeAt: '1970-01-01T00:00:00Z'})).madeAt, task.createdAt);
 });
 
 test('should go by the first report, whatever a redo does to the deadline', async (t) => {
@@ -72,7 +78,7 @@ test('should count a cleared miss, and no task that was deleted before its deadl
     assert.deepEqual(await results(), [null, 'missed', 'open']);
 });
 
-test('should charge nobody with a deadline that passed before the task was theirs', async (t) => {
+test('should charge nobody with a deadline or a redo from before the task was theirs', async (t) => {
     const {backend, director, instructor, colleague, task, assign, results} = await setUp(t);
     const redone = await reportTask(instructor, await assign());
     await director.post(`/reports/${redone.id}/review`, {result: 'redo', comment: 'Again'});
@@ -83,6 +89,7 @@ test('should charge nobody with a deadline that passed before the task was their
     const report = await reportTask(colleague, task, {madeAt: EVENING});
     assert.deepEqual([report.madeAt, isLateReport(report.task, report)], [seoulIso(MORNING), false]);
     assert.deepEqual(await results(), [null, 'open']);
+    assert.equal((await colleague.all('/summary'))[0].redone, 0);
 });
 
 test('should finish a check-only task at done, and still take a report for it', async (t) => {
