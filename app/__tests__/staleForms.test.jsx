@@ -2,6 +2,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {assignTask, seoulIso, setRule} from '@/testing/academy';
 import {goTo, launch, press, setUpApp, type} from '@/testing/jest/app';
 import {interceptRequests, restoreRequests} from '@/testing/jest/network';
+import {willPickFiles} from '@/testing/jest/pickers';
 import {addParent} from '@/testing/parents';
 import {worked} from '@/testing/work';
 
@@ -72,11 +73,51 @@ it('should open the editor on what was just saved, before the detail is fetched 
     await goTo('TaskDetail', {taskId: task.id});
     await press('Edit');
     await type('Description', 'Room 3');
+    await press('More options');
+    willPickFiles([{name: 'seats.txt', content: 'A1'}]);
+    await press('Files');
+    await screen.findByText('seats.txt');
     interceptRequests(({method}) => (method === 'get' ? new Promise(() => {}) : 'pass'));
     await press('Save');
     await screen.findByText('Room 3');
     await press('Edit');
     expect(await screen.findByLabelText('Description')).toHaveDisplayValue('Room 3');
+    expect(screen.getByText('seats.txt')).toBeOnTheScreen();
+});
+
+it('should not open the editor on a task’s earlier files when a list knows of newer ones', async () => {
+    const {director, instructor} = world;
+    const {id} = await assignTask(director, instructor);
+    await launch(director);
+    await goTo('TaskDetail', {taskId: id});
+    await screen.findByText('History and comments');
+    await press('Back');
+    await director.patch(`/tasks/${id}`, {
+        title: 'Renamed',
+        attachmentIds: [(await director.upload('seats.txt', 'A1')).id],
+    });
+    await press('Tasks', 'tab');
+    await screen.findByText('Renamed');
+
+    let connect;
+    const connection = new Promise((resolve) => (connect = resolve));
+    interceptRequests(() => connection);
+    await goTo('TaskEditor', {taskId: id});
+    expect(screen.queryByRole('button', {name: 'Save'})).toBeNull();
+    connect();
+    expect(await screen.findByText('seats.txt')).toBeOnTheScreen();
+});
+
+it('should save the list as typed at the second try, after a sub-item was deleted elsewhere', async () => {
+    const {id, subItems} = await assignTask(world.director, world.instructor);
+    await launch(world.director);
+    await goTo('TaskEditor', {taskId: id});
+    await type('Sub-item 2', 'Mark in red');
+    await world.director.patch(`/tasks/${id}`, {subItems: subItems.slice(1)});
+    await press('Save');
+    await screen.findByText('Changed meanwhile to: Mark, Record');
+    await press('Save');
+    await expectStored(`/tasks/${id}`, {subItems: [{text: 'Collect'}, {id: subItems[1].id, text: 'Mark in red'}, {}]});
 });
 
 it('should change only the title of a recurring task that was edited meanwhile', async () => {

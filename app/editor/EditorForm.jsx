@@ -18,10 +18,9 @@ import {useRecordForm} from '@/helpers/useRecordForm';
 import {serverNow, useNow, useToday} from '@/stores/clock';
 import {confirm, showBanner} from '@/stores/feedback';
 import {createRuleGroup, updateRuleGroup} from '@/stores/rules';
-import {updateTask} from '@/stores/tasks';
 import DeadlineFields, {deadlineOf} from '../tasks/DeadlineFields';
 import AssigneeField from './AssigneeField';
-import {assignTasks} from './assignTasks';
+import {assignTasks, reviseTask} from './assignTasks';
 import {blankValues, fieldOf, groupValues, subItemRow, taskValues, toInput} from './editorValues';
 import MoreOptions from './MoreOptions';
 import Preview from './Preview';
@@ -32,7 +31,7 @@ const TASK = {
     schema: taskBatchInput,
     editSchema: taskPatchInput,
     create: assignTasks,
-    update: updateTask,
+    update: reviseTask,
 };
 const RECURRING = {
     valuesOf: groupValues,
@@ -58,6 +57,8 @@ const EditorForm = ({task, group, original, assigneeId, repeat: firstRepeat}) =>
         if (saved.length > 1) showBanner({title: t('editor.assignedSeveral', {people: saved.length})});
         navigation.replace('TaskDetail', {taskId: saved[0].id});
     };
+    const describeNeeds = (value) => t(`editor.needsOptions.${value}`);
+    const describeFiles = (ids) => t('editor.fileCount', {count: ids.length});
     const form = useRecordForm({
         ...(isRecurring ? RECURRING : TASK),
         ...(group?.assigneeIds.length === 0 && UNSTAFFED),
@@ -68,8 +69,10 @@ const EditorForm = ({task, group, original, assigneeId, repeat: firstRepeat}) =>
         describe: {
             frequency: (value) => t(`editor.repeats.${value}`),
             weekdays: (days) => days.map(formatWeekday).join(', '),
-            needs: (value) => t(`editor.needsOptions.${value}`),
-            'template.needs': (value) => t(`editor.needsOptions.${value}`),
+            needs: describeNeeds,
+            'template.needs': describeNeeds,
+            attachmentIds: describeFiles,
+            'template.attachmentIds': describeFiles,
         },
         onDone: showSaved,
     });

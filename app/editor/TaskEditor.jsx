@@ -1,14 +1,16 @@
 import PropTypes from 'prop-types';
 import {useTranslation} from 'react-i18next';
 import LoadingScreen from '@/components/LoadingScreen';
+import {agrees} from '@/domain/changes';
 import {useRuleGroup} from '@/stores/rules';
 import {useTask} from '@/stores/tasks';
 import EditorForm from './EditorForm';
 
-/** A list's copy of a task names its files, but does not describe them. */
+/** A list's copy of a task names its files, but does not describe them. The form waits for that. */
 const useWholeTask = (id) => {
     const query = useTask(id);
-    return query.data?.attachmentIds?.length && !query.data.attachments ? {...query, data: undefined} : query;
+    const described = query.data?.attachments?.map((file) => file.id) ?? [];
+    return agrees(described, query.data?.attachmentIds) ? query : {...query, data: undefined};
 };
 
 /** `kind` is the prop under which the form gets the record. */

@@ -33,3 +33,10 @@ export const assignTasks = async (input, submission) => {
         return correctAll(error.details.record.items ?? [], input, submission);
     }
 };
+
+/** A sub-item that was deleted elsewhere, and that the form still holds after showing that, is added anew. */
+export const reviseTask = (taskId, changes, submission) => {
+    const isStored = ({id}) => changes.expected.subItems.some((item) => item.id === id);
+    const subItems = changes.subItems?.map((item) => (isStored(item) ? item : {text: item.text}));
+    return updateTask(taskId, {...changes, subItems}, submission);
+};

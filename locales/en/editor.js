@@ -41,6 +41,8 @@ export default {
         needs: 'Finished by',
         needsOptions: {report: 'Report', photo: 'Photo report', check: 'Check only'},
         attachments: 'Files to work from',
+        fileCount_one: '{{count}} file',
+        fileCount_other: '{{count}} files',
         inTurns: 'In turns',
         inTurnsNote: 'One instructor each time',
         workDaysOnly: 'Working days only',

@@ -41,6 +41,7 @@ export default {
         needs: '완료 방식',
         needsOptions: {report: '완료 보고', photo: '사진 보고', check: '체크만'},
         attachments: '참고 자료',
+        fileCount: '파일 {{count}}개',
         inTurns: '돌아가며 맡기',
         inTurnsNote: '한 번에 한 명씩 당번을 맡습니다',
         workDaysOnly: '근무일에만',

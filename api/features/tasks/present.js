@@ -19,6 +19,8 @@ export const presentTask = (task, now) => {
 
 export const showTask = async (ctx, id) => presentTask(await loadVisibleTask(ctx, id), ctx.now);
 
+export const withFiles = async ({db}, task) => ({...task, attachments: await loadAttachments(db, task.attachmentIds)});
+
 export const presentReport = (row) => ({
     id: row.id,
     taskId: row.taskId,
@@ -44,8 +46,7 @@ export const showWholeTask = async (ctx, id) => {
     const reports = task.reportCount ? await loadReports(db, id) : [];
     const waiting = isDirector(caller) && reports.find((report) => report.reviewResult === 'pending');
     return {
-        ...task,
-        attachments: await loadAttachments(db, task.attachmentIds),
+        ...(await withFiles(ctx, task)),
         reports: reports.map(presentReport),
         comments: task.commentCount ? (await loadComments(db, id)).map(presentComment) : [],
         history: await loadHistory(db, task),

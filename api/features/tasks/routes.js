@@ -7,7 +7,7 @@ import {requireAssignable} from '../members/store.js';
 import {assignTask, deleteTask, markSeen, reviseTask, takeStep} from './changes.js';
 import commentRoutes from './commentRoutes.js';
 import fileRoutes from './fileRoutes.js';
-import {presentTask, showTask, showWholeTask} from './present.js';
+import {presentTask, showTask, showWholeTask, withFiles} from './present.js';
 import reportRoutes from './reportRoutes.js';
 import {loadOwnTask, loadTask, loadVisibleTask, selectTasks, toTask} from './store.js';
 
@@ -90,11 +90,12 @@ export default [
         route: 'PATCH /tasks/:id',
         summary: 'The director edits a task; its assignee sets {status: "done"}, or back to "todo"',
         access: 'staff',
-        show: showTask,
+        show: async (ctx, id) => withFiles(ctx, await showTask(ctx, id)),
         body: taskPatchInput,
         async write(ctx) {
             const {status, madeAt: _madeAt, ...fields} = ctx.body;
-            return presentTask(await (status ? setStatus(ctx, status, fields) : editAsDirector(ctx, fields)), ctx.now);
+            const task = await (status ? setStatus(ctx, status, fields) : editAsDirector(ctx, fields));
+            return withFiles(ctx, presentTask(task, ctx.now));
         },
     },
     {
