@@ -115,10 +115,15 @@ const takes = (task, type) => (type === 'comment' ? task.status !== 'accepted' :
 // A finished check-only task takes drafts for good, so these are not asked about at every refresh.
 const leftAlone = new WeakSet();
 
+/** The acceptance carried it, though its reply never came. */
+const wentWithAcceptance = ({memo, files}, {status, reports}) =>
+    status === 'accepted' && !files.length && reports.at(-1).reviewComment === memo.trim();
+
 const reasonToGiveUp = async (draft) => {
     try {
         const task = await fetchTask(draft.taskId);
         if (isOpen(task) && !isUnfinished(task)) leftAlone.add(draft);
+        if (wentWithAcceptance(draft, task)) await dropItem(draft);
         return takes(task, draft.type) ? null : {code: `task_${task.status}`};
     } catch (error) {
         return isRefusal(error) ? {code: error.code} : null;

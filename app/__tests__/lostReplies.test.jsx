@@ -1,5 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {newEmail, PASSWORD} from '@/testing/academy';
+import {useOutbox} from '@/stores/outboxStore';
+import {assignTask, newEmail, PASSWORD, reportTask} from '@/testing/academy';
 import {goTo, launch, pick, press, setUpApp, type} from '@/testing/jest/app';
 import {failWrites, restoreRequests} from '@/testing/jest/network';
 import {addParent, threadOf} from '@/testing/parents';
@@ -158,4 +159,17 @@ it.each([
     await pressUnanswered(action);
     await press(action);
     expect(await screen.findByRole('tab', {name: 'Tasks'})).toBeOnTheScreen();
+});
+
+it('should not call a comment unsent that went with an acceptance', async () => {
+    const {director, instructor} = world;
+    const {taskId} = await reportTask(instructor, await assignTask(director, instructor));
+    await reportTask(instructor, await assignTask(director, instructor, {title: 'Lock up'}));
+    await launch(director);
+    await goTo('TaskDetail', {taskId});
+    await type('Comment', 'Thanks ');
+    await pressUnanswered('Accept with comment');
+    await press('Back');
+    await press(/^Accept Lock up/);
+    await waitFor(() => expect(useOutbox.getState().items).toEqual([]));
 });

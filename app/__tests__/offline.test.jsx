@@ -133,7 +133,7 @@ it('should keep a refused report in Unsent with its reason, when its task is gon
     await press('Open Unsent');
     expect(await screen.findByText('Do not lose me')).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'a.txt'})).toBeOnTheScreen();
-    expect(screen.getAllByText('This no longer exists.')).not.toHaveLength(0);
+    expect(screen.getByText('This task was deleted.')).toBeOnTheScreen();
 });
 
 it('should say why the server puts a report off, and let it be edited or discarded', async () => {

@@ -46,7 +46,13 @@ const UnsentItem = ({item, isOnTask = false}) => {
             {isWaiting && hold && (
                 <Notice tone="warning" message={`${formatError({code: hold})} ${t('unsent.held')}`} />
             )}
-            {error && <Notice tone="error" title={error.details?.fileName} message={formatError(error)} />}
+            {error && (
+                <Notice
+                    tone="error"
+                    title={error.details?.fileName}
+                    message={error.code === 'not_found' ? t('tasks.gone.deleted') : formatError(error)}
+                />
+            )}
             {Boolean(memo) && <AppText selectable>{memo}</AppText>}
             <Attachments files={files} isQueued={state !== 'refused'} />
             {state === 'upload_failed' && (
