@@ -73,6 +73,12 @@ export const confirmTask = (task) => {
     return write();
 };
 
+/** Drops every copy of a task, and fetches those on screen again. */
+export const forgetTasks = () => {
+    useConfirmed.setState({}, true);
+    queryClient.resetQueries({queryKey: ['tasks']});
+};
+
 export const openCache = async (id) => {
     const stored = await loadIfReadable(KEY);
     membershipId = id;

@@ -5,7 +5,7 @@ import {isUnfinished} from '@/domain/tasks';
 import {startOfDay} from '@/domain/time';
 import {fetchHome, fetchLaterToday, fetchReviews} from '@/services/home';
 import * as reports from '@/services/tasks';
-import {useConfirmed} from './cache';
+import {forgetTasks, useConfirmed} from './cache';
 import {useToday} from './clock';
 import {rescueDrafts} from './drafts';
 import {overlay} from './outbox';
@@ -16,7 +16,16 @@ import {prefetchTask} from './tasks';
 export const HOME = ['tasks', 'home'];
 const REVIEWS = ['tasks', 'reviews'];
 
-export const useHome = (options) => useRead(HOME, fetchHome, options);
+/** A task that is older than the server had confirmed it shows that a backup was restored, and the server is right. */
+export const loadHome = async () => {
+    const confirmed = useConfirmed.getState();
+    const home = await fetchHome();
+    const tasks = home.toReview?.map(({task}) => task) ?? tasksOn(home);
+    if (tasks.some(({id, version}) => confirmed[id]?.version > version)) forgetTasks();
+    return home;
+};
+
+export const useHome = (options) => useRead(HOME, loadHome, options);
 export const useReviews = () => usePages(REVIEWS, fetchReviews);
 export const useLaterToday = (userId) => useRead(['tasks', 'later', userId], () => fetchLaterToday(userId));
 

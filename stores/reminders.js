@@ -7,13 +7,12 @@ import {formatInstant} from '@/helpers/format';
 import i18n from '@/locales';
 import {setBackgroundWork} from '@/services/background';
 import {onForeground, openDeviceSettings} from '@/services/device';
-import {fetchHome} from '@/services/home';
 import * as phone from '@/services/reminders';
 import {fetchSlots} from '@/services/rules';
 import {useConfirmed} from './cache';
 import {serverNow, useNow} from './clock';
 import {useConnection} from './connection';
-import {HOME} from './home';
+import {HOME, loadHome} from './home';
 import {overlay} from './outbox';
 import {isQueued, useOutbox} from './outboxStore';
 import {queryClient, useRead} from './queries';
@@ -24,7 +23,7 @@ import {useSession} from './session';
 const SLOTS = ['slots'];
 const SOURCES = [
     {queryKey: SLOTS, queryFn: () => fetchSlots()},
-    {queryKey: HOME, queryFn: () => fetchHome()},
+    {queryKey: HOME, queryFn: loadHome},
 ];
 
 /** A director has no to-dos to ring for. */
@@ -43,7 +42,7 @@ const planOf = ([slots, home], now) => slots && home && planReminders({slots, ta
 
 /** What an instructor's phone rings for next, as a query. */
 export const usePlannedReminders = () => {
-    const queries = [useRead(SLOTS, fetchSlots), useRead(HOME, fetchHome)];
+    const queries = [useRead(SLOTS, fetchSlots), useRead(HOME, loadHome)];
     const now = useNow();
     const sources = queries.map((query) => query.data);
     return {...(queries.find((query) => !query.data) ?? queries[0]), data: planOf(sources, now)};

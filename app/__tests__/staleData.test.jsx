@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {cleanupAsync, render, screen, waitFor} from '@testing-library/react-native';
+import {act, cleanupAsync, render, screen, waitFor} from '@testing-library/react-native';
 import {DAY} from '@/domain/time';
-import {closeCache, openCache} from '@/stores/cache';
+import {closeCache, confirmTask, openCache} from '@/stores/cache';
 import {useOutbox} from '@/stores/outboxStore';
 import {queryClient} from '@/stores/queries';
 import {useSession} from '@/stores/session';
@@ -76,6 +76,15 @@ it('should show a reported task as submitted after a restart without a connectio
         await screen.findByText('Submitted');
         expect(screen.queryByText('To do')).toBeNull();
     }
+});
+
+it('should show a task as to do again when a restored backup lacks its report', async () => {
+    const task = await assignTask(world.director, world.instructor);
+    await launch(world.instructor);
+    await screen.findByText(task.title);
+    await act(() => confirmTask({...task, version: 3, status: 'submitted'}));
+    await killAndReopen(world.instructor);
+    expect(await screen.findByRole('button', {name: 'Report completion'})).toBeOnTheScreen();
 });
 
 it('should fetch only the screen in view at a live event, and the one beneath on return', async () => {
