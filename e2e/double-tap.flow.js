@@ -75,7 +75,7 @@ for (const gapMs of [100, 350]) {
         });
         await test.step('a decision, where the next report opens', async () => {
             await page.goto(`tasks/${reports[0].taskId}`);
-            await expect(text(page, '1 more to review')).toBeVisible();
+            await expect(text(page, 'To review: 1 of 2')).toBeVisible();
             await twice(button(page, 'Accept'));
             await countOf('/tasks', 'submitted').toBe(1);
         });
