@@ -47,7 +47,7 @@ test('should list tasks by day, and search their memos', async () => {
     await press('Search');
     await type('Search', 'PROJECTOR');
     expect(await screen.findByText('The projector is broken')).toBeOnTheScreen();
-    await waitFor(() => expect(screen.queryByText('Coming')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Coming')).not.toBeOnTheScreen());
 });
 
 test('should show an instructor their own month, and open a figure', async () => {

@@ -7,7 +7,7 @@ import {addParent, threadOf, writeTo} from '@/testing/parents';
 const world = setUpApp();
 
 const expectScreen = (name) => waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe(name));
-const expectGone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+const expectGone = (text) => waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 
 it('should add a parent, write to them under the sender’s name, and say why that failed', async () => {
     await launch(world.instructor);

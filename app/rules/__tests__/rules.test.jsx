@@ -127,7 +127,7 @@ it('should keep an endless pause endless through an untouched Save, and not over
     await openRule(rule);
     await press('Edit pause');
     await press('Save');
-    await waitFor(() => expect(screen.queryByText('How long')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('How long')).not.toBeOnTheScreen());
     expect(await director.get(path)).toMatchObject({active: false, resumeOn: null});
 
     await press('Edit pause');
