@@ -36,17 +36,22 @@ const logInAndChoose = async (input) => {
 };
 
 /**
- * For a step that gives an account its password. When its reply was lost it may have gone through, and the next try
- * is refused with `code`. That try signs in instead.
+ * For a step that gives an account its password. It may have gone through and signed nobody in, when its reply was
+ * lost or no academy was chosen, and the next try is then refused with `code`. That try signs in instead.
  */
 const onceWith = (step, code) => {
-    let unansweredEmail = null;
-    return (input) =>
-        step(input).catch((error) => {
-            if (!isRefusal(error)) unansweredEmail = input.email;
-            if (error.code !== code || input.email !== unansweredEmail) throw error;
+    let unfinishedEmail = null;
+    return async (input) => {
+        try {
+            const reply = await step(input);
+            if (!reply) unfinishedEmail = input.email;
+            return reply;
+        } catch (error) {
+            if (!isRefusal(error)) unfinishedEmail = input.email;
+            if (error.code !== code || input.email !== unfinishedEmail) throw error;
             return logInAndChoose(input).catch(() => Promise.reject(error));
-        });
+        }
+    };
 };
 
 const resetAndLogIn = (input) => accounts.resetPassword(input).then(() => logInAndChoose(input));

@@ -103,3 +103,22 @@ it('should reset a password with the mailed code and sign in, also when the repl
     await press('Save and sign in');
     expect(await screen.findByRole('tab', {name: 'Home', selected: true})).toBeOnTheScreen();
 });
+
+it('should not call the code wrong when the choice of an academy was cancelled after a reset', async () => {
+    const {backend, instructor} = world;
+    const other = await signUpDirector(backend.url, {academyName: 'Second Academy'});
+    await instructor.post('/me/academies', {code: (await other.post('/invites', {name: 'Lee'})).code});
+    await backend.connectChannels(instructor.academy.id);
+    await launch(backend.anonymous);
+    await type('E-mail', instructor.user.email);
+    await press('Forgot your password?');
+    await press('Send code');
+    await type('New password', 'another-password');
+    await type('Code from the e-mail', /: (\w{6})\n/.exec((await backend.sendMail()).at(-1))[1]);
+    await press('Save and sign in');
+    await press('Cancel');
+
+    await press('Save and sign in');
+    await press('Second Academy');
+    expect(await screen.findByRole('tab', {name: 'Home', selected: true})).toBeOnTheScreen();
+});
