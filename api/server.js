@@ -27,7 +27,7 @@ const SESSION_CHECK_MS = 5000;
 const CLOCK_CHECK_MS = 1000;
 
 /** Opens the database and the gateways. `given` replaces any of them, the clock included. */
-export const openServices = async (settings, given = {}) => {
+const openServices = async (settings, given = {}) => {
     await mkdir(settings.dataDir, {recursive: true, mode: 0o700});
     // Only PostgreSQL carries live events from one process to another.
     const unlock = settings.databaseUrl || settings.sharesFolder ? null : lockFolder(settings.dataDir);

@@ -8,9 +8,7 @@ import {addDays, dateOf, endOfDay, HOUR, toMillis} from './time.js';
 
 export const TASK_STATUSES = ['todo', 'done', 'submitted', 'redo', 'accepted'];
 /** The task can be checked, edited and reported. */
-export const OPEN_STATUSES = ['todo', 'done', 'redo'];
-/** Open, and never reported. */
-export const UNREPORTED_STATUSES = ['todo', 'done'];
+const OPEN_STATUSES = ['todo', 'done', 'redo'];
 /** Counted as done in a day's progress. */
 export const PROGRESS_STATUSES = ['done', 'submitted', 'accepted'];
 

@@ -35,7 +35,7 @@ export const cutShort = (record, now) => {
 };
 
 /** The first of `others` that shares time with `span`. Back-to-back spans share none. */
-export const findOverlap = (span, others) => others.find(({start, end}) => start < span.end && span.start < end);
+const findOverlap = (span, others) => others.find(({start, end}) => start < span.end && span.start < end);
 
 /** A record without a clock-out lasts until now, and holds at least its first minute. */
 const spanOf = ({clockIn, clockOut}, now) => ({

@@ -1,15 +1,6 @@
 import {assignTask, PASSWORD, signUpDirector} from '../testing/academy.js';
-import {connectChannels, exchangeMessages, startLocalChannels} from '../testing/channels/index.js';
-import {test as base, button, dialog, expect, expectAccessible, field, fillIn, tab, text} from './support/fixtures.js';
-
-const test = base.extend({
-    async local({backend, academy}, use) {
-        const local = await startLocalChannels(academy.director.academy.id, {clock: backend.services.clock});
-        connectChannels(backend, local.env);
-        await use(local);
-        await local.close();
-    },
-});
+import {exchangeMessages} from '../testing/channels/index.js';
+import {button, dialog, expect, expectAccessible, field, fillIn, tab, test, text} from './support/fixtures.js';
 
 test.use({backendOptions: {env: {PUBLIC_URL: 'https://academy.example.com'}}});
 

@@ -1,7 +1,6 @@
-import {connectChannels, exchangeMessages, startLocalChannels} from '../testing/channels/index.js';
+import {exchangeMessages} from '../testing/channels/index.js';
 import {addParent, PARENT, writeTo} from '../testing/parents.js';
 import {
-    test as base,
     button,
     dialog,
     expect,
@@ -11,17 +10,9 @@ import {
     group,
     heading,
     radio,
+    test,
     text,
 } from './support/fixtures.js';
-
-const test = base.extend({
-    async local({backend, academy}, use) {
-        const local = await startLocalChannels(academy.director.academy.id, {clock: backend.services.clock});
-        connectChannels(backend, local.env);
-        await use(local);
-        await local.close();
-    },
-});
 
 const send = async (page, body) => {
     await field(page, 'Message').fill(body);

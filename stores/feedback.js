@@ -6,7 +6,7 @@ const BANNER_MS = 5000;
 const READING_MS = 3500;
 
 /** `hosts` are the mounted FeedbackHosts, the topmost last. */
-export const useFeedback = create(() => ({dialog: null, hosts: [], banners: []}));
+const useFeedback = create(() => ({dialog: null, hosts: [], banners: []}));
 
 /** Returns the function that takes the host off again. */
 export const registerHost = (id) => {

@@ -3,6 +3,7 @@ import {test as base, expect} from '@playwright/test';
 import {createAcademy} from '../../testing/academy.js';
 import {startBackend} from '../../testing/backend.js';
 import {openPhone} from '../../testing/browser.js';
+import {connectChannels, startLocalChannels} from '../../testing/channels/index.js';
 
 export {expect};
 
@@ -14,6 +15,7 @@ export const GONE = {expectedErrors: /status of 404/};
 /**
  * - `backend`: the real one, with a clock that the flow sets; `backendOptions` go to it.
  * - `academy`: API clients for its `director`, `instructor` and `colleague`.
+ * - `local`: mail servers and an SMS phone on loopback, connected to that academy.
  * - `open(account, options)`: a phone. A console error on it fails the flow, unless it matches
  *   `options.expectedErrors`; Chromium logs one for each refused or failed request.
  */
@@ -25,6 +27,12 @@ export const test = base.extend({
         await backend.close();
     },
     academy: async ({backend}, use) => use(await createAcademy(backend.url)),
+    async local({backend, academy}, use) {
+        const local = await startLocalChannels(academy.director.academy.id, {clock: backend.services.clock});
+        connectChannels(backend, local.env);
+        await use(local);
+        await local.close();
+    },
     async open({browser, backend}, use) {
         const opened = [];
         await use(async (account = backend.anonymous, {expectedErrors, ...options} = {}) => {
