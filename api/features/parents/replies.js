@@ -1,5 +1,6 @@
 import {ADDRESS_FIELD, LANGUAGES, subjectOf} from '../../../domain/messages.js';
 import {composeReply, withoutQuote} from '../../../domain/replies.js';
+import {DAY, toIso, toMillis} from '../../../domain/time.js';
 import {alertLastWriter} from '../outgoing/alerts.js';
 import {academyNameOf, settleDelivery} from '../outgoing/store.js';
 import {addMessage} from './store.js';
@@ -50,8 +51,11 @@ const contactAt = async ({db, now}, academyId, channel, address) => {
     return lastWrittenTo ?? contacts.orderBy('c.id').executeTakeFirst();
 };
 
+/** Dated by a clock that ran ahead, a reply would stay its thread's newest for years. So a far earlier inbox date wins. */
+const arrivalOf = (at, now) => (toMillis(now) - at > 7 * DAY ? toIso(at) : now);
+
 /** Puts an inbox item where it belongs. What matches no contact is dropped. */
-export const fileItem = async (tx, academyId, channel, {bounced, answers, from, subject, text, files}) => {
+export const fileItem = async (tx, academyId, channel, {at, bounced, answers, from, subject, text, files}) => {
     if (bounced) return settleDelivery(tx, bounced, 'send_bounced', (eb) => eb.and({academyId, channel}));
     if (await answersStaffMail(tx.db, answers)) return;
 
@@ -68,6 +72,7 @@ export const fileItem = async (tx, academyId, channel, {bounced, answers, from, 
         body: storable(composeReply({subject, text: shortened(text), files}, ourSubjects)),
         channel,
         status: 'received',
+        createdAt: arrivalOf(at, tx.now),
     });
     await alertLastWriter(tx, message, 'parent:replied', withoutQuote(message));
 };

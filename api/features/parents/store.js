@@ -29,7 +29,7 @@ export const addMessage = async (tx, contact, fields) => {
         ...fields,
     };
     await tx.db.insertInto('messages').values(row).execute();
-    await updateRow(tx.db, 'parent_contacts', contact.id, {lastMessageId: row.id, activeAt: tx.now});
+    await updateRow(tx.db, 'parent_contacts', contact.id, {lastMessageId: row.id, activeAt: row.createdAt});
     announceMessage(tx, 'message:new', row);
     return row;
 };

@@ -30,6 +30,17 @@ for (const [title, error] of [
     });
 }
 
+test('should bury no later reply under one that came while the clock was ahead', async (t) => {
+    const {parent, phone, exchange, replies, pass, misset} = await setUp(t);
+    for (const [text, ms] of Object.entries({during: 3 * YEAR, after: 0})) {
+        misset(ms);
+        phone.receive(parent.phone, text);
+        await exchange();
+        pass(DAY);
+    }
+    assert.deepEqual(await replies(), ['during', 'after']);
+});
+
 test('should read and send again once a clock that was ahead from the start is corrected', async (t) => {
     const {director, parent, phone, mail, connect, exchange, replies, states, misset} = await setUp(t);
     misset(3 * YEAR);
