@@ -51,8 +51,12 @@ const contactAt = async ({db, now}, academyId, channel, address) => {
     return lastWrittenTo ?? contacts.orderBy('c.id').executeTakeFirst();
 };
 
-/** Dated by a clock that ran ahead, a reply would stay its thread's newest for years. So a far earlier inbox date wins. */
-const arrivalOf = (at, now) => (toMillis(now) - at > 7 * DAY ? toIso(at) : now);
+/**
+ * Dated by a clock that ran ahead, a reply would stay its thread's newest for years. So a far earlier inbox date wins,
+ * though never one before the thread's last message.
+ */
+const arrivalOf = (at, {activeAt}, now) =>
+    toMillis(now) - at > 7 * DAY ? toIso(Math.max(at, toMillis(activeAt))) : now;
 
 /** Puts an inbox item where it belongs. What matches no contact is dropped. */
 export const fileItem = async (tx, academyId, channel, {at, bounced, answers, from, subject, text, files}) => {
@@ -72,7 +76,7 @@ export const fileItem = async (tx, academyId, channel, {at, bounced, answers, fr
         body: storable(composeReply({subject, text: shortened(text), files}, ourSubjects)),
         channel,
         status: 'received',
-        createdAt: arrivalOf(at, tx.now),
+        createdAt: arrivalOf(at, contact, tx.now),
     });
     await alertLastWriter(tx, message, 'parent:replied', withoutQuote(message));
 };
