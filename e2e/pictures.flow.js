@@ -24,24 +24,28 @@ const sendAndView = async ({director, instructor}, open, picker, file) => {
     await expect.poll(async () => (await director.get(`/tasks/${id}`)).status).toBe('submitted');
 
     const desk = await open(director, {path: `tasks/${id}`});
-    await button(desk, file.name).click();
     const [attachment] = (await director.get(`/tasks/${id}`)).reports[0].attachments;
-    const shown = desk.getByRole('dialog').getByLabel(file.name);
+    await button(desk, attachment.name).click();
+    const shown = desk.getByRole('dialog').getByLabel(attachment.name);
     await expect(shown.locator('img')).toHaveJSProperty('complete', true);
     return {shown, stored: await sharp(await director.get(attachment.blobUrl)).metadata()};
 };
 
 for (const picker of ['Photos', 'Files']) {
-    test(`should show black ink of a transparent PNG on white, through ${picker}`, async ({academy, open}) => {
-        const file = await png('ink.png', 400, 400, '<rect x="100" y="100" width="200" height="200"/>');
-        const {shown} = await sendAndView(academy, open, picker, file);
-        const greys = await sharp(await shown.screenshot())
-            .resize(8, 8, {kernel: 'nearest'})
-            .greyscale()
-            .raw()
-            .toBuffer();
-        expect({corner: greys[0], middle: greys[4 * 8 + 4]}).toEqual({corner: 255, middle: 0});
-    });
+    for (const [name, mimeType] of Object.entries({'ink.png': 'image/png', 'ink.jpg': 'image/jpeg'}))
+        test(`should show black ink of a transparent PNG named ${name} on white, through ${picker}`, async ({
+            academy,
+            open,
+        }) => {
+            const file = {...(await png(name, 400, 400, '<rect x="100" y="100" width="200" height="200"/>')), mimeType};
+            const {shown} = await sendAndView(academy, open, picker, file);
+            const greys = await sharp(await shown.screenshot())
+                .resize(8, 8, {kernel: 'nearest'})
+                .greyscale()
+                .raw()
+                .toBuffer();
+            expect({corner: greys[0], middle: greys[4 * 8 + 4]}).toEqual({corner: 255, middle: 0});
+        });
 
     test(`should show a scroll capture at the screen’s width, through ${picker}`, async ({academy, open}) => {
         const file = await png('chat.png', 1080, 14_000, '<rect width="1080" height="14000" fill="#ABC"/>');

@@ -17,6 +17,7 @@ import {discard, keep} from './localFiles';
 import {loadIfReadable, remove, save} from './storage';
 
 const STRANDED = 'stranded-photos';
+const JPEG_FIRST_BYTE = 0xff;
 const IS_ANDROID = Platform.OS === 'android';
 
 /** Every phone and browser can draw these, so a draft previews them. The server goes by the content. */
@@ -77,6 +78,12 @@ const compress = async (asset, format) => {
     return saved.uri;
 };
 
+/** A browser's `file` has its type from its name, and a picture that was saved as `.jpg` need not be one. */
+const mayBeTransparent = async ({mimeType, file}) =>
+    file && mimeType === 'image/jpeg'
+        ? new Uint8Array(await file.slice(0, 1).arrayBuffer())[0] !== JPEG_FIRST_BYTE
+        : TRANSPARENT_TYPES.includes(mimeType);
+
 const tooLarge = () => new Refusal('file_too_large', {max: LIMITS.attachmentBytes / 1024 / 1024});
 
 /**
@@ -86,9 +93,7 @@ const tooLarge = () => new Refusal('file_too_large', {max: LIMITS.attachmentByte
 export const keepPicked = async (asset) => {
     const isPhoto = asset.width > 0;
     const picked = (asset.name ?? asset.fileName ?? 'photo.jpg').normalize('NFC');
-    const [format, extension] = TRANSPARENT_TYPES.includes(asset.mimeType)
-        ? [SaveFormat.PNG, '.png']
-        : [SaveFormat.JPEG, '.jpg'];
+    const [format, extension] = (await mayBeTransparent(asset)) ? [SaveFormat.PNG, '.png'] : [SaveFormat.JPEG, '.jpg'];
     const name = isPhoto ? picked.replace(/(\.\w{3,4})?$/, extension) : picked;
     const failWith = (code) => (cause) => Promise.reject(new Failure(code, {details: {name: picked}, cause}));
     if (asset.size > LIMITS.attachmentBytes) throw tooLarge();
