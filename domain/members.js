@@ -17,7 +17,7 @@ const DATE = String.raw`20\d\d(?:[-./]\d\d?){1,2}(?![-./]?\d)`;
 const NOTE = String.raw`${DATE}|[\d.-]*(?:[년월일/%]|부터|까지)|\d번`;
 const MARK = String.raw`\p{Pd}\p{Cf}−./_·`;
 /** Groups of digits with marks or spaces between them, up to a note. */
-const NUMBER = new RegExp(String.raw`\d+(?:(?:[${MARK}]+|[${MARK}\s]+(?!${NOTE}))\d+)*`, 'gu');
+const NUMBER = new RegExp(String.raw`\d+(?:(?:[${MARK}]+(?!\d\d?월)|[${MARK}\s]+(?!${NOTE}))\d+)*`, 'gu');
 const ONLY_DATE = new RegExp(`^${DATE}$`);
 
 const digitsIn = (number) => number.replace(/\D/g, '').length;

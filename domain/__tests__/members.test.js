@@ -36,6 +36,7 @@ test('should leave only the last four digits of an account, however it is groupe
 });
 
 test('should take the last digits from the account’s number, and not from a note beside it', () => {
+    assert.equal(maskBankAccount('110-987-654321/2월부터'), '***-***-**4321/2월부터');
     for (const note of [
         '(2월부터)',
         '2월부터',
