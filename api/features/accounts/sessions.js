@@ -1,4 +1,4 @@
-import {createHash, randomBytes} from 'node:crypto';
+import {hash, randomBytes} from 'node:crypto';
 import {Refusal} from '../../../domain/errors/index.js';
 import {TOKEN_IDLE_DAYS} from '../../../domain/inputs/accounts.js';
 import {DAY, HOUR, toMillis} from '../../../domain/time.js';
@@ -13,7 +13,7 @@ export const TOKEN_IDLE_MS = TOKEN_IDLE_DAYS * DAY + USE_NOTED_EVERY_MS;
 // A session that a new password ended keeps its row under an id that no token has, to tell its device why.
 const ENDED_BY_PASSWORD = 'password:';
 
-export const sessionIdOf = (token) => createHash('sha256').update(token).digest('base64url');
+export const sessionIdOf = (token) => hash('sha256', token, 'base64url');
 
 const selectCaller = prepared((db, $) =>
     db

@@ -22,7 +22,8 @@ const selectDueToday = prepared((db, $) => {
         .leftJoin('rules as r', (join) =>
             join
                 .on('r.academyId', '=', $.academyId)
-                .on('r.nextRunAt', '<=', $.end)
+                // With the value in sight, PostgreSQL would plan the statement anew at each call.
+                .on('r.nextRunAt', '<=', sql`(select ${$.end})`)
                 // SQLite would plan the statement anew for each bound pattern.
                 .on(
                     sql`(r."assigneeId" || r."turnIds" like '%' || ${$.person} || '%' or day.away > 0 or ${hasException})`,
