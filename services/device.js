@@ -1,5 +1,4 @@
 import NetInfo from '@react-native-community/netinfo';
-import {getLocales} from 'expo-localization';
 import {AppState, Linking} from 'react-native';
 
 // By default netinfo probes a Google address. The app asks its own server instead.
@@ -14,7 +13,5 @@ export const onForeground = (handler) => {
 };
 
 export const isInBackground = () => AppState.currentState === 'background';
-
-export const deviceLanguage = () => (getLocales()[0]?.languageCode === 'ko' ? 'ko' : 'en');
 
 export const openDeviceSettings = () => Linking.openSettings();

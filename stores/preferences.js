@@ -1,7 +1,7 @@
 import {create} from 'zustand';
 import i18n from '@/locales';
 import {declareLanguage} from '@/services/appShell';
-import {deviceLanguage} from '@/services/device';
+import {deviceLanguage} from '@/services/language';
 import {loadIfReadable, save} from '@/services/storage';
 import {showFailure} from './feedback';
 
@@ -13,7 +13,7 @@ export const usePreferences = create(() => ({language: 'device', isDark: null, i
 const apply = (changes) => {
     usePreferences.setState(changes);
     const {language} = usePreferences.getState();
-    i18n.changeLanguage(language === 'device' ? deviceLanguage() : language);
+    i18n.changeLanguage((language === 'device' ? deviceLanguage() : language) === 'ko' ? 'ko' : 'en');
     declareLanguage(i18n.language);
 };
 

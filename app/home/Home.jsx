@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppText from '@/components/AppText';
 import Column from '@/components/Column';
@@ -18,6 +19,8 @@ const Home = ({navigation}) => {
     const {t} = useTranslation();
     const today = useToday();
     const isDirector = useIsDirector();
+    // The to-dos are drawn first, and the schedule below them right afterwards.
+    const isSettled = useDeferredValue(true, false);
 
     const heading = (
         <Column fills>
@@ -50,7 +53,7 @@ const Home = ({navigation}) => {
         <Screen isRoot isWide heading={heading} actions={actions}>
             <UnsentNotice />
             {isDirector ? <DirectorBlocks /> : <InstructorBlocks />}
-            <ScheduleBlock />
+            {isSettled && <ScheduleBlock />}
         </Screen>
     );
 };
