@@ -53,3 +53,14 @@ export const filtered = (tasks, {now, caller, query}, range) => {
         .$if(onlyUnfinished, (some) => some.where(isUnfinished))
         .$if(when === 'today', (some) => some.where(isTodoOn(dayOf(now))));
 };
+
+/** Whether the filters pick among each day's tasks, and not only among the days. Most tasks end accepted. */
+export const takesFewOfADay = ({caller, query: {status, assigneeId, ruleId, overdue, when}}) =>
+    Boolean(
+        !isDirector(caller) ||
+        (status && status !== 'accepted') ||
+        assigneeId ||
+        ruleId ||
+        overdue ||
+        when === 'behind',
+    );

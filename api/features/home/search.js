@@ -3,7 +3,7 @@ import {setImmediate as nextTurn} from 'node:timers/promises';
 import {sql} from 'kysely';
 import {groupBy} from '../../db/queries.js';
 import {fold} from '../../db/search.js';
-import {dueAfter, dueBefore} from './filters.js';
+import {dueAfter, dueBefore, takesFewOfADay} from './filters.js';
 
 const TASKS_PER_SLICE = 4000;
 const LINE = {before: 12, characters: 120};
@@ -21,19 +21,23 @@ const holds = (columns, spellings) =>
         sql` or `,
     );
 
-/**
- * A condition on `tasks`: every word is in the title, a memo or a comment. Ids sort by time, so what was said on the
- * tasks of one period is one range of an index, which is read three times as fast as each task's is looked up.
- */
-export const mentionsAmong = async (tasks, academyId, search) => {
+/** Ids sort by time, so what was said on all tasks of a period is one range of an index, three times as fast to read. */
+const inRangeOf = async (tasks) => {
     // Without the count, PostgreSQL walks the ids of every academy to find the two ends.
     const {first, last} = await tasks
         .clearSelect()
         .select(({fn}) => [fn.min('id').as('first'), fn.max('id').as('last'), fn.countAll().as('count')])
         .executeTakeFirst();
-    const conditions = wordsOf(search).map((spellings) => {
+    return sql`"taskId" between ${first} and ${last}`;
+};
+
+/** A condition on `tasks`: every word of the search is in the title, a memo or a comment. */
+export const mentionsAmong = async (tasks, ctx) => {
+    const {academyId} = ctx.caller;
+    const isOfTasks = takesFewOfADay(ctx) ? sql`"taskId" = tasks.id` : await inRangeOf(tasks);
+    const conditions = wordsOf(ctx.query.search).map((spellings) => {
         const isIn = (table, ...columns) => sql`id in (select "taskId" from ${sql.table(table)}
-            where "academyId" = ${academyId} and "taskId" between ${first} and ${last} and (${holds(columns, spellings)}))`;
+            where "academyId" = ${academyId} and ${isOfTasks} and (${holds(columns, spellings)}))`;
         return sql`(${holds(['title'], spellings)} or ${isIn('reports', 'memo', 'reviewComment')}
             or ${isIn('comments', 'text')})`;
     });

@@ -19,21 +19,29 @@ const rowsAfterCursor = async (rows, query, limit) =>
 const findCounted = async (ctx) => {
     const {db, now, caller, query} = ctx;
     const counted = filtered(selectMonth(db, caller.academyId, query.month), ctx);
-    const tasks = query.search ? counted.where(await mentionsAmong(counted, caller.academyId, query.search)) : counted;
+    const tasks = query.search ? counted.where(await mentionsAmong(counted, ctx)) : counted;
     const isWanted = (figure) => !query.figure || figure === query.figure;
     const rows = await rowsAfterCursor(tasks.select('id'), query, NO_LIMIT);
     return rows.filter((row) => figuresOf(row, now).some(isWanted));
 };
 
+async function* searchesOf(ctx) {
+    for await (const slice of slicesOf((range) => selectShown(ctx, range), orderOf(ctx.query).direction))
+        yield slice.select(['dueAt', 'id']).where(await mentionsAmong(slice, ctx));
+}
+
+/** The next slice is marked out while this one is read. */
 const findMentioning = async (ctx) => {
-    const {caller, query} = ctx;
-    const slices = slicesOf((range) => selectShown(ctx, range), orderOf(query).direction);
+    const {query} = ctx;
+    const searches = searchesOf(ctx);
     const found = [];
-    for await (const slice of slices) {
-        const matching = slice
-            .select(['dueAt', 'id'])
-            .where(await mentionsAmong(slice, caller.academyId, query.search));
-        if (found.push(...(await rowsAfterCursor(matching, query, query.limit + 1))) > query.limit) break;
+    for (let search = await searches.next(); !search.done && found.length <= query.limit;) {
+        const [rows, next] = await Promise.all([
+            rowsAfterCursor(search.value, query, query.limit + 1),
+            searches.next(),
+        ]);
+        found.push(...rows);
+        search = next;
     }
     return found;
 };
