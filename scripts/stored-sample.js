@@ -16,6 +16,8 @@ const FILE = {name: '중2 출석부.txt', content: 'sample attendance'};
 const LISTS = [
     'tasks',
     'rules',
+    'rule-groups',
+    'absences',
     'closures',
     'members',
     'notifications',
