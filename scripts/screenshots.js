@@ -14,8 +14,8 @@ const demo = await startDemo({port: '0', clock: () => seoul('2027-03-17 16:00')}
 const browser = await chromium.launch(launchOptions);
 try {
     const {director, instructors} = demo;
-    const [{task}] = (await director.get('/home')).toReview;
-    const rule = (await director.all('/rules')).find(({assigneeId}) => assigneeId === instructors.at(-1).id);
+    const {task} = (await director.get('/home')).toReview.find(({attachmentCount}) => attachmentCount > 1);
+    const rule = (await director.all('/rules')).find(({inTurns}) => inTurns);
     const shots = {
         'instructor-home': [instructors[0], {language: 'ko'}],
         'director-home': [director, {language: 'ko'}],
