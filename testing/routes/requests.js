@@ -3,7 +3,7 @@ import {backendFor} from '../backend.js';
 import {fileForm} from '../client.js';
 import {OK} from './outcomes.js';
 
-const NO_LIMITS = {count: async () => {}, guess: (_name, _key, attempt) => attempt()};
+const NO_LIMITS = {count: async () => {}, forget: async () => {}, guess: (_name, _key, attempt) => attempt()};
 
 /** A backend on which a test can sign up hundreds of academies. */
 export const unlimitedBackendFor = (t, services) => backendFor(t, {services: {limiter: NO_LIMITS, ...services}});
