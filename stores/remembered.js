@@ -6,7 +6,8 @@ import {useAccount} from './session';
 
 /**
  * A choice that this device keeps for the signed-in user, with no request. Returns
- * `[value, setValue]`; the value is undefined while it loads, and null when none was saved.
+ * `[value, setValue]`; the value is undefined while it loads, and null when none was saved. `setValue` also takes
+ * a function of the latest value.
  */
 export const useRemembered = (name) => {
     const key = `${name}:${useAccount()?.user.id}`;
@@ -14,8 +15,7 @@ export const useRemembered = (name) => {
     const {data} = useQuery({queryKey, queryFn: () => loadIfReadable(key), staleTime: Infinity});
     const setValue = (value) => {
         queryClient.cancelQueries({queryKey}, {revert: false});
-        queryClient.setQueryData(queryKey, value);
-        save(key, value).catch(showFailure);
+        save(key, queryClient.setQueryData(queryKey, value)).catch(showFailure);
     };
     return [data, setValue];
 };

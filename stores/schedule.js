@@ -20,8 +20,7 @@ export const showInSchedule = (changes) => useShown.setState(changes);
 /** Returns `[{span, layout, showsAll}, change]`. */
 export const useScheduleView = () => {
     const [saved, save] = useRemembered('scheduleView');
-    const view = saved ?? FIRST_VIEW;
-    return [view, (changes) => save({...view, ...changes})];
+    return [saved ?? FIRST_VIEW, (changes) => save((latest) => ({...FIRST_VIEW, ...latest, ...changes}))];
 };
 
 export const createEvent = writing('events', schedule.create);

@@ -159,6 +159,14 @@ it('should filter the week by instructor, and open a day from its timetable', as
     expect(await screen.findByRole('radio', {name: 'Wed 3 Mar', checked: true})).toBeOnTheScreen();
 });
 
+it('should count two toggles that are tapped before the screen is drawn again', async () => {
+    await launch(world.director);
+    const toggles = await screen.findAllByRole('radio', {name: /^(Week|Timetable)$/});
+    toggles.forEach((toggle) => fireEvent.press(toggle));
+    await screen.findByRole('radio', {name: 'Timetable', checked: true});
+    expect(screen.getByRole('radio', {name: 'Week'})).toBeChecked();
+});
+
 it('should mark a holiday, a closed day and a class whose instructor has left', async () => {
     const {director, instructor} = world;
     await addEvent(director, {instructorIds: [instructor.id]});
