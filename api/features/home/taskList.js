@@ -30,20 +30,21 @@ async function* searchesOf(ctx) {
         yield slice.select(['dueAt', 'id']).where(await mentionsAmong(slice, ctx));
 }
 
-/** The next slice is marked out while this one is read. */
+/** Two readers take the slices in turn, so that PostgreSQL works on two at once. Each slice keeps its place. */
 const findMentioning = async (ctx) => {
     const {query} = ctx;
     const searches = searchesOf(ctx);
-    const found = [];
-    for (let search = await searches.next(); !search.done && found.length <= query.limit;) {
-        const [rows, next] = await Promise.all([
-            rowsAfterCursor(search.value, query, query.limit + 1),
-            searches.next(),
-        ]);
-        found.push(...rows);
-        search = next;
-    }
-    return found;
+    const slices = [];
+    const read = async () => {
+        for await (const search of searches) {
+            const found = [];
+            slices.push(found);
+            found.push(...(await rowsAfterCursor(search, query, query.limit + 1)));
+            if (slices.flat().length > query.limit) return;
+        }
+    };
+    await Promise.all([read(), read()]);
+    return slices.flat();
 };
 
 export const listTasks = async (ctx) => {
