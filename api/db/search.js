@@ -8,10 +8,13 @@ export const fold = (text) =>
         .normalize('NFKC')
         .toLowerCase();
 
+/** The pattern, for `like … escape '!'`, of a text that holds `word`. */
+export const containing = (word) => `%${word.replace(/[!%_]/g, '!$&')}%`;
+
 /** A condition: the folded text in `column` holds every word of `search`. */
 export const holdsWords = (column, search) => (eb) =>
     eb.and(
         fold(search)
             .split(/\s+/)
-            .map((word) => sql`${eb.ref(column)} like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`),
+            .map((word) => sql`${eb.ref(column)} like ${containing(word)} escape '!'`),
     );

@@ -2,7 +2,7 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import {sql} from 'kysely';
 import {groupBy} from '../../db/queries.js';
-import {fold} from '../../db/search.js';
+import {containing, fold} from '../../db/search.js';
 import {dueAfter, dueBefore, takesFewOfADay} from './filters.js';
 
 const TASKS_PER_SLICE = 4000;
@@ -14,9 +14,7 @@ const wordsOf = (search) => search.split(/\s+/).map((word) => [...new Set([word,
 const holds = (columns, spellings) =>
     sql.join(
         columns.flatMap((column) =>
-            spellings.map(
-                (word) => sql`lower(${sql.ref(column)}) like lower(${`%${word.replace(/[!%_]/g, '!$&')}%`}) escape '!'`,
-            ),
+            spellings.map((word) => sql`lower(${sql.ref(column)}) like lower(${containing(word)}) escape '!'`),
         ),
         sql` or `,
     );
