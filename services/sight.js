@@ -1,5 +1,4 @@
-import {AppState} from 'react-native';
-import {onForeground} from './device';
+import {isInBackground, onForeground} from './device';
 
 /** Runs `work` now, or when the app or the browser's tab comes to the front. Returns the function that stops waiting. */
-export const whenInSight = (work) => (AppState.currentState === 'background' ? onForeground(work) : void work());
+export const whenInSight = (work) => (isInBackground() ? onForeground(work) : void work());

@@ -9,7 +9,7 @@ import {forgetTasks, useConfirmed} from './cache';
 import {useToday} from './clock';
 import {rescueDrafts} from './drafts';
 import {overlay} from './outbox';
-import {isQueued, useOutbox} from './outboxStore';
+import {queuedFor, useOutbox} from './outboxStore';
 import {queryClient, usePages, useRead, writing} from './queries';
 import {prefetchTask} from './tasks';
 
@@ -65,10 +65,9 @@ const stageOf = (task) => {
 /** How far each task is on this device: 'todo', 'ticked' while a report or sending remains, or 'finished'. */
 export const useStages = (tasks) => {
     const confirmed = useConfirmed();
-    const queuedFor = (task, items) => items.filter((item) => item.taskId === task.id && isQueued(item));
     return useOutbox(
         useShallow(({items}) =>
-            tasks.map((task) => stageOf(overlay(task, confirmed[task.id], queuedFor(task, items)))),
+            tasks.map((task) => stageOf(overlay(task, confirmed[task.id], queuedFor(task.id, items)))),
         ),
     );
 };

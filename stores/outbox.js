@@ -9,7 +9,7 @@ import {useConfirmed} from './cache';
 import {serverNow} from './clock';
 import {showFailure} from './feedback';
 import {sendQueued, stopSending} from './outboxSender';
-import {isQueued, loadItems, nextSeq, putItem, reloadItem, unloadItems, useOutbox} from './outboxStore';
+import {loadItems, nextSeq, putItem, queuedFor, reloadItem, unloadItems, useOutbox} from './outboxStore';
 
 const TAKE_OVER_MS = 30_000;
 
@@ -74,9 +74,7 @@ export const overlay = (task, confirmed, items = []) =>
 
 export const useLiveTask = (task) => {
     const confirmed = useConfirmed((tasks) => tasks[task.id]);
-    const items = useOutbox(
-        useShallow((state) => state.items.filter((item) => item.taskId === task.id && isQueued(item))),
-    );
+    const items = useOutbox(useShallow((state) => queuedFor(task.id, state.items)));
     return useMemo(() => overlay(task, confirmed, items), [task, confirmed, items]);
 };
 

@@ -19,6 +19,8 @@ export const useOutbox = create(() => EMPTY);
 
 export const isQueued = (item) => item.state === 'waiting' || item.state === 'upload_failed';
 
+export const queuedFor = (taskId, items) => items.filter((item) => item.taskId === taskId && isQueued(item));
+
 export const findItem = (id) => useOutbox.getState().items.find((item) => item.id === id);
 
 const prefixOf = (membershipId) => `outbox/${membershipId}/`;

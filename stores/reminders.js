@@ -12,9 +12,9 @@ import {fetchSlots} from '@/services/rules';
 import {useConfirmed} from './cache';
 import {serverNow, useNow} from './clock';
 import {useConnection} from './connection';
-import {HOME, loadHome} from './home';
+import {HOME, loadHome, useHome} from './home';
 import {overlay} from './outbox';
-import {isQueued, useOutbox} from './outboxStore';
+import {isQueued, queuedFor, useOutbox} from './outboxStore';
 import {queryClient, useRead} from './queries';
 import {askOnce, prompt, useRinger, withPhone} from './ringer';
 import {useSession} from './session';
@@ -31,10 +31,9 @@ const ownSources = () => (useSession.getState().account?.membership.role === 'in
 
 /** What is finished on this phone rings no more, even before it is sent. */
 const unfinishedIn = ({redo, today, upcoming}) => {
-    const queued = useOutbox.getState().items.filter(isQueued);
-    const itemsOf = (task) => queued.filter((item) => item.taskId === task.id);
+    const {items} = useOutbox.getState();
     return [...redo, ...today, ...upcoming]
-        .map((task) => overlay(task, useConfirmed.getState()[task.id], itemsOf(task)))
+        .map((task) => overlay(task, useConfirmed.getState()[task.id], queuedFor(task.id, items)))
         .filter((task) => isUnfinished(task) && !task.queuedReport);
 };
 
@@ -42,7 +41,7 @@ const planOf = ([slots, home], now) => slots && home && planReminders({slots, ta
 
 /** What an instructor's phone rings for next, as a query. */
 export const usePlannedReminders = () => {
-    const queries = [useRead(SLOTS, fetchSlots), useRead(HOME, loadHome)];
+    const queries = [useRead(SLOTS, fetchSlots), useHome()];
     const now = useNow();
     const sources = queries.map((query) => query.data);
     return {...(queries.find((query) => !query.data) ?? queries[0]), data: planOf(sources, now)};
