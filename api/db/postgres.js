@@ -1,9 +1,9 @@
 import {Socket} from 'node:net';
-import {Kysely, PostgresDialect, sql} from 'kysely';
+import {sql} from 'kysely';
 import pg from 'pg';
 import {DAY} from '../../domain/time.js';
 import {createTurns} from '../turns.js';
-import {statementNames} from './queries.js';
+import {kyselyOver} from './kysely.js';
 
 const {INT8, NUMERIC} = pg.types.builtins;
 const types = {
@@ -15,17 +15,17 @@ const ABANDONED_TRANSACTION_MS = 60_000;
 // A table that is known to be tiny gets plans that scan it, which outlast its growth.
 const LEAST_ANALYZED_BYTES = 1024 * 1024;
 
-/** Kysely over the clients that `lend` gives. A statement with a name is parsed and planned once for each of them. */
-const kyselyOver = (lend, giveBack) => {
-    const connect = async () => {
-        const client = await lend();
-        return {
-            query: (text, values) => client.query({name: statementNames.get(text), text, values}),
-            release: (isBroken) => giveBack?.(client, isBroken),
-        };
-    };
-    return new Kysely({dialect: new PostgresDialect({pool: {connect}})});
-};
+// pg decodes each column by itself, which takes longer than parsing all rows as one JSON text.
+const asOneValue = (select) => `select coalesce(json_agg(result), '[]') as rows from (${select}) as result`;
+
+/** Kysely over a client or the pool. A statement with a name is parsed and planned once for each connection. */
+const kyselyOf = (client) =>
+    kyselyOver('postgres', async ({sql: text, name}, values) => {
+        if (name && text.startsWith('select'))
+            return (await client.query({name, text: asOneValue(text)}, values)).rows[0];
+        const {rows, rowCount} = await client.query({name, text}, values);
+        return {rows, numAffectedRows: BigInt(rowCount ?? 0)};
+    });
 
 const takeLock = (name) => `select pg_advisory_xact_lock(hashtextextended(${pg.escapeLiteral(name)}, 0))`;
 
@@ -34,7 +34,7 @@ const transact = async (pool, locks, work) => {
     let isBroken = false;
     try {
         await client.query(['begin', ...locks.map(takeLock)].join('; '));
-        const result = await work(kyselyOver(() => client));
+        const result = await work(kyselyOf(client));
         const {command} = await client.query('commit');
         if (command !== 'COMMIT') throw new Error('A failed statement undid the transaction');
         return result;
@@ -77,10 +77,7 @@ export const openPostgres = (connectionString, log) => {
     // A broken connection also fails its query; an unheard `error` event would end the process.
     pool.on('connect', (client) => client.on('error', () => {}));
     pool.on('error', ({code}) => log.warn({code}, 'An idle database connection was lost'));
-    const read = kyselyOver(
-        () => pool.connect(),
-        (client, isBroken) => client.release(isBroken),
-    );
+    const read = kyselyOf(pool);
 
     const inTurn = createTurns();
     const write = (names, work) => {

@@ -1,4 +1,3 @@
-import {sql} from 'kysely';
 import {refusalAt, Refusal} from '../../domain/errors/index.js';
 
 export {v7 as newId} from 'uuid';
@@ -13,32 +12,19 @@ class Parameter {
 
 const parameters = new Proxy({}, {get: (_, name) => new Parameter(name)});
 
-const placeholders = new WeakMap();
-
-/** `?` or `$1`, which tells the two databases' SQL apart. */
-const placeholderOf = (db) => {
-    if (!placeholders.has(db)) placeholders.set(db, sql`${0}`.compile(db).sql);
-    return placeholders.get(db);
-};
-
-/** The name of each `prepared` statement, by its SQL. */
-export const statementNames = new Map();
-
-const named = (query) => {
-    if (!statementNames.has(query.sql)) statementNames.set(query.sql, `s${statementNames.size}`);
-    return query;
-};
+let statementCount = 0;
 
 /**
  * Compiles a hot query once. `build(db, $)` uses `$.name` where a value goes; the result is
  * `(db, values) => rows`.
  */
 export const prepared = (build) => {
+    const name = `s${(statementCount += 1)}`;
     const compiled = {};
     return async (db, values) => {
-        const query = (compiled[placeholderOf(db)] ??= named(build(db, parameters).compile()));
+        const query = (compiled[db.kind] ??= {...build(db, parameters).compile(), name});
         const bound = query.parameters.map((value) => (value instanceof Parameter ? values[value.name] : value));
-        return (await db.executeQuery({...query, parameters: bound})).rows;
+        return (await db.run(query, bound)).rows;
     };
 };
 

@@ -23,15 +23,12 @@ async function* fetchRows(db, table) {
     await sql`close table_rows`.execute(db);
 }
 
-const onPostgres = ({read}, use) =>
-    read
-        .transaction()
-        .setIsolationLevel('repeatable read')
-        .setAccessMode('read only')
-        .execute(async (db) => {
-            await sql`set local idle_in_transaction_session_timeout = 0`.execute(db);
-            return use(db, (table) => fetchRows(db, table));
-        });
+const onPostgres = ({write}, use) =>
+    write([], async (db) => {
+        await sql`set transaction isolation level repeatable read, read only`.execute(db);
+        await sql`set local idle_in_transaction_session_timeout = 0`.execute(db);
+        return use(db, (table) => fetchRows(db, table));
+    });
 
 /**
  * Calls `use({migrations, tables, rowsOf})` with the database as it is at one moment. Other

@@ -1,7 +1,7 @@
 import Database from 'better-sqlite3';
-import {Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler} from 'kysely';
 import {MINUTE} from '../../domain/time.js';
 import {createTurns} from '../turns.js';
+import {kyselyOver} from './kysely.js';
 import {gatherStatistics} from './sqliteStatistics.js';
 
 const CACHED_STATEMENTS = 500;
@@ -9,21 +9,6 @@ const CACHED_STATEMENTS = 500;
 const WRITES_PER_COMMIT = 40;
 // 16 MB of log. A page that is written many times in between goes to the main file only once.
 const PAGES_PER_CHECKPOINT = 4000;
-
-const kyselyOver = (acquireConnection) =>
-    new Kysely({
-        dialect: {
-            createAdapter: () => new SqliteAdapter(),
-            createIntrospector: (db) => new SqliteIntrospector(db),
-            createQueryCompiler: () => new SqliteQueryCompiler(),
-            createDriver: () => ({
-                init: async () => {},
-                acquireConnection,
-                releaseConnection: async () => {},
-                destroy: async () => {},
-            }),
-        },
-    });
 
 /** The driver's own row objects are hash tables, several times slower to make and to read than copies of one blank. */
 const runnerOf = (statement) => {
@@ -79,14 +64,13 @@ export const openSqlite = (file, {isExclusive = false} = {}) => {
         if (/^\s*(alter|drop)\b/i.test(sql)) statements.clear();
         return result;
     };
-    const connection = {executeQuery: async ({sql, parameters}) => run(sql, parameters)};
 
     const waiting = [];
     let openCommit = null;
-    const trx = kyselyOver(async () => connection);
-    const read = kyselyOver(async () => {
+    const trx = kyselyOver('sqlite', ({sql}, values) => run(sql, values));
+    const read = kyselyOver('sqlite', async ({sql}, values) => {
         while (openCommit) await openCommit;
-        return connection;
+        return run(sql, values);
     });
 
     /** Gives the job's answer, to be called after the commit. */
