@@ -1,3 +1,4 @@
+import {setImmediate as yieldToOthers} from 'node:timers/promises';
 import express from 'express';
 import {Refusal} from '../../domain/errors/index.js';
 import {checkInput} from '../../domain/inputs/check.js';
@@ -36,14 +37,14 @@ const authorize = async (route, req, db) => {
 
 const inTurn = createTurns();
 
-/** One token's writes come in one by one, so that a burst of them queues no look-ups ahead of other people's reads. */
+/** One token's writes come in one by one, and other people's requests are served between them. */
 const admit = (route, req, services, now) => {
     const lookUp = async () => {
         const caller = await authorize(route, req, services.database.read);
         if (caller) await noteUse(services, caller, now);
         return caller;
     };
-    return req.method === 'GET' ? lookUp() : inTurn(req.headers.authorization, lookUp);
+    return req.method === 'GET' ? lookUp() : inTurn(req.headers.authorization, () => yieldToOthers().then(lookUp));
 };
 
 const handlerOf = (route, services, takesExpected) => async (req, res) => {

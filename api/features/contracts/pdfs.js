@@ -1,5 +1,4 @@
 import {fileTypeFromFile} from 'file-type';
-import {describeContract} from '../../../domain/contracts.js';
 import {newId} from '../../db/queries.js';
 import {inSideProcess} from '../../gateways/sideProcess.js';
 import {allow} from '../../http/access.js';
@@ -11,7 +10,7 @@ const render = inSideProcess(new URL('./render.js', import.meta.url));
 /** Stores the backend's own PDF of a contract, and gives its id. */
 export const storeRendered = async (ctx, contract) => {
     const id = newId();
-    await ctx.services.files.put(id, await render(ctx, describeContract(presentContract(contract))));
+    await ctx.services.files.put(id, await render(ctx, presentContract(contract)));
     return id;
 };
 

@@ -6,7 +6,7 @@ import {refusalAt} from '../../../domain/errors/index.js';
 export const COVERAGE_FILE = new URL('./coverage.txt', import.meta.url);
 
 const COVERED = readFileSync(COVERAGE_FILE, 'utf8').replace(/(\w+)\s*/g, '\\u{$1}');
-const UNPRINTABLE = new RegExp(`(?<=(?<before>.{0,8}))(?<character>[^\\n${COVERED}])(?<after>.{0,8})`, 'u');
+const UNPRINTABLE = new RegExp(`(?<character>[^\\n${COVERED}])(?<=(?<before>.{0,8}).)(?<after>.{0,8})`, 'u');
 
 /** For each column of text, the field that refuses it and the error. */
 const PRINTED = {

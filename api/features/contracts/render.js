@@ -1,6 +1,6 @@
 import {buffer} from 'node:stream/consumers';
 import {PDFDocument} from 'pdfkit';
-import {CONTRACT_PAGE} from '../../../domain/contracts.js';
+import {CONTRACT_PAGE, describeContract} from '../../../domain/contracts.js';
 import {BOLD, pathOf, REGULAR, runsOf, widthOf} from './fonts.js';
 import {plainText} from './printable.js';
 
@@ -101,8 +101,8 @@ const numberPages = (pdf) => {
     }
 };
 
-/** The bytes of a PDF of a contract's description. It can take a second, so it runs in a side process. */
-const renderContract = (content) => {
+/** The bytes of a PDF of a contract's description. */
+export const renderContent = (content) => {
     const pdf = new PDFDocument({
         size: [width, height],
         font: null,
@@ -116,5 +116,8 @@ const renderContract = (content) => {
     pdf.end();
     return buffer(pdf);
 };
+
+/** It can take a second, so it runs in a side process. */
+const renderContract = (contract) => renderContent(describeContract(contract));
 
 export default renderContract;

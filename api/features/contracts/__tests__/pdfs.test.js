@@ -8,7 +8,7 @@ import {fileForm} from '../../../../testing/client.js';
 import {draftContract, readPdfPages} from '../../../../testing/contracts.js';
 import {describeCoverage} from '../fonts.js';
 import {COVERAGE_FILE} from '../printable.js';
-import renderContract from '../render.js';
+import {renderContent} from '../render.js';
 
 const PRINTED = Buffer.from('%PDF-1.4\n% as printed on a phone\n%%EOF\n');
 
@@ -110,7 +110,7 @@ test('should render any mix of the characters that it accepts', async () => {
         fc.array(fc.oneof(...points), {minLength: 300, maxLength: 400}),
         async (chosen) => {
             const opening = String.fromCodePoint(...chosen);
-            const bytes = await renderContract({title: 'Sample', opening, clauses: [], closing: 'End', parties: []});
+            const bytes = await renderContent({title: 'Sample', opening, clauses: [], closing: 'End', parties: []});
             assert.ok(readPdfPages(bytes).flat().includes('End'));
         },
     );
