@@ -4,6 +4,7 @@ import pg from 'pg';
 import {DAY} from '../../domain/time.js';
 import {createTurns} from '../turns.js';
 import {kyselyOver} from './kysely.js';
+import {sharedReads} from './sharedReads.js';
 
 const {INT8, NUMERIC} = pg.types.builtins;
 const types = {
@@ -15,7 +16,7 @@ const ABANDONED_TRANSACTION_MS = 60_000;
 // A table that is known to be tiny gets plans that scan it, which outlast its growth.
 const LEAST_ANALYZED_BYTES = 1024 * 1024;
 
-// pg decodes each column by itself, which takes longer than parsing all rows as one JSON text.
+// pg works through every column's description at each reply, which is slow and fills V8's old heap.
 const asOneValue = (select) => `select coalesce(json_agg(result), '[]') as rows from (${select}) as result`;
 
 /** Kysely over a client or the pool. A statement with a name is parsed and planned once for each connection. */
@@ -73,11 +74,15 @@ export const openPostgres = (connectionString, log) => {
         sockets.add(socket);
         return socket.on('timeout', () => socket.destroy()).on('close', () => sockets.delete(socket));
     };
-    const pool = new pg.Pool({...config, stream: newSocket});
+    const pool = new pg.Pool({...config, stream: newSocket, pipeline: true});
     // A broken connection also fails its query; an unheard `error` event would end the process.
     pool.on('connect', (client) => client.on('error', () => {}));
     pool.on('error', ({code}) => log.warn({code}, 'An idle database connection was lost'));
-    const read = kyselyOf(pool);
+    const readShared = sharedReads(pool);
+    // Prepared statements are the short ones. Any other has a connection to itself, and holds up nobody.
+    const read = kyselyOf({
+        query: (config, values) => (config.name ? readShared(config, values) : pool.query(config, values)),
+    });
 
     const inTurn = createTurns();
     const write = (names, work) => {
