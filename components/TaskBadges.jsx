@@ -2,6 +2,7 @@ import PropTypes from 'prop-types';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {isOverdue, isUnfinished} from '@/domain/tasks';
+import {toIso} from '@/domain/time';
 import {useClock} from '@/stores/clock';
 import {useConnection} from '@/stores/connection';
 import Badge from './Badge';
@@ -15,7 +16,7 @@ export const STATUS_LOOK = {
     accepted: {tone: 'success', icon: 'checkmark-done'},
 };
 
-export const useIsOverdue = (task) => useClock((state) => isOverdue(task, state.now));
+export const useIsOverdue = (task) => useClock((state) => isOverdue(task, toIso(state.now)));
 
 export const stripeOf = (task, isLate) => (isLate ? 'error' : task.status === 'redo' ? 'warning' : 'quiet');
 

@@ -18,7 +18,8 @@ const isCheckedOff = ({status, needs}) => status === 'done' && needs === 'check'
 
 /** The assignee still has something to do. A check-only task is finished at done. */
 export const isUnfinished = (task) => isOpen(task) && !isCheckedOff(task);
-export const isOverdue = (task, now) => isUnfinished(task) && toMillis(now) > toMillis(task.dueAt);
+/** `now` is an ISO instant, as is `dueAt`. */
+export const isOverdue = (task, now) => isUnfinished(task) && now > task.dueAt;
 
 export const uncheckedOf = (task) => task.subItems.filter((item) => !item.checked);
 

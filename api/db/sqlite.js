@@ -20,7 +20,7 @@ const runnerOf = (statement) => {
         .map(({name}) => name);
     const blank = Object.fromEntries(names.map((name) => [name, null]));
     const toRow = (values) => {
-        const row = {...blank};
+        const row = Object.assign({}, blank);
         for (let i = 0; i < names.length; i += 1) row[names[i]] = values[i];
         return row;
     };

@@ -53,20 +53,21 @@ export const oncePerKey = async (route, ctx, work) => {
     if (!key) return work();
     if (key.length > MOST_KEY_LENGTH) throw refusalAt('Idempotency-Key', 'too_long', {max: MOST_KEY_LENGTH});
 
-    const entry = {id: digest(`${caller.membershipId} ${key}`), route: digest(`${req.method} ${req.path}`)};
+    const id = digest(`${caller.membershipId} ${key}`);
+    const target = digest(`${req.method} ${req.path}`);
     const tryNumber = Number(req.headers['idempotency-try']) || undefined;
     // Most writes reply with the record of their path, and so need no second statement.
     const usual = receiptOf({}, {id: ctx.params.id}, tryNumber);
-    const [isNew] = await claimKey(db, {...entry, receipt: usual, now});
+    const [isNew] = await claimKey(db, {id, route: target, receipt: usual, now});
     if (!isNew) {
-        const [earlier] = await selectKey(db, entry);
-        if (earlier.route !== entry.route) throw new Refusal('key_reused');
+        const [earlier] = await selectKey(db, {id});
+        if (earlier.route !== target) throw new Refusal('key_reused');
         return replyFrom(route, ctx, JSON.parse(earlier.receipt));
     }
 
     const reply = await work();
     const receipt = receiptOf(route, reply, tryNumber);
-    if (receipt !== usual) await saveReceipt(db, {...entry, receipt});
+    if (receipt !== usual) await saveReceipt(db, {id, receipt});
     return reply;
 };
 

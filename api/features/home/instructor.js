@@ -59,17 +59,11 @@ export const instructorHome = async (ctx) => {
     const values = {academyId: caller.academyId, userId: caller.userId, ...day};
     const tasks = (await selectHome(db, values)).map((row) => {
         const task = presentTask(toTask(row), now);
-        if (row.missedCount) task.missedCount = row.missedCount;
-        return task;
+        return row.missedCount ? {missedCount: row.missedCount, ...task} : task;
     });
     const sections = groupHome(tasks, day);
     const isCut = sections.upcoming.length === LIMITS.upcomingTasks;
     const {isClosed, items} = await loadLaterToday(ctx, caller.userId);
-    return {
-        ...sections,
-        upcomingCount: isCut ? (await countUpcoming(db, values))[0].count : sections.upcoming.length,
-        later: items.map(presentLater),
-        date: day.date,
-        isClosed,
-    };
+    const upcomingCount = isCut ? (await countUpcoming(db, values))[0].count : sections.upcoming.length;
+    return {date: day.date, isClosed, ...sections, upcomingCount, later: items.map(presentLater)};
 };

@@ -9,7 +9,6 @@ import {loadComments, loadHistory, loadReports, loadVisibleTask} from './store.j
 const FIELDS = Object.keys(BLANK_TASK);
 const BLANK_REPLY = {...BLANK_TASK, overdue: false};
 
-/** `now` is an ISO instant, as is `dueAt`. */
 export const presentTask = (task, now) => {
     const reply = {...BLANK_REPLY};
     for (const field of FIELDS) reply[field] = task[field];
