@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import {useRef, useState} from 'react';
+import {memo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, ScrollView, StyleSheet} from 'react-native';
 import AttachButtons from '@/components/AttachButtons';
@@ -108,4 +108,4 @@ const styles = StyleSheet.create({
     },
 });
 
-export default CommentBox;
+export default memo(CommentBox);

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import PropTypes from 'prop-types';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import IconButton from '@/components/IconButton';
 import {isOpen} from '@/domain/tasks';
@@ -68,4 +69,4 @@ const TaskActions = ({task}) => {
 
 TaskActions.propTypes = {task: PropTypes.object.isRequired};
 
-export default TaskActions;
+export default memo(TaskActions);

@@ -1,6 +1,7 @@
 import PropTypes from 'prop-types';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useShallow} from 'zustand/react/shallow';
 import Attachments from '@/components/Attachments';
 import Button from '@/components/Button';
 import Card from '@/components/Card';
@@ -30,11 +31,15 @@ import UnsentItem from './UnsentItem';
 import {useConversation} from './useConversation';
 import WorkActions from './WorkActions';
 
+const withoutChecks = ({subItems: _subItems, version: _version, updatedAt: _at, ...rest}) => rest;
+
 const TaskPage = ({task: stored}) => {
     const {t} = useTranslation();
     const userId = useAccount().user.id;
     const isDirector = useIsDirector();
     const task = useLiveTask(stored);
+    // Checks are most of what happens to a task. They leave this the same object, and its readers undrawn.
+    const outline = useShallow(withoutChecks)(task);
     const refused = useRefused(task.id);
     const {endKey, freshCount, showEnd, handleFocusChange} = useConversation(task, userId);
     useReadAlerts(task.id);
@@ -66,21 +71,21 @@ const TaskPage = ({task: stored}) => {
                     onPress={showEnd}
                 />
             )}
-            <CommentBox task={task} onFocusChange={handleFocusChange} onUse={showEnd} />
+            <CommentBox task={outline} onFocusChange={handleFocusChange} onUse={showEnd} />
             {isReviewing && <ReviewActions task={task} report={report} />}
-            {isWorkable && <WorkActions task={task} />}
+            {isWorkable && <WorkActions task={outline} />}
         </>
     );
 
     return (
         <Screen
             title={t('tasks.detail')}
-            actions={<TaskActions task={task} />}
+            actions={<TaskActions task={outline} />}
             band={isReviewing && <ReviewStepper place={task.reviewQueue} />}
             footer={footer}
             endKey={endKey}
         >
-            <TaskHead task={task} isOwn={isOwn} />
+            <TaskHead task={outline} isOwn={isOwn} />
             {task.status === 'redo' && <RedoNotice comment={task.redoComment} />}
             {refused.concat(task.queuedReport ?? []).map((item) => (
                 <UnsentItem key={item.id} isOnTask item={item} />
@@ -100,8 +105,8 @@ const TaskPage = ({task: stored}) => {
                 </Section>
             )}
             {isIncomplete && <Notice icon="cloud-offline-outline" message={t('tasks.incomplete')} />}
-            <TaskLinks task={task} />
-            <Timeline task={task} userId={userId} shownAbove={report?.id} />
+            <TaskLinks task={outline} />
+            <Timeline task={outline} userId={userId} shownAbove={report?.id} />
         </Screen>
     );
 };

@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppText from '@/components/AppText';
 import Badge from '@/components/Badge';
@@ -47,4 +48,4 @@ const TaskHead = ({task, isOwn}) => {
 
 TaskHead.propTypes = {task: PropTypes.object.isRequired, isOwn: PropTypes.bool.isRequired};
 
-export default TaskHead;
+export default memo(TaskHead);

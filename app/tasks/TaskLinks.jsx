@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import PropTypes from 'prop-types';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import Chip from '@/components/Chip';
 import Row from '@/components/Row';
@@ -42,4 +43,4 @@ const TaskLinks = ({task: {id, recurringRuleId: ruleId}}) => {
 
 TaskLinks.propTypes = {task: PropTypes.object.isRequired};
 
-export default TaskLinks;
+export default memo(TaskLinks);

@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import AppText from '@/components/AppText';
@@ -112,4 +113,4 @@ const styles = StyleSheet.create({
     when: {flexShrink: 1},
 });
 
-export default Timeline;
+export default memo(Timeline);

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import PropTypes from 'prop-types';
-import {useSyncExternalStore} from 'react';
+import {memo, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import Button from '@/components/Button';
@@ -46,4 +46,4 @@ const WorkActions = ({task}) => {
 
 WorkActions.propTypes = {task: PropTypes.object.isRequired};
 
-export default WorkActions;
+export default memo(WorkActions);

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {unseenComments} from '@/domain/taskTimeline';
 
@@ -12,10 +12,10 @@ export const useConversation = (task, userId) => {
     const [known, setKnown] = useState([]);
     const [freshCount, setFreshCount] = useState(0);
 
-    const showEnd = () => {
-        setJumps(jumps + 1);
+    const showEnd = useCallback(() => {
+        setJumps((count) => count + 1);
         setFreshCount(0);
-    };
+    }, []);
 
     const arrived = unseenComments(task, userId).filter(({id}) => !known.includes(id));
     if (arrived.length) {
@@ -29,10 +29,13 @@ export const useConversation = (task, userId) => {
         return () => subscription && subscription.remove();
     }, [isWriting]);
 
-    const handleFocusChange = (isFocused) => {
-        setIsWriting(isFocused);
-        if (isFocused) showEnd();
-    };
+    const handleFocusChange = useCallback(
+        (isFocused) => {
+            setIsWriting(isFocused);
+            if (isFocused) showEnd();
+        },
+        [showEnd],
+    );
 
     return {endKey: jumps, freshCount, showEnd, handleFocusChange};
 };
