@@ -16,6 +16,7 @@ const KINDS = {
     decimal: {inputMode: 'decimal'},
     code: {autoCapitalize: 'characters', autoCorrect: false, autoComplete: 'off'},
     url: {inputMode: 'url', autoCapitalize: 'none', autoCorrect: false},
+    search: {inputMode: 'search', autoCorrect: false, clearButtonMode: 'while-editing'},
     long: {multiline: true},
 };
 

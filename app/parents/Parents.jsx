@@ -30,9 +30,7 @@ const Parents = ({navigation}) => {
                     isLabelHidden
                     label={t('parents.search')}
                     placeholder={t('parents.search')}
-                    inputMode="search"
-                    autoCorrect={false}
-                    clearButtonMode="while-editing"
+                    kind="search"
                     maxLength={LIMITS.name}
                     value={search}
                     onChange={setSearch}

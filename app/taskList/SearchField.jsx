@@ -22,9 +22,7 @@ const SearchField = ({initial, onChange}) => {
             autoFocus={!initial}
             label={t('taskList.search')}
             placeholder={t('taskList.searchHint')}
-            inputMode="search"
-            autoCorrect={false}
-            clearButtonMode="while-editing"
+            kind="search"
             maxLength={LIMITS.title}
             value={typed}
             onChange={setTyped}
