@@ -2,6 +2,7 @@ import {assignTask, seoul, START} from '../testing/academy.js';
 import {drawWorksheet} from '../testing/pictures.js';
 import {
     button,
+    cachedText,
     checkbox,
     expect,
     field,
@@ -20,7 +21,7 @@ const OFFLINE = /^Offline/;
 
 const keptForOffline = async (page, content) => {
     await page.waitForFunction(() => navigator.serviceWorker.controller);
-    await expect.poll(() => page.evaluate(() => localStorage.getItem('cache'))).toContain(content);
+    await expect.poll(() => cachedText(page)).toContain(content);
 };
 
 const restart = async (page) => {

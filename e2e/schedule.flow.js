@@ -1,6 +1,7 @@
 import {addEvent, between} from '../testing/schedule.js';
 import {
     button,
+    cachedText,
     checkbox,
     dialog,
     expect,
@@ -115,7 +116,7 @@ test('should open any day of an instructor’s cached week without the server', 
         ...between('2027-03-04 10:00', '2027-03-04 12:00'),
     });
     const page = await open(academy.instructor, {expectedErrors: /ERR_INTERNET_DISCONNECTED|WebSocket/});
-    await page.waitForFunction(() => localStorage.getItem('cache')?.includes('Mock exam'));
+    await expect.poll(() => cachedText(page)).toContain('Mock exam');
     await page.route(
         (url) => !url.pathname.startsWith('/app'),
         (route) => route.abort('internetdisconnected'),

@@ -15,10 +15,10 @@ export const load = async (key) => parse(await AsyncStorage.getItem(key));
 /** For what the app can do without. */
 export const loadIfReadable = (key) => load(key).catch(() => null);
 
-export const loadAll = async (prefix) => {
-    const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
-    return (await AsyncStorage.multiGet(keys)).map(([, value]) => parse(value)).filter(Boolean);
-};
+const keysUnder = async (prefix) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+
+export const loadAll = async (prefix) =>
+    (await AsyncStorage.multiGet(await keysUnder(prefix))).map(([, value]) => parse(value)).filter(Boolean);
 
 export const save = (key, value) =>
     AsyncStorage.setItem(key, JSON.stringify(value)).catch((cause) =>
@@ -26,3 +26,6 @@ export const save = (key, value) =>
     );
 
 export const remove = (key) => AsyncStorage.removeItem(key);
+
+export const removeAll = async (prefix, {except} = {}) =>
+    Promise.all((await keysUnder(prefix)).filter((key) => !except || !key.startsWith(except)).map(remove));

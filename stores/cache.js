@@ -1,16 +1,14 @@
-/** Keeps the topics that are marked `isKept` on the device, so that they open at once and without a connection. */
-import {dehydrate, hydrate} from '@tanstack/react-query';
+/** Keeps the topics that are marked `isKept` on the device, a record a query, to open at once and without a connection. */
 import {create} from 'zustand';
 import {DAY} from '@/domain/time';
 import {TOPICS} from '@/domain/topics';
-import {loadIfReadable, remove, save} from '@/services/storage';
+import {loadAll, remove, removeAll, save} from '@/services/storage';
 import {queryClient} from './queries';
 
-const KEY = 'cache';
+const ROOT = 'cache';
 // Raise it when a kept reply changes its shape.
-const VERSION = 2;
+const VERSION = 3;
 const LIFETIME_MS = 14 * DAY;
-const SAVE_AFTER_MS = 300;
 // Browsers allow about 5 MB and Android 2 MB a value; the queue must always find room.
 const MOST = {entries: 100, characters: 500_000, confirmedCharacters: 100_000};
 
@@ -20,78 +18,77 @@ for (const [topic, {isKept}] of Object.entries(TOPICS))
 /** Tasks by id, as the server last returned them to a write. Screens lay them over any older copy. */
 export const useConfirmed = create(() => ({}));
 
-const fitting = (entries, room) =>
-    entries.slice(0, MOST.entries).filter((entry) => {
-        const size = JSON.stringify(entry).length;
-        return size <= room && (room -= size) >= 0;
-    });
+let prefix = null;
+/** What is stored, newest first: `{name, data, size, updatedAt}`, with a `queryKey` unless it is a confirmed task. */
+let kept = [];
 
-const isYoung = ({state}) => Date.now() - state.dataUpdatedAt < LIFETIME_MS;
+const isQuery = ({queryKey}) => Boolean(queryKey);
+const isTask = ({queryKey}) => !queryKey;
 const isEssential = ({queryKey: [topic, part]}) => topic === 'members' || part === 'home';
+const fitting = (records, room) =>
+    records.filter(({size}) => size <= room && (room -= size) >= 0).slice(0, MOST.entries);
 
-/** Home and the roster go in first, and then the newest of the rest. What only failed to refresh is kept too. */
-const snapshot = () =>
-    dehydrate(queryClient, {
-        shouldDehydrateQuery: ({queryKey: [topic], state}) =>
-            TOPICS[topic]?.isKept && state.data && !state.error?.status,
-        serializeData: (data) => (data.pages ? {pages: data.pages.slice(0, 1), pageParams: [null]} : data),
-    })
-        .queries.sort((a, b) => isEssential(b) - isEssential(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-        .map((query) => ({
-            ...query,
-            state: {...query.state, status: 'success', error: null, fetchFailureReason: null},
-        }));
-
-let membershipId = null;
-let timer = null;
-
-const write = async () => {
-    timer = clearTimeout(timer);
-    if (!membershipId) return;
-    const cache = {version: VERSION, membershipId, confirmed: useConfirmed.getState()};
-    // A cache that cannot be written must not leave an older one behind.
-    await save(KEY, {...cache, queries: fitting(snapshot(), MOST.characters)}).catch(() => remove(KEY));
+/** Home and the roster get room first, and confirmed tasks have their own. */
+const keepOnly = (records) => {
+    const queries = records.filter(isQuery).sort((a, b) => isEssential(b) - isEssential(a));
+    const next = [...fitting(queries, MOST.characters), ...fitting(records.filter(isTask), MOST.confirmedCharacters)];
+    const names = new Set(next.map(({name}) => name));
+    for (const {name} of kept) if (!names.has(name)) remove(prefix + name).catch(() => {});
+    kept = next;
 };
 
-// A fetch that brings nothing new gives the same object again.
-const known = new WeakSet();
+/** Without `data`, or where that cannot be written, no older record stays behind. */
+const store = async (name, data, queryKey) => {
+    if (!prefix) return;
+    const record = data && {name, queryKey, data, size: JSON.stringify(data).length, updatedAt: Date.now()};
+    keepOnly([record, ...kept.filter((other) => other.name !== name)].filter(Boolean));
+    if (kept.includes(record)) await save(prefix + name, record).catch(() => store(name));
+};
 
-queryClient.getQueryCache().subscribe(({action, query}) => {
-    if (action?.type !== 'success' || !TOPICS[query.queryKey[0]]?.isKept || known.has(action.data)) return;
-    known.add(Object(action.data));
-    timer ??= setTimeout(write, SAVE_AFTER_MS);
+const firstPageOf = (data) => (data.pages ? {pages: data.pages.slice(0, 1), pageParams: [null]} : data);
+
+// What only failed to refresh stays, and what the server now refuses goes.
+queryClient.getQueryCache().subscribe(({type, action, query: {queryKey, queryHash, state}}) => {
+    if (!TOPICS[queryKey[0]]?.isKept) return;
+    if (type === 'removed' || action?.error?.status || (action && !state.data)) store(queryHash);
+    else if (action?.type === 'success') store(queryHash, firstPageOf(state.data), queryKey);
 });
 
 /** Resolves once the task is stored, so that a restart without a connection shows it as it now is. */
-export const confirmTask = (task) => {
+export const confirmTask = async (task) => {
     const {[task.id]: earlier, ...others} = useConfirmed.getState();
-    const newest = earlier?.version > task.version ? earlier : task;
+    if (earlier?.version > task.version) return;
     useConfirmed.setState(
-        Object.fromEntries(fitting([[task.id, newest], ...Object.entries(others)], MOST.confirmedCharacters)),
+        Object.fromEntries([[task.id, task], ...Object.entries(others)].slice(0, MOST.entries)),
         true,
     );
-    return write();
+    await store(task.id, task);
 };
 
 /** Drops every copy of a task, and fetches those on screen again. */
 export const forgetTasks = () => {
     useConfirmed.setState({}, true);
+    keepOnly(kept.filter(isQuery));
     queryClient.resetQueries({queryKey: ['tasks']});
 };
 
-export const openCache = async (id) => {
-    const stored = await loadIfReadable(KEY);
-    membershipId = id;
-    if (stored?.membershipId !== id || stored.version !== VERSION) return;
-    hydrate(queryClient, {queries: stored.queries.filter(isYoung)});
-    useConfirmed.setState(stored.confirmed, true);
+/** Whatever another version or another person left is removed. */
+export const openCache = async (membershipId) => {
+    const own = `${ROOT}/${VERSION}/${membershipId}/`;
+    removeAll(ROOT, {except: own}).catch(() => {});
+    const stored = (await loadAll(own).catch(() => [])).sort((a, b) => b.updatedAt - a.updatedAt);
+    const young = stored.filter(({updatedAt}) => Date.now() - updatedAt < LIFETIME_MS);
+    for (const {queryKey, data, updatedAt} of young.filter(isQuery))
+        queryClient.setQueryData(queryKey, data, {updatedAt});
+    useConfirmed.setState(Object.fromEntries(young.filter(isTask).map(({name, data}) => [name, data])), true);
+    [prefix, kept] = [own, stored];
+    keepOnly(young);
 };
 
 export const closeCache = () => {
-    membershipId = null;
-    timer = clearTimeout(timer);
+    [prefix, kept] = [null, []];
     useConfirmed.setState({}, true);
     queryClient.clear();
 };
 
-export const clearCache = () => remove(KEY);
+export const clearCache = () => removeAll(ROOT);

@@ -63,7 +63,8 @@ onStoredByOtherTab(async (key) => {
     const [account, departure] = await Promise.all([load(key), load('departure')]);
     if (account?.token === useSession.getState().account?.token) return;
     unload(account && useSession.getState().account ? 'switch' : departure);
-    if (account) await enter(account);
+    // This tab may have stored a reply since the other one cleared the cache.
+    await (account ? enter(account) : clearCache());
 });
 
 export const signOut = async () => {

@@ -1,9 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {queueComplete} from '@/stores/outbox';
 import {assignTask, signUpDirector} from '@/testing/academy';
 import {goTo, killAndReopen, launch, press, setUpApp, type} from '@/testing/jest/app';
 import {failWrites, interceptRequests, restoreRequests} from '@/testing/jest/network';
+import {storedText} from '@/testing/jest/storage';
 
 const world = setUpApp();
 afterEach(restoreRequests);
@@ -69,8 +69,7 @@ it('should revoke the token of an offline sign-out at the next connection, also 
     restoreRequests();
     await killAndReopen(backend.anonymous);
     await expectRevoked(instructor);
-    const stored = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-    await waitFor(async () => expect(await stored()).not.toContain(instructor.token));
+    await waitFor(async () => expect(await storedText()).not.toContain(instructor.token));
 });
 
 it('should say that a sign-in has ended, and that a server without mail cannot reset a password', async () => {

@@ -8,6 +8,7 @@ import {assignTask, PASSWORD} from '@/testing/academy';
 import {goTo, killAndReopen, launch, press, setUpApp, type} from '@/testing/jest/app';
 import {interceptRequests, restoreRequests} from '@/testing/jest/network';
 import {willPickFiles} from '@/testing/jest/pickers';
+import {storedText} from '@/testing/jest/storage';
 
 const world = setUpApp();
 let task;
@@ -63,7 +64,7 @@ it('should keep a check when an older refresh arrives after it', async () => {
 });
 
 it('should open from the cache after a kill, and upload both files once online', async () => {
-    await waitFor(async () => expect(await AsyncStorage.getItem('cache')).toContain(task.id));
+    await waitFor(async () => expect(await storedText('cache')).toContain(task.id));
     goOffline();
     await report('From the basement', [
         {name: 'a.txt', content: 'one'},

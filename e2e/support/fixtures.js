@@ -82,6 +82,14 @@ export const openTab = async (page, address = page.url()) => {
 export const queueKeys = (page) =>
     page.evaluate(() => Object.keys(localStorage).filter((key) => key.startsWith('outbox')));
 
+/** All that is kept of the server's replies. */
+export const cachedText = (page) =>
+    page.evaluate(() =>
+        Object.entries(localStorage)
+            .filter(([key]) => key.startsWith('cache'))
+            .join(),
+    );
+
 /** Presses a picker's button and chooses files, each `{name, mimeType, buffer}`. */
 export const pickFiles = async (page, label, files) => {
     const chooser = page.waitForEvent('filechooser');

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {describeAlert} from '@/helpers/describeAlert';
 import i18n from '@/locales';
@@ -6,6 +5,7 @@ import {PushGateway} from '@/services/pushGateway';
 import {assignTask, joinWithCode, seoulIso} from '@/testing/academy';
 import {killAndReopen, launch, press, setUpApp} from '@/testing/jest/app';
 import {interceptRequests, restoreRequests} from '@/testing/jest/network';
+import {storedText} from '@/testing/jest/storage';
 
 const world = setUpApp();
 afterEach(restoreRequests);
@@ -62,7 +62,7 @@ it('should lead to someone who is waiting', async () => {
 it('should open without a connection, though the list was never opened', async () => {
     await assignTask(world.director, world.instructor);
     await launch(world.instructor);
-    await waitFor(async () => expect(await AsyncStorage.getItem('cache')).toContain('task:assigned'));
+    await waitFor(async () => expect(await storedText('cache')).toContain('task:assigned'));
     interceptRequests(() => 'droppedRequest');
     await killAndReopen(world.instructor);
     await press(/^Alerts/);
