@@ -1,17 +1,16 @@
 import PropTypes from 'prop-types';
-import {StyleSheet, Switch, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {RADIUS, SIZE, SPACE} from '@/constants/tokens';
-import {useColors, useStyles} from '@/context/theme';
-import {guardPlace} from '@/helpers/doubleTap';
+import {useStyles} from '@/context/theme';
 import AppText from './AppText';
 import Column from './Column';
 import Icon from './Icon';
 import Tap from './Tap';
+import Toggle from './Toggle';
 
 /** An outlined row that opens something with `onPress`, or is a switch with `value` and `onChange`. */
 const SettingRow = ({icon, label, note, tone = 'text', value, onChange, onPress}) => {
     const styles = useStyles(makeStyles);
-    const colors = useColors();
     const Box = onChange ? View : Tap;
     return (
         <Box style={styles.row} {...(!onChange && {'aria-label': label, onPress})}>
@@ -25,16 +24,7 @@ const SettingRow = ({icon, label, note, tone = 'text', value, onChange, onPress}
                 )}
             </Column>
             {onChange ? (
-                <Switch
-                    aria-label={label}
-                    value={value}
-                    onValueChange={onChange}
-                    onClick={guardPlace}
-                    hitSlop={SPACE.gap}
-                    trackColor={{false: colors.outline, true: colors.accent}}
-                    thumbColor={colors.onStage}
-                    activeThumbColor={colors.onStage}
-                />
+                <Toggle label={label} value={value} onChange={onChange} />
             ) : (
                 <Icon name="chevron-forward" size={18} tone="muted" />
             )}
