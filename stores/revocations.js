@@ -7,14 +7,18 @@ import {loadAll, remove, save} from '@/services/storage';
 const PREFIX = 'revoke/';
 const RETRY_MS = 10_000;
 
-const leaveForNextTry = () => {};
+let isAnyLeft = false;
+const leaveForNextTry = () => (isAnyLeft = true);
 
 const attempt = ({key, address, token}) =>
     revoke(address, token)
         .then(() => remove(key))
         .catch(leaveForNextTry);
 
-const attemptAll = () => loadAll(PREFIX).then((kept) => kept.forEach(attempt), leaveForNextTry);
+const attemptAll = () => {
+    isAnyLeft = false;
+    loadAll(PREFIX).then((kept) => kept.forEach(attempt), leaveForNextTry);
+};
 
 /** Resolves without waiting for the server. A device that is too full to keep the token still tries once. */
 export const giveUpToken = async (address, token) => {
@@ -25,7 +29,7 @@ export const giveUpToken = async (address, token) => {
 
 /** Tries again at each chance of a connection, whoever is signed in. Returns the function that stops that. */
 export const startRevoking = () => {
-    const timer = setInterval(attemptAll, RETRY_MS);
+    const timer = setInterval(() => isAnyLeft && attemptAll(), RETRY_MS);
     const stops = [onNetworkChange((isConnected) => isConnected && attemptAll()), onForeground(attemptAll)];
     attemptAll();
     return () => [...stops, () => clearInterval(timer)].forEach((stop) => stop());
