@@ -33,7 +33,7 @@ it('should show an overnight event on both of its days', async () => {
     await launch(world.director);
     await press('Week', 'radio');
 
-    await screen.findAllByText('Algebra');
+    await waitFor(() => expect(screen.getAllByText('Algebra')).toHaveLength(2));
     expect(within(screen.getByLabelText('Mon 1 Mar')).getByText('24:00')).toBeOnTheScreen();
     expect(within(screen.getByLabelText('Tue 2 Mar')).getByText('00:00')).toBeOnTheScreen();
     await press('Timetable', 'radio');
