@@ -2,6 +2,7 @@
 import {create} from 'zustand';
 import {DAY} from '@/domain/time';
 import {TOPICS} from '@/domain/topics';
+import {isRefusal} from '@/services/failure';
 import {loadAll, remove, removeAll, save} from '@/services/storage';
 import {queryClient} from './queries';
 
@@ -37,12 +38,12 @@ const keepOnly = (records) => {
     kept = next;
 };
 
-/** Without `data`, or where that cannot be written, no older record stays behind. */
+/** Without `data` the record goes. Where one cannot be written all go, since others may hold older copies of it. */
 const store = async (name, data, queryKey) => {
     if (!prefix) return;
     const record = data && {name, queryKey, data, size: JSON.stringify(data).length, updatedAt: Date.now()};
     keepOnly([record, ...kept.filter((other) => other.name !== name)].filter(Boolean));
-    if (kept.includes(record)) await save(prefix + name, record).catch(() => store(name));
+    if (kept.includes(record)) await save(prefix + name, record).catch(() => keepOnly([]));
 };
 
 const firstPageOf = (data) => (data.pages ? {pages: data.pages.slice(0, 1), pageParams: [null]} : data);
@@ -50,7 +51,7 @@ const firstPageOf = (data) => (data.pages ? {pages: data.pages.slice(0, 1), page
 // What only failed to refresh stays, and what the server now refuses goes.
 queryClient.getQueryCache().subscribe(({type, action, query: {queryKey, queryHash, state}}) => {
     if (!TOPICS[queryKey[0]]?.isKept) return;
-    if (type === 'removed' || action?.error?.status || (action && !state.data)) store(queryHash);
+    if (type === 'removed' || isRefusal(action?.error ?? {}) || (action && !state.data)) store(queryHash);
     else if (action?.type === 'success') store(queryHash, firstPageOf(state.data), queryKey);
 });
 
@@ -58,10 +59,8 @@ queryClient.getQueryCache().subscribe(({type, action, query: {queryKey, queryHas
 export const confirmTask = async (task) => {
     const {[task.id]: earlier, ...others} = useConfirmed.getState();
     if (earlier?.version > task.version) return;
-    useConfirmed.setState(
-        Object.fromEntries([[task.id, task], ...Object.entries(others)].slice(0, MOST.entries)),
-        true,
-    );
+    const newest = [[task.id, task], ...Object.entries(others)].slice(0, MOST.entries);
+    useConfirmed.setState(Object.fromEntries(newest), true);
     await store(task.id, task);
 };
 
