@@ -16,6 +16,8 @@ const ROUNDS = Number(process.env.CRASH_ROUNDS ?? 4);
 const WORKERS = 8;
 const RULES = 300;
 const DAYS_PER_ROUND = 2;
+// Kills can keep the generator from finishing, and it makes up only the last 62 days.
+const ROUNDS_PER_CATCH_UP = 9;
 const FIRST_DATE = START.slice(0, 10);
 const TARGETS = ['generation', 'upload', 'report', 'decision'];
 
@@ -114,13 +116,16 @@ it(`should lose no acknowledged write, and leave none half done, over ${ROUNDS} 
     for (let round = 1; round <= ROUNDS; round += 1) {
         const target = TARGETS[round % TARGETS.length];
         const server = await serveAfter(round * DAYS_PER_ROUND);
+        const due = round * DAYS_PER_ROUND * RULES;
+        if (round % ROUNDS_PER_CATCH_UP === 0)
+            await inspect((db) => eventually(async () => assert.equal(await count(occurrences(db)), due)));
         phones.use(server);
         if (target !== 'generation')
             for (let n = randomInt(1, 12); n; n -= 1) await Promise.race([phones.nextOf(target), working]);
         await sleep(randomInt(target === 'generation' ? 150 : 10));
         phones.use(null);
         await server.stop('SIGKILL');
-        if (target === 'generation' && (await inspect((db) => count(occurrences(db)))) < round * DAYS_PER_ROUND * RULES)
+        if (target === 'generation' && (await inspect((db) => count(occurrences(db)))) < due)
             phones.cutOff.generation = (phones.cutOff.generation ?? 0) + 1;
     }
 
